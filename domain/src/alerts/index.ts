@@ -1,0 +1,3 @@
+export * from './alertRoutes';
+export * from './alertSettings';
+export * from './pushMessage';

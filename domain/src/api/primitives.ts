@@ -1,0 +1,61 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid().toLowerCase();
+
+/** ISO 8601 in UTC. */
+export const timestampSchema = z.iso.datetime();
+
+export const emailSchema = z
+  .string('Enter an email address.')
+  .trim()
+  .toLowerCase()
+  .max(254, 'That email address is too long.')
+  .pipe(z.email('Enter an email address like name@example.com.'));
+
+/** Composes accents and collapses whitespace and control characters to single spaces. */
+export function normalizeText(text: string): string {
+  // eslint-disable-next-line no-control-regex -- PostgreSQL rejects NUL, and mail headers reject line ends.
+  return text
+    .normalize('NFC')
+    .replace(/[\s\u0000-\u001f\u007f]+/g, ' ')
+    .trim();
+}
+
+/** One line of user text that may be empty. `noun` names the field in messages: "the address". */
+export function createOptionalTextSchema(
+  noun: string,
+  maxLength: number,
+): z.ZodString {
+  return z
+    .string(`Enter ${noun}.`)
+    .overwrite(normalizeText)
+    .max(maxLength, `Keep ${noun} to ${maxLength} characters or fewer.`);
+}
+
+export function createTextSchema(noun: string, maxLength: number): z.ZodString {
+  return createOptionalTextSchema(noun, maxLength).min(1, `Enter ${noun}.`);
+}
+
+export function createListSchema<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{
+  items: z.ZodArray<Item>;
+  nextCursor: z.ZodOptional<z.ZodString>;
+}> {
+  return z.object({ items: z.array(item), nextCursor: z.string().optional() });
+}
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor?: string;
+}
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().max(200).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(100).default(30),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export const locationParamsSchema = z.object({ locationId: idSchema });
+export const deviceParamsSchema = z.object({ deviceId: idSchema });
+export const eventParamsSchema = z.object({ eventId: idSchema });

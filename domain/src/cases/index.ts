@@ -1,0 +1,3 @@
+export * from './emergencyCase';
+
+export const caseRoutes = {};

@@ -1,0 +1,4 @@
+export * from './event';
+export * from './eventReport';
+export * from './eventRoutes';
+export * from './labels';

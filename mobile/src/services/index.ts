@@ -1,0 +1,15 @@
+export type * from './appServices';
+export type * from './billing';
+export type * from './codeScanner';
+export type * from './crashReporter';
+export type * from './mediaFiles';
+export type * from './microphone';
+export type * from './networkMonitor';
+export type * from './pairingChannel';
+export type * from './passkeyProvider';
+export type * from './permissions';
+export type * from './phoneInfo';
+export type * from './pushChannel';
+export type * from './storage';
+export type * from './timePicker';
+export type * from './videoPlayer';
