@@ -1,0 +1,7 @@
+export type {
+  Activity,
+  ActivityListener,
+  CameraPipeline,
+  DetectionConfig,
+  DetectionEngine,
+} from './types';
