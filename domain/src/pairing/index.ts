@@ -1,1 +1,14 @@
+export * from './cameraLogin';
+export * from './hotspotProtocol';
+export * from './hub';
+export * from './pairingCode';
+export * from './pairingCommands';
+export {
+  computePublicKeyMac,
+  deriveClaimToken,
+  deriveHotspotCredentials,
+} from './pairingKeys';
+export * from './sealing';
+export * from './wifiCredentials';
+
 export const pairingRoutes = {};
