@@ -1,0 +1,135 @@
+import {
+  APP_HEARTBEAT_INTERVAL_MS,
+  APP_SOCKET_PATH,
+  CLOSE_CODE,
+  parseSocketMessage,
+  SECOND_MS,
+  serverToAppMessageSchema,
+  type AppToServerMessage,
+  type ServerToAppMessage,
+} from '@lintel/domain';
+import type { StoredSession } from '../services';
+
+const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
+const HEARTBEAT_TIMEOUT_MS = 2.5 * APP_HEARTBEAT_INTERVAL_MS;
+const FIRST_RETRY_DELAY_MS = 500;
+const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
+
+interface AppSocketHandlers {
+  /** Fires after every successful authentication: send `presence` or `subscribePush` here. */
+  onConnect(): void;
+  onMessage(message: ServerToAppMessage): void;
+  /** Fires when a connection ends or an attempt fails. A retry is already scheduled. */
+  onDisconnect(): void;
+  /** The server rejected the session's token. The socket is closed and does not retry. */
+  onUnauthenticated(): void;
+}
+
+export interface AppSocket {
+  /** Drops `message` while the socket is not connected. */
+  send(message: AppToServerMessage): void;
+  /** Replaces the connection without delay, as needed after a network change or a suspension. */
+  reconnect(): void;
+  close(): void;
+}
+
+export function toSocketUrl(httpUrl: string): string {
+  return httpUrl.replace(/^http/, 'ws');
+}
+
+/** Exponential backoff. The jitter spreads the clients of a restarted server over time. */
+export function getRetryDelayMs(failureCount: number): number {
+  const limitMs = Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** failureCount,
+    MAX_RETRY_DELAY_MS,
+  );
+  return limitMs * (0.5 + Math.random() / 2);
+}
+
+/** Connects to the session's server and stays connected until `close`. */
+export function openAppSocket(
+  session: StoredSession,
+  handlers: AppSocketHandlers,
+): AppSocket {
+  let socket: WebSocket;
+  let state: 'disconnected' | 'connected' | 'closed' = 'disconnected';
+  let failureCount = 0;
+  // The connect timeout, the heartbeat timeout and the retry delay never overlap.
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function restartTimer(callback: () => void, delayMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(callback, delayMs);
+  }
+
+  function writeMessage(message: AppToServerMessage): void {
+    socket.send(JSON.stringify(message));
+  }
+
+  function releaseSocket(nextState: 'disconnected' | 'closed'): void {
+    const releasedSocket = socket;
+    state = nextState;
+    clearTimeout(timer);
+    releasedSocket.onopen = () => releasedSocket.close(); // Android ignores close() during the handshake.
+    releasedSocket.onmessage = null;
+    releasedSocket.onclose = null;
+    releasedSocket.close();
+  }
+
+  function scheduleRetry(): void {
+    releaseSocket('disconnected');
+    restartTimer(connectSocket, getRetryDelayMs(failureCount++));
+    handlers.onDisconnect();
+  }
+
+  function handleMessage(text: string): void {
+    restartTimer(scheduleRetry, HEARTBEAT_TIMEOUT_MS);
+    // Null for message types that a newer server added.
+    const message = parseSocketMessage(serverToAppMessageSchema, text);
+    if (message?.type === 'ready') {
+      state = 'connected';
+      handlers.onConnect();
+    } else if (message?.type === 'heartbeat') {
+      // Not on `ready`: a server that accepts and then drops a client must not reset the backoff.
+      failureCount = 0;
+    } else if (message) {
+      handlers.onMessage(message);
+    }
+  }
+
+  function handleClose(code: number | undefined): void {
+    if (code === CLOSE_CODE.unauthenticated) {
+      releaseSocket('closed');
+      handlers.onUnauthenticated();
+    } else {
+      scheduleRetry();
+    }
+  }
+
+  function connectSocket(): void {
+    socket = new WebSocket(toSocketUrl(session.serverUrl + APP_SOCKET_PATH));
+    socket.onopen = () =>
+      writeMessage({ type: 'authenticate', token: session.token });
+    socket.onmessage = event => handleMessage(String(event.data));
+    socket.onclose = event => handleClose(event.code);
+    restartTimer(scheduleRetry, CONNECT_TIMEOUT_MS);
+  }
+
+  connectSocket();
+
+  return {
+    send(message) {
+      if (state === 'connected') {
+        writeMessage(message);
+      }
+    },
+    reconnect() {
+      if (state !== 'closed') {
+        releaseSocket('disconnected');
+        failureCount = 0;
+        connectSocket();
+      }
+    },
+    close: () => releaseSocket('closed'),
+  };
+}
