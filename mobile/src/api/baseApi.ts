@@ -1,0 +1,81 @@
+import {
+  type ChangeTopic,
+  changeTopicSchema,
+  type RouteName,
+  type RouteRequest,
+  type RouteResponse,
+  type Routes,
+} from '@lintel/domain';
+import {
+  createApi,
+  type EndpointBuilder,
+  type MutationDefinition,
+  type QueryDefinition,
+} from '@reduxjs/toolkit/query/react';
+import { type ApiRequest, baseQuery } from './baseQuery';
+
+/** Each file in `services/` injects its feature's endpoints. */
+export const baseApi = createApi({
+  baseQuery,
+  tagTypes: changeTopicSchema.options,
+  endpoints: () => ({}),
+});
+
+type BaseQuery = typeof baseQuery;
+type Builder = EndpointBuilder<BaseQuery, ChangeTopic, 'api'>;
+
+/** `{params, query, body}` as far as the route declares them; `void` when it declares none. */
+export type RequestOf<Name extends RouteName> = keyof RouteRequest<
+  Routes[Name]
+> extends never
+  ? void
+  : RouteRequest<Routes[Name]>;
+
+export type ResponseOf<Name extends RouteName> = RouteResponse<Routes[Name]>;
+
+type EndpointOptions = Pick<ApiRequest, 'timeoutMs'>;
+
+function createRequestBuilder(
+  routeName: RouteName,
+  options?: EndpointOptions,
+): (request: unknown) => ApiRequest {
+  return request => ({ routeName, ...options, ...(request as object) });
+}
+
+/** The query is fetched again when a mutation or the server reports a change to one of `topics`. */
+export function defineQuery<Name extends RouteName>(
+  build: Builder,
+  routeName: Name,
+  topics: ChangeTopic[],
+  options?: EndpointOptions,
+): QueryDefinition<
+  RequestOf<Name>,
+  BaseQuery,
+  ChangeTopic,
+  ResponseOf<Name>,
+  'api'
+> {
+  return build.query<ResponseOf<Name>, RequestOf<Name>>({
+    query: createRequestBuilder(routeName, options),
+    providesTags: topics,
+  });
+}
+
+/** `topics` are invalidated after a failure too, because a timed-out request may have been applied. */
+export function defineMutation<Name extends RouteName>(
+  build: Builder,
+  routeName: Name,
+  topics: ChangeTopic[],
+  options?: EndpointOptions,
+): MutationDefinition<
+  RequestOf<Name>,
+  BaseQuery,
+  ChangeTopic,
+  ResponseOf<Name>,
+  'api'
+> {
+  return build.mutation<ResponseOf<Name>, RequestOf<Name>>({
+    query: createRequestBuilder(routeName, options),
+    invalidatesTags: topics,
+  });
+}

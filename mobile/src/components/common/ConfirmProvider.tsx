@@ -1,0 +1,50 @@
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  useCallback,
+  useState,
+} from 'react';
+import { ConfirmContext, type ConfirmOptions } from '../../hooks/useConfirm';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+interface ConfirmRequest extends ConfirmOptions {
+  resolve(isConfirmed: boolean): void;
+}
+
+export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
+  const [request, setRequest] = useState<ConfirmRequest | null>(null);
+
+  const confirm = useCallback(
+    (options: ConfirmOptions) =>
+      new Promise<boolean>(resolve => setRequest({ ...options, resolve })),
+    [],
+  );
+
+  function resolveRequest(isConfirmed: boolean): void {
+    request?.resolve(isConfirmed);
+    setRequest(null);
+  }
+
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {request && (
+        <Dialog title={request.title} onClose={() => resolveRequest(false)}>
+          <Text color="textMuted">{request.message}</Text>
+          <Button
+            label={request.confirmLabel}
+            variant={request.destructive ? 'danger' : 'primary'}
+            onPress={() => resolveRequest(true)}
+          />
+          <Button
+            label={request.cancelLabel ?? 'Cancel'}
+            variant="secondary"
+            onPress={() => resolveRequest(false)}
+          />
+        </Dialog>
+      )}
+    </ConfirmContext>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { Text } from './Text';
+
+interface DialogProps {
+  title?: string;
+  /** Defaults to `title`. */
+  accessibilityLabel?: string;
+  /** Called for Android's back button. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A centered modal that is open while it is mounted. iOS presents only one at a time. */
+export function Dialog({
+  title,
+  accessibilityLabel = title,
+  onClose,
+  children,
+}: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={accessibilityLabel}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
+          <View style={styles.dialog}>
+            {title ? (
+              <Text role="heading" variant="section">
+                {title}
+              </Text>
+            ) : null}
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxxl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    gap: spacing.md,
+    padding: spacing.xl,
+    borderRadius: radii.dialog,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+}));

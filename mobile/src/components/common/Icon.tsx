@@ -1,0 +1,40 @@
+import {
+  MaterialIcons,
+  type MaterialIconsIconName,
+} from '@react-native-vector-icons/material-icons/static';
+import type { ReactElement } from 'react';
+import { type ColorName, sizes, type Tint, tints, useTheme } from '../../theme';
+
+export type IconName = MaterialIconsIconName;
+
+/** How a mode, label or status is drawn. Spread it into `Row`, `Pill` or `IconSquare`. */
+export interface IconAppearance {
+  icon: IconName;
+  tint: Tint;
+}
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+  /** Overrides `color` for an icon on a tinted background. */
+  tint?: Tint;
+}
+
+/** Decorative: the enclosing control carries the accessibility label. */
+export function Icon({
+  name,
+  size = sizes.icon,
+  color = 'text',
+  tint,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <MaterialIcons
+      aria-hidden
+      name={name}
+      size={size}
+      color={tint ? tints[tint].foreground : colors[color]}
+    />
+  );
+}

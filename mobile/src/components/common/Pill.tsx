@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radii, spacing, type Tint, tints } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface PillProps {
+  label: string;
+  tint: Tint;
+  icon?: IconName;
+}
+
+export function Pill({ label, tint, icon }: PillProps): ReactElement {
+  const { background, foreground } = tints[tint];
+  return (
+    <View style={[styles.pill, { backgroundColor: background }]}>
+      {icon && <Icon name={icon} size={14} tint={tint} />}
+      <Text
+        variant="captionStrong"
+        style={[styles.label, { color: foreground }]}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    maxWidth: '100%',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.control,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { useCallback } from 'react';
+import type { RootState, ThunkExtra } from '../store/store';
+import { useAppDispatch } from './useStore';
+
+/** The part of an RTK Query result that screens use. `QueryContent` renders it. */
+export interface QueryResult<Data> {
+  data?: Data;
+  error?: unknown;
+  isFetching: boolean;
+  refetch(): unknown;
+}
+
+interface MutationEndpoint<Request, Response> {
+  initiate(
+    request: Request,
+    options: { track: boolean },
+  ): ThunkAction<
+    { unwrap(): Promise<Response> },
+    RootState,
+    ThunkExtra,
+    UnknownAction
+  >;
+}
+
+/** Returns a stable function that runs a mutation. It rejects with an `ApiError`. */
+export function useApiCall<Request, Response>(
+  endpoint: MutationEndpoint<Request, Response>,
+): (request: Request) => Promise<Response> {
+  const dispatch = useAppDispatch();
+  return useCallback(
+    request => dispatch(endpoint.initiate(request, { track: false })).unwrap(),
+    [dispatch, endpoint],
+  );
+}

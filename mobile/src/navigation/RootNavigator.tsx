@@ -1,0 +1,56 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { UpsellDialog } from '../components/common/UpsellDialog';
+import { useCredentials } from '../hooks/useSession';
+import { useAppSelector } from '../hooks/useStore';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { useTheme } from '../theme';
+import { emergencyScreens } from './emergencyScreens';
+import { homeScreens } from './homeScreens';
+import { liveScreens } from './liveScreens';
+import { pairingScreens } from './pairingScreens';
+import { routinesScreens } from './routinesScreens';
+import { settingsScreens } from './settingsScreens';
+import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
+
+export function RootNavigator(): ReactElement | null {
+  const { colors, isDark } = useTheme();
+  const isSessionRestored = useAppSelector(state => state.session.isRestored);
+  const isSignedIn = useCredentials() !== null;
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...colors, notification: colors.dangerFill },
+    }),
+    [colors, isDark],
+  );
+
+  if (!isSessionRestored) {
+    return null;
+  }
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {isSignedIn ? (
+            <>
+              <Stack.Screen name="Tabs" component={TabNavigator} />
+              {homeScreens}
+              {emergencyScreens}
+              {liveScreens}
+              {pairingScreens}
+              {routinesScreens}
+              {settingsScreens}
+            </>
+          ) : (
+            <Stack.Screen name="SignIn" component={SignInScreen} />
+          )}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+      <UpsellDialog />
+    </NavigationContainer>
+  );
+}

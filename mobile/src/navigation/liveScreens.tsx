@@ -1,0 +1,12 @@
+import { LiveViewScreen } from '../screens/live/LiveViewScreen';
+import { Stack } from './Stack';
+
+export type LiveParamList = {
+  LiveView: { deviceId: string };
+};
+
+export const liveScreens = (
+  <Stack.Group>
+    <Stack.Screen name="LiveView" component={LiveViewScreen} />
+  </Stack.Group>
+);

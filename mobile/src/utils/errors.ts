@@ -1,0 +1,32 @@
+import type { ErrorReason } from '@lintel/domain';
+
+/** The rejection value of every API call. It is a plain object because Redux stores it. */
+export interface ApiError {
+  reason: ErrorReason | 'timeout' | 'unreachable';
+  /** Written for the app's users. */
+  message: string;
+  field?: string;
+  /** Null when no response arrived. */
+  status: number | null;
+}
+
+export function isApiError(error: unknown): error is ApiError {
+  return (
+    typeof error === 'object' &&
+    error !== null &&
+    'reason' in error &&
+    'status' in error
+  );
+}
+
+export function hasErrorReason(
+  error: unknown,
+  ...reasons: ApiError['reason'][]
+): boolean {
+  return isApiError(error) && reasons.includes(error.reason);
+}
+
+/** Returns user-facing text. Messages of other errors are technical, so they are never shown. */
+export function getErrorMessage(error: unknown): string {
+  return isApiError(error) ? error.message : 'Something went wrong. Try again.';
+}
