@@ -40,7 +40,8 @@ export interface DetectionEngine {
   /** Resolves after the first attempt to load the models, whatever its outcome. */
   readonly initialized: Promise<void>;
   isObjectDetectionAvailable(): boolean;
-  onAvailabilityChange(listener: (available: boolean) => void): void;
+  /** Returns a function that removes the listener. */
+  onAvailabilityChange(listener: (available: boolean) => void): () => void;
   createPipeline(
     config: DetectionConfig,
     listener: ActivityListener,

@@ -1,0 +1,35 @@
+import type { ObjectLabel } from '@lintel/domain';
+import type { Box } from '../box';
+import type { RgbImage } from '../frames/frame';
+
+export const MOVING_LABELS = ['person', 'vehicle', 'animal'] as const;
+export type MovingLabel = (typeof MOVING_LABELS)[number];
+
+export type LabelScores = Record<MovingLabel, number>;
+
+export interface Detection {
+  /** In pixels of the image. */
+  box: Box;
+  /** Each from 0 to 1. */
+  scores: LabelScores;
+}
+
+/** Requests are answered in the order of their arrival. */
+export interface Detector {
+  detectObjects(image: RgbImage): Promise<Detection[]>;
+  /** The probability of each label for the one object that fills `image`. */
+  classifyObject(image: RgbImage): Promise<Record<ObjectLabel, number>>;
+  /** Resolves when the detector has stopped, whether by `close` or by a fault. */
+  readonly closed: Promise<void>;
+  close(): Promise<void>;
+}
+
+export function getTopLabel(scores: LabelScores): MovingLabel {
+  return MOVING_LABELS.reduce((top, label) =>
+    scores[label] > scores[top] ? label : top,
+  );
+}
+
+export function getTopScore(scores: LabelScores): number {
+  return scores[getTopLabel(scores)];
+}

@@ -1,0 +1,92 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { extname } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { SECOND_MS } from '@lintel/domain';
+import type { Detector } from './detector';
+import type { InferenceRequest } from './inferenceProcess';
+import {
+  CLASSIFIER_MODEL,
+  DETECTOR_MODEL,
+  ensureModelFile,
+  type ModelSource,
+} from './modelFiles';
+
+/** A process that takes this long to answer has hung, and is killed. */
+const RESPONSE_TIMEOUT_MS = 60 * SECOND_MS;
+
+interface PendingResponse {
+  resolve(response: unknown): void;
+  reject(error: Error): void;
+}
+
+function forkInferenceProcess(modelPaths: string[]): ChildProcess {
+  // The entry point is beside this module: TypeScript in the source tree, JavaScript in the build.
+  const extension = extname(import.meta.url);
+  const execArgv =
+    extension === '.ts'
+      ? [
+          '--import',
+          pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
+        ]
+      : [];
+  const entryName = `inferenceProcess${extension}`;
+  return fork(new URL(entryName, import.meta.url), modelPaths, {
+    execArgv,
+    serialization: 'advanced',
+    stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+  });
+}
+
+/**
+ * Runs the models in a child process, so that inference never blocks the event loop and a
+ * native crash does not stop recording.
+ */
+export async function loadModelDetector(
+  source: ModelSource,
+): Promise<Detector> {
+  const child = forkInferenceProcess([
+    await ensureModelFile(DETECTOR_MODEL, source),
+    await ensureModelFile(CLASSIFIER_MODEL, source),
+  ]);
+  const pendingResponses: PendingResponse[] = [];
+  child.on('message', response => pendingResponses.shift()?.resolve(response));
+  child.on('error', () => child.kill('SIGKILL'));
+  const closed = new Promise<void>(resolve => {
+    child.once('close', (code, signal) => {
+      const error = new Error(
+        `The inference process exited with ${signal ?? code}`,
+      );
+      pendingResponses.splice(0).forEach(pending => pending.reject(error));
+      resolve();
+    });
+  });
+
+  function receiveResponse<Response>(): Promise<Response> {
+    const timer = setTimeout(() => child.kill('SIGKILL'), RESPONSE_TIMEOUT_MS);
+    return new Promise<Response>((resolve, reject) => {
+      pendingResponses.push({ resolve, reject });
+    }).finally(() => clearTimeout(timer));
+  }
+
+  async function sendRequest<Response>(
+    request: InferenceRequest,
+  ): Promise<Response> {
+    if (!child.connected) {
+      throw new Error('The inference process is not running');
+    }
+    child.send(request);
+    return receiveResponse();
+  }
+
+  await receiveResponse<'ready'>();
+  return {
+    detectObjects: image => sendRequest({ method: 'detectObjects', image }),
+    classifyObject: image => sendRequest({ method: 'classifyObject', image }),
+    closed,
+    close() {
+      child.kill('SIGKILL');
+      return closed;
+    },
+  };
+}

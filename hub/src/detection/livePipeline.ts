@@ -1,0 +1,107 @@
+import type { Readable } from 'node:stream';
+import type { Logger } from 'pino';
+import { ActivityTracker } from './activityTracker';
+import { MAX_FRAME_SIDE_PX } from './frames/ffmpegArguments';
+import { encodeJpeg, type Frame } from './frames/frame';
+import { readFrames } from './frames/readFrames';
+import type { Detector } from './inference/detector';
+import { SceneAnalyzer } from './sceneAnalyzer';
+import type {
+  ActivityListener,
+  CameraPipeline,
+  DetectionConfig,
+} from './types';
+
+/** Absorbs network jitter. Under overload, older frames are dropped. */
+const MAX_QUEUED_FRAMES = 3;
+const THUMBNAIL_SIDE_PX = 640;
+
+interface PipelineOptions {
+  config: DetectionConfig;
+  listener: ActivityListener;
+  logger: Logger;
+  getDetector(): Detector | null;
+}
+
+/**
+ * Analyses one camera's frames as they arrive. It has at most one inference outstanding, so
+ * the detector's first-in, first-out queue serves the cameras in turn.
+ */
+export class LivePipeline implements CameraPipeline {
+  private config: DetectionConfig;
+  private latestFrame: Frame | null = null;
+  private readonly activity: ActivityTracker;
+
+  constructor(private readonly options: PipelineOptions) {
+    this.config = options.config;
+    this.activity = new ActivityTracker(options.listener);
+  }
+
+  async consumeFrames(stream: Readable): Promise<void> {
+    const analyzer = new SceneAnalyzer();
+    const queue: Frame[] = [];
+    let draining: Promise<void> | null = null;
+    const drainQueue = async (): Promise<void> => {
+      for (let frame = queue.shift(); frame; frame = queue.shift()) {
+        await this.analyzeFrame(analyzer, frame);
+      }
+      draining = null;
+    };
+
+    try {
+      for await (const frame of readFrames(stream)) {
+        this.latestFrame = frame;
+        if (queue.push(frame) > MAX_QUEUED_FRAMES) {
+          queue.shift();
+        }
+        draining ??= drainQueue();
+      }
+    } catch (error) {
+      this.options.logger.debug({ err: error }, 'The frame stream ended early');
+    }
+    await draining;
+    this.activity.endActivity();
+  }
+
+  setConfig(config: DetectionConfig): void {
+    this.config = config;
+    if (!config.motion) {
+      this.activity.endActivity();
+    }
+  }
+
+  splitActivity(): void {
+    this.activity.endActivity();
+  }
+
+  async encodeLatestFrame(): Promise<Buffer | null> {
+    return this.latestFrame && encodeJpeg(this.latestFrame, MAX_FRAME_SIDE_PX);
+  }
+
+  async encodeBestFrame(): Promise<Buffer | null> {
+    const frame = this.activity.getBestFrame() ?? this.latestFrame;
+    return frame && encodeJpeg(frame, THUMBNAIL_SIDE_PX);
+  }
+
+  private async analyzeFrame(
+    analyzer: SceneAnalyzer,
+    frame: Frame,
+  ): Promise<void> {
+    try {
+      if (!this.config.motion) {
+        analyzer.learnBackground(frame);
+        return;
+      }
+      const detector = this.config.detectObjects
+        ? this.options.getDetector()
+        : null;
+      const observations = await analyzer.analyzeFrame(frame, detector);
+      // The camera may have been disarmed during the inference.
+      if (this.config.motion) {
+        this.activity.addFrame(frame, observations, this.config.zones);
+      }
+    } catch (error) {
+      this.options.logger.error({ err: error }, 'Frame analysis failed');
+    }
+  }
+}
