@@ -1,0 +1,79 @@
+import { spawn } from 'node:child_process';
+import { createInterface } from 'node:readline';
+import type { Readable, Writable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
+
+const RETAINED_LOG_LINE_COUNT = 5;
+const SOCKET_TIMEOUT_US = 20_000_000;
+
+export interface FfmpegProcess {
+  stdin: Writable;
+  stdout: Readable;
+  /** `pipe:3`. */
+  secondOutput: Readable;
+  /** Rejects, without the stream's URL in the message, unless the exit code is 0. */
+  exited: Promise<void>;
+}
+
+export function getRtspInputArguments(url: string): string[] {
+  // The socket timeout also ends a stalled FFmpeg whose hub was killed.
+  return [
+    '-rtsp_transport',
+    'tcp',
+    '-timeout',
+    `${SOCKET_TIMEOUT_US}`,
+    '-i',
+    url,
+  ];
+}
+
+/** Removes whole URLs, because some cameras take the password in the path or the query. */
+function redactUrls(line: string): string {
+  return line.replace(/\w+:\/\/\S+/g, '<url>');
+}
+
+export function startFfmpeg(
+  program: 'ffmpeg' | 'ffprobe',
+  args: string[],
+  signal: AbortSignal,
+): FfmpegProcess {
+  const child = spawn(program, ['-hide_banner', '-v', 'error', ...args], {
+    stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
+    signal,
+    killSignal: 'SIGKILL',
+  });
+
+  let logLines: string[] = [];
+  function addLogLine(line: string): void {
+    logLines = [...logLines, redactUrls(line)].slice(-RETAINED_LOG_LINE_COUNT);
+  }
+  createInterface({ input: child.stderr }).on('line', addLogLine);
+  // Only the message is kept: the error object lists the arguments, including the URL.
+  child.on('error', error => addLogLine(error.message));
+  child.stdin.on('error', error => addLogLine(error.message));
+
+  const exited = new Promise<void>((resolve, reject) => {
+    child.on('close', (code, signalName) => {
+      if (code === 0) {
+        resolve();
+      } else {
+        const status = code ?? signalName;
+        reject(
+          new Error(`${program} exited with ${status}: ${logLines.join('; ')}`),
+        );
+      }
+    });
+  });
+
+  return {
+    stdin: child.stdin,
+    stdout: child.stdout,
+    secondOutput: child.stdio[3] as Readable,
+    exited,
+  };
+}
+
+export async function readOutput(ffmpeg: FfmpegProcess): Promise<Buffer> {
+  const [output] = await Promise.all([buffer(ffmpeg.stdout), ffmpeg.exited]);
+  return output;
+}

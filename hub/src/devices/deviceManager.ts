@@ -1,0 +1,123 @@
+import { EventEmitter } from 'node:events';
+import { join } from 'node:path';
+import {
+  deviceConfigSchema,
+  type DeviceConfig,
+  type DeviceStatus,
+} from '@lintel/domain';
+import PQueue from 'p-queue';
+import { z } from 'zod';
+import type { CameraRegistry } from '../cameras/cameraRegistry';
+import { createJsonFile, type JsonFile } from '../storage/jsonFile';
+import { DeviceWorker, type DeviceServices } from './deviceWorker';
+
+interface DeviceManagerOptions extends DeviceServices {
+  dataDirectory: string;
+  cameras: Pick<CameraRegistry, 'createDriver'>;
+}
+
+function createOfflineStatus({
+  deviceId,
+  version,
+}: DeviceConfig): DeviceStatus {
+  return {
+    deviceId,
+    configVersion: version,
+    online: false,
+    batteryPct: null,
+    motion: false,
+    record: false,
+    recordingFailed: false,
+    objectDetectionAvailable: false,
+  };
+}
+
+/** Stores the desired configuration, and runs one worker for each device in it. */
+export class DeviceManager extends EventEmitter<{
+  status: [DeviceStatus[]];
+}> {
+  private readonly workers = new Map<string, DeviceWorker>();
+  private readonly updates = new PQueue({ concurrency: 1 });
+  private readonly configFile: JsonFile<DeviceConfig[]>;
+  private configs: DeviceConfig[] = [];
+
+  constructor(private readonly options: DeviceManagerOptions) {
+    super();
+    this.configFile = createJsonFile({
+      path: join(options.dataDirectory, 'config.json'),
+      version: 1,
+      schema: z.array(deviceConfigSchema),
+    });
+    options.spool.on('writableChange', () => this.reportStatus(this.configs));
+    options.detection.onAvailabilityChange(() =>
+      this.reportStatus(this.configs),
+    );
+  }
+
+  /** Resumes the last mode without waiting for the server. */
+  async restoreConfig(): Promise<void> {
+    const configs = await this.configFile.read().catch((error: unknown) => {
+      this.options.logger.error(
+        { err: error },
+        'Cannot read the stored config',
+      );
+    });
+    await this.reconcileWorkers(configs ?? []);
+  }
+
+  applyConfig(configs: DeviceConfig[]): Promise<void> {
+    return this.updates.add(async () => {
+      // A full disk must not prevent arming.
+      await this.configFile.write(configs).catch((error: unknown) => {
+        this.options.logger.error({ err: error }, 'Cannot store the config');
+      });
+      await this.reconcileWorkers(configs);
+    });
+  }
+
+  findWorker(deviceId: string): DeviceWorker | undefined {
+    return this.workers.get(deviceId);
+  }
+
+  close(): Promise<void> {
+    return this.updates.add(() => this.reconcileWorkers([]));
+  }
+
+  private async reconcileWorkers(configs: DeviceConfig[]): Promise<void> {
+    this.configs = configs;
+    for (const config of configs) {
+      const worker = this.workers.get(config.deviceId);
+      if (worker) {
+        worker.setConfig(config);
+      } else {
+        this.startWorker(config);
+      }
+    }
+    this.reportStatus(configs);
+
+    const removedWorkers = [...this.workers.values()].filter(
+      worker => !configs.some(({ deviceId }) => deviceId === worker.deviceId),
+    );
+    removedWorkers.forEach(({ deviceId }) => this.workers.delete(deviceId));
+    await Promise.all(removedWorkers.map(worker => worker.close()));
+  }
+
+  private startWorker(config: DeviceConfig): void {
+    const driver = this.options.cameras.createDriver(config.deviceId);
+    if (driver) {
+      const worker = new DeviceWorker(config, driver, this.options, () =>
+        this.reportStatus([config]),
+      );
+      this.workers.set(config.deviceId, worker);
+    }
+  }
+
+  private reportStatus(configs: DeviceConfig[]): void {
+    const statuses = configs.map(
+      config =>
+        this.workers.get(config.deviceId)?.getStatus() ??
+        createOfflineStatus(config),
+    );
+    this.emit('status', statuses);
+  }
+}
