@@ -1,1 +1,5 @@
-export const liveRoutes = {};
+export * from './controls';
+export * from './liveRoutes';
+export * from './playerConfig';
+export * from './relayProtocol';
+export * from './talkProtocol';
