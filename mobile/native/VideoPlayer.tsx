@@ -1,0 +1,102 @@
+import { SECOND_MS } from '@lintel/domain';
+import {
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { Platform } from 'react-native';
+import Video, {
+  type BufferConfig,
+  type OnVideoErrorData,
+  type ReactVideoSource,
+  type VideoRef,
+} from 'react-native-video';
+import type { VideoPlayerProps } from '../src/services';
+import {
+  activateAudioSession,
+  deactivateAudioSession,
+} from './audio/audioSession';
+
+// ExoPlayer's default start buffer is longer than the playlist's hold-back.
+const LIVE_BUFFER_CONFIG: BufferConfig = {
+  bufferForPlaybackMs: 300,
+  bufferForPlaybackAfterRebufferMs: 600,
+  live: { maxPlaybackSpeed: 1.1 },
+};
+
+function toPlaybackError({ error }: OnVideoErrorData): Error {
+  return new Error(
+    `Playback failed with code ${error.errorCode ?? error.code}.`,
+  );
+}
+
+function useLiveAudioSession(isLive: boolean): void {
+  useEffect(() => {
+    if (!isLive) {
+      return undefined;
+    }
+    // iOS rejects both calls during a phone call. The video then plays without sound.
+    activateAudioSession('listen').catch(() => {});
+    return () => {
+      deactivateAudioSession().catch(() => {});
+    };
+  }, [isLive]);
+}
+
+export function VideoPlayer({
+  ref,
+  uri,
+  kind,
+  paused,
+  muted,
+  startPositionSec = 0,
+  style,
+  ...handlers
+}: VideoPlayerProps): ReactElement {
+  const isLive = kind === 'live';
+  const videoRef = useRef<VideoRef>(null);
+  const [isFullscreen, setIsFullscreen] = useState(false);
+  const source = useMemo<ReactVideoSource>(
+    () =>
+      isLive
+        ? { uri, type: 'm3u8', bufferConfig: LIVE_BUFFER_CONFIG }
+        : { uri, startPosition: Math.round(startPositionSec * SECOND_MS) },
+    [uri, isLive, startPositionSec],
+  );
+
+  useLiveAudioSession(isLive);
+  useImperativeHandle(ref, () => ({
+    seekTo: positionSec => videoRef.current?.seek(positionSec),
+    enterFullscreen: () => videoRef.current?.setFullScreen(true),
+  }));
+
+  return (
+    <Video
+      ref={videoRef}
+      source={source}
+      style={style}
+      paused={paused}
+      muted={muted}
+      resizeMode="contain"
+      // iOS adds its own controls in full screen.
+      controls={isFullscreen && Platform.OS === 'android'}
+      ignoreSilentSwitch="ignore"
+      // The library would reset the category to playback as soon as the microphone changes it.
+      disableAudioSessionManagement={isLive}
+      // A permission prompt makes the app inactive, and a pause would leave the live edge.
+      playWhenInactive={isLive}
+      allowsExternalPlayback={false}
+      onLoad={({ duration }) => handlers.onLoad?.(duration)}
+      onReadyForDisplay={() => handlers.onFirstFrame?.()}
+      onProgress={({ currentTime }) => handlers.onProgress?.(currentTime)}
+      onBuffer={({ isBuffering }) => handlers.onBufferingChange?.(isBuffering)}
+      onEnd={() => handlers.onEnd?.()}
+      onError={event => handlers.onError(toPlaybackError(event))}
+      onFullscreenPlayerWillPresent={() => setIsFullscreen(true)}
+      onFullscreenPlayerDidDismiss={() => setIsFullscreen(false)}
+    />
+  );
+}
