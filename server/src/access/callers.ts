@@ -1,0 +1,30 @@
+import type { Role } from '@lintel/domain';
+
+export interface UserCaller {
+  sessionId: string;
+  userId: string;
+  email: string;
+  displayName: string;
+}
+
+/** An active member of the location that the request names. */
+export interface LocationCaller extends UserCaller {
+  locationId: string;
+  role: Role;
+  entitled: boolean;
+}
+
+export interface HubCaller {
+  hubId: string;
+}
+
+export interface CallerByAccess {
+  public: null;
+  signedUrl: null;
+  user: UserCaller;
+  member: LocationCaller;
+  owner: LocationCaller;
+  hub: HubCaller;
+  agent: never;
+  operator: never;
+}

@@ -1,0 +1,92 @@
+import { serverUrlSchema } from '@lintel/domain';
+import { z } from 'zod';
+
+const PORT_MESSAGE = 'Expected a port from 0 to 65535.';
+const portSchema = z.coerce.number(PORT_MESSAGE).int().min(0).max(65535);
+
+function createCommaListSchema(
+  item: z.ZodType<string, string>,
+): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform(list => list.split(/\s*,\s*/))
+    .pipe(z.array(item))
+    .default([]);
+}
+
+const configSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(
+      /^postgres(ql)?:\/\//,
+      'Expected postgres://user:password@host/database.',
+    ),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error: 'Expected smtps://user:password@host or smtp://host:port.',
+  }),
+  MAIL_FROM: z
+    .string()
+    .includes('@', 'Expected a sender such as Lintel <lintel@example.com>.'),
+  PUBLIC_URL: serverUrlSchema,
+  HOST: z.string().default('127.0.0.1'),
+  PORT: portSchema.default(8080),
+  INTERNAL_URL: z
+    .url({ protocol: /^https?$/, error: 'Expected http://host:port.' })
+    .optional(),
+  TRUSTED_PROXIES: createCommaListSchema(
+    z.union(
+      [z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+      'Expected IP addresses or CIDR ranges.',
+    ),
+  ),
+  METRICS_PORT: portSchema.optional(),
+  SECRET_KEY: z
+    .string()
+    .min(32, 'Expected at least 32 random characters: openssl rand -hex 32.'),
+  MEDIA_DIR: z.string().default('.data/media'),
+  TRIAL_DAYS: z.coerce.number().int().min(0).max(3650).default(30),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
+    .default('info'),
+  PASSKEY_ORIGINS: createCommaListSchema(serverUrlSchema),
+  IOS_APP_IDS: createCommaListSchema(z.string()),
+  ANDROID_PACKAGE: z.string().optional(),
+  ANDROID_CERT_FINGERPRINTS: createCommaListSchema(
+    z
+      .string()
+      .toUpperCase()
+      .regex(
+        /^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/,
+        'Expected SHA-256 fingerprints as keytool prints them.',
+      ),
+  ),
+});
+
+export type Config = z.infer<typeof configSchema>;
+
+/** Throws an error with one line for each missing or invalid setting. Values are never echoed. */
+export function parseConfig(
+  environment: Record<string, string | undefined>,
+): Config {
+  const settings = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [
+      name,
+      value?.trim() || undefined,
+    ]),
+  );
+  const result = configSchema.safeParse(settings);
+  if (result.success) {
+    return result.data;
+  }
+  const lines = result.error.issues.map(({ path, message }) => {
+    const name = String(path[0]);
+    return settings[name]
+      ? `${name} is invalid. ${message}`
+      : `${name} is not set.`;
+  });
+  throw new Error(lines.join('\n'));
+}

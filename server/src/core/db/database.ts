@@ -1,0 +1,88 @@
+import type pg from 'pg';
+import type { Sql } from 'sql-template-tag';
+import type { Bus, BusMessage, Publisher } from './bus';
+
+export interface Queryable {
+  query<Row = never>(statement: Sql): Promise<Row[]>;
+  queryOptional<Row>(statement: Sql): Promise<Row | null>;
+  /** Throws when the statement returns no row. */
+  queryOne<Row>(statement: Sql): Promise<Row>;
+}
+
+/** Its messages are published if and when it commits. */
+export interface Transaction extends Queryable, Publisher {}
+
+export interface Database extends Queryable {
+  /** `work` must use `tx` only: waiting for a second connection can exhaust the pool. */
+  runTransaction<Result>(
+    work: (tx: Transaction) => Promise<Result>,
+  ): Promise<Result>;
+}
+
+const statementNames = new Map<string, string>();
+
+/** Each distinct text is prepared once per connection, so pass lists as array parameters. */
+function getStatementName(text: string): string {
+  const name = statementNames.get(text) ?? `statement${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
+  async function query<Row>({ text, values }: Sql): Promise<Row[]> {
+    const result = await client.query({
+      name: getStatementName(text),
+      text,
+      values,
+    });
+    return result.rows as Row[];
+  }
+
+  async function queryOptional<Row>(statement: Sql): Promise<Row | null> {
+    const [row] = await query<Row>(statement);
+    return row ?? null;
+  }
+
+  async function queryOne<Row>(statement: Sql): Promise<Row> {
+    const [row] = await query<Row>(statement);
+    if (!row) {
+      throw new Error(`Expected one row from: ${statement.text}`);
+    }
+    return row;
+  }
+
+  return { query, queryOptional, queryOne };
+}
+
+export function createDatabase(pool: pg.Pool, bus: Bus): Database {
+  return {
+    ...createQueryable(pool),
+    async runTransaction(work) {
+      const client = await pool.connect();
+      const messages: BusMessage[] = [];
+      let isConnectionBroken = false;
+      try {
+        await client.query('BEGIN');
+        const result = await work({
+          ...createQueryable(client),
+          publish: (channel, payload) =>
+            messages.push({ channelName: channel.name, payload }),
+        });
+        // One round trip for the notifications and the commit.
+        const notifyStatements = messages.map(message =>
+          bus.buildNotifyStatement(message),
+        );
+        await client.query(`${notifyStatements.join('')}COMMIT`);
+        messages.forEach(message => bus.dispatchLocally(message));
+        return result;
+      } catch (error) {
+        await client.query('ROLLBACK').catch(() => {
+          isConnectionBroken = true;
+        });
+        throw error;
+      } finally {
+        client.release(isConnectionBroken);
+      }
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { Dashboard } from '@lintel/domain';
+import sql from 'sql-template-tag';
+import type { UserCaller } from '../access/callers';
+import { toJsonArray } from '../core/db/commonQueries';
+import type { Queryable } from '../core/db/database';
+import {
+  buildUserDevicesSelect,
+  type DeviceRow,
+} from '../devices/deviceQueries';
+import { buildLocationsSelect } from '../locations/locationQueries';
+import { buildInvitationsSelect } from '../members/memberQueries';
+
+export interface DashboardRow extends Pick<
+  Dashboard,
+  'locations' | 'invitations'
+> {
+  devices: DeviceRow[];
+}
+
+/** One statement, so that the mode and its confirmations come from the same snapshot. */
+export function selectDashboard(
+  db: Queryable,
+  { userId, email }: UserCaller,
+  now: Date,
+): Promise<DashboardRow> {
+  return db.queryOne(sql`
+    SELECT
+      ${toJsonArray(buildLocationsSelect(userId, now))} AS locations,
+      ${toJsonArray(buildUserDevicesSelect(userId, now))} AS devices,
+      ${toJsonArray(buildInvitationsSelect(email))} AS invitations`);
+}

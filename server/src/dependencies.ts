@@ -1,0 +1,14 @@
+import { systemClock } from './core/clock';
+import type { Config } from './core/config';
+import type { ServerDependencies } from './core/context';
+import { createLogger } from './core/logger';
+import { createSmtpMailer } from './core/mail';
+
+export function createDependencies(config: Config): ServerDependencies {
+  return {
+    config,
+    clock: systemClock,
+    logger: createLogger(config.LOG_LEVEL),
+    mailer: createSmtpMailer(config),
+  };
+}

@@ -1,0 +1,35 @@
+import { registerAccounts } from './accounts/accountRoutes';
+import { registerAppSocket } from './apps/appSocketRoutes';
+import { registerAuth } from './auth/authRoutes';
+import { registerDashboard } from './dashboard/dashboardRoutes';
+import { registerDevices } from './devices/deviceRoutes';
+import type { FeatureHost } from './featureHost';
+import { registerHistory } from './history/historyRoutes';
+import { registerHubSocket } from './hubs/hubSocketRoutes';
+import { registerLocations } from './locations/locationRoutes';
+import { registerMembers } from './members/memberRoutes';
+import { registerModes } from './modes/modeRoutes';
+import { registerProbes } from './operations/probeRoutes';
+import { registerPasskeys } from './passkeys/passkeyRoutes';
+import { registerPlans } from './plans/planRoutes';
+import { registerSchedules } from './schedules/scheduleRoutes';
+import { registerZones } from './zones/zoneRoutes';
+
+/** Express tries routes in order, so the most frequently called features come first. */
+export const FEATURES: ((host: FeatureHost) => void)[] = [
+  registerDashboard,
+  registerModes,
+  registerAuth,
+  registerPasskeys,
+  registerAccounts,
+  registerPlans,
+  registerLocations,
+  registerMembers,
+  registerDevices,
+  registerZones,
+  registerSchedules,
+  registerHistory,
+  registerHubSocket,
+  registerAppSocket,
+  registerProbes,
+];

@@ -1,0 +1,129 @@
+import { promisify } from 'node:util';
+import {
+  MAX_CLIP_CHUNK_BYTES,
+  MAX_IMAGE_BYTES,
+  type ParsedRouteRequest,
+  type Route,
+  type RouteResponse,
+} from '@lintel/domain';
+import express, { type IRouter, type Request, type Response } from 'express';
+import type { z } from 'zod';
+import { authorizeRequest } from '../access/accessService';
+import type { CallerByAccess } from '../access/callers';
+import type { Context } from '../core/context';
+import { ApiError, createNotFoundError } from '../core/errors';
+
+const MAX_JSON_BYTES = 64 * 1024;
+
+export type ApiRequest<R extends Route> = ParsedRouteRequest<R> & {
+  caller: CallerByAccess[R['access']];
+  binaryBody: R extends { binaryBody: string } ? Buffer : undefined;
+  request: Request;
+  /** Only a route with `binaryResponse` writes to this. */
+  response: Response;
+};
+
+export type HandleRoute = <R extends Route>(
+  route: R,
+  handler: (request: ApiRequest<R>) => Promise<RouteResponse<R>>,
+) => void;
+
+const readJsonBody = promisify(
+  express.json({ limit: MAX_JSON_BYTES, inflate: false }),
+);
+
+async function readBinaryBody(
+  request: Request,
+  response: Response,
+  type: string,
+): Promise<Buffer> {
+  const limit = type.startsWith('image/')
+    ? MAX_IMAGE_BYTES
+    : MAX_CLIP_CHUNK_BYTES;
+  requireDeclaredSizeWithin(request, limit);
+  await promisify(express.raw({ type, limit, inflate: false }))(
+    request,
+    response,
+  );
+  if (!Buffer.isBuffer(request.body) || request.body.length === 0) {
+    throw new ApiError(
+      'validation',
+      `Expected a body with Content-Type ${type}.`,
+    );
+  }
+  return request.body;
+}
+
+/** The body parsers enforce the same limit, but only answer after draining the body. */
+function requireDeclaredSizeWithin(request: Request, maxBytes: number): void {
+  if (Number(request.headers['content-length']) > maxBytes) {
+    throw new ApiError(
+      'tooLarge',
+      `The request body exceeds ${maxBytes} bytes.`,
+    );
+  }
+}
+
+function parseInput(schema: z.ZodType, input: unknown): unknown {
+  const result = schema.safeParse(input, {
+    error: issue =>
+      `The value of ${issue.path?.join('.') || 'the JSON body'} is missing or invalid.`,
+  });
+  const [issue] = result.error?.issues ?? [];
+  if (issue) {
+    throw new ApiError('validation', issue.message, {
+      field: issue.path.join('.') || undefined,
+    });
+  }
+  return result.data;
+}
+
+function parsePathParams(schema: z.ZodType, params: unknown): unknown {
+  const result = schema.safeParse(params);
+  if (!result.success) {
+    throw createNotFoundError('item');
+  }
+  return result.data;
+}
+
+/** Returns the function that binds a declared route to its handler, behind authorization and validation. */
+export function createRouteBinder(
+  context: Context,
+  router: IRouter,
+): HandleRoute {
+  return <R extends Route>(
+    route: R,
+    handler: (request: ApiRequest<R>) => Promise<unknown>,
+  ) => {
+    const method = route.method.toLowerCase() as Lowercase<Route['method']>;
+    const path = route.path.replace(/\{(\w+)\}/g, ':$1');
+
+    router[method](path, async (request, response) => {
+      if (route.body) {
+        requireDeclaredSizeWithin(request, MAX_JSON_BYTES);
+        await readJsonBody(request, response);
+      }
+      const caller = await authorizeRequest(context, route, request);
+      const result = await handler({
+        caller,
+        params: route.params && parsePathParams(route.params, request.params),
+        query: route.query && parseInput(route.query, request.query),
+        body: route.body && parseInput(route.body, request.body),
+        binaryBody:
+          route.binaryBody &&
+          (await readBinaryBody(request, response, route.binaryBody)),
+        request,
+        response,
+      } as ApiRequest<R>);
+
+      if (route.response) {
+        response
+          .status(route.status ?? 200)
+          .set('Cache-Control', 'no-store')
+          .json(result);
+      } else if (!route.binaryResponse) {
+        response.status(route.status ?? 204).end();
+      }
+    });
+  };
+}

@@ -1,0 +1,13 @@
+import type { Request } from 'express';
+import ipaddr from 'ipaddr.js';
+
+/** The rate-limit key of the client behind the trusted proxies. An IPv6 client controls a whole /64. */
+export function getClientAddress({ ip = '' }: Request): string {
+  if (!ipaddr.isValid(ip)) {
+    return 'unknown';
+  }
+  const address = ipaddr.process(ip);
+  return address instanceof ipaddr.IPv6
+    ? address.parts.slice(0, 4).join(':')
+    : address.toString();
+}
