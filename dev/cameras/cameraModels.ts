@@ -56,7 +56,7 @@ export const CAMERA_MODELS = {
   },
   amcrestFloodlight: {
     ...AMCREST,
-    model: 'ASH26-W',
+    model: 'Spotlight Camera',
     protocol: 'dahua',
     features: ['light', 'siren', 'talk'],
   },

@@ -20,19 +20,19 @@ function streamEvents(
     );
   };
   const writeRing = (): void => RING_EVENTS.forEach(writePart);
-  const endStream = (): void => void response.end();
   const heartbeatMs = Number(request.query.heartbeat ?? 60) * 1000;
   const heartbeat = setInterval(() => writePart('Heartbeat'), heartbeatMs);
-
-  response.type('multipart/x-mixed-replace; boundary=myboundary');
-  response.flushHeaders();
-  events.on('ring', writeRing).on('forgetSubscriptions', endStream);
-  state.eventSubscriptionCount++;
-  response.on('close', () => {
+  const endStream = (): void => {
     clearInterval(heartbeat);
     events.off('ring', writeRing).off('forgetSubscriptions', endStream);
     state.eventSubscriptionCount--;
-  });
+    response.off('close', endStream).end();
+  };
+
+  response.type('multipart/x-mixed-replace; boundary=myboundary');
+  response.on('close', endStream).flushHeaders();
+  events.on('ring', writeRing).on('forgetSubscriptions', endStream);
+  state.eventSubscriptionCount++;
 }
 
 function controlOutputs(

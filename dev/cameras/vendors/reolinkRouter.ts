@@ -44,6 +44,10 @@ export function createReolinkRouter(camera: CameraContext): Router {
     if (!tokens.has(token)) {
       return buildFailure(-6, 'please login first');
     }
+    if (cmd === 'Logout') {
+      tokens.delete(token);
+      return buildSuccess();
+    }
     if (cmd === 'GetAbility') {
       const abilities = {
         battery: { permit: 4, ver: Number(hasFeature('battery')) },

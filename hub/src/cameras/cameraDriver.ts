@@ -2,11 +2,6 @@ import type { Capabilities } from '@lintel/domain';
 
 export const TALK_SAMPLE_RATE_HZ = 8000;
 
-/** A failure whose message is written for the user and holds no credentials. */
-export class CameraError extends Error {
-  override name = 'CameraError';
-}
-
 export interface CameraListener {
   onRing(): void;
   onBatteryLevel(batteryPct: number): void;

@@ -1,18 +1,13 @@
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { z } from 'zod';
+import { createJsonFile } from '../storage/jsonFile';
 import {
   type CameraConnection,
   cameraConnectionSchema,
 } from './cameraConnection';
 import type { CameraDriver } from './cameraDriver';
 import { createCameraDriver } from './createCameraDriver';
-import { readSecretFile, writeSecretFile } from './secretFile';
-
-const camerasFileSchema = z.object({
-  version: z.literal(1),
-  connections: z.record(z.string(), cameraConnectionSchema),
-});
 
 /** The hub's camera connections, by device id. */
 export interface CameraRegistry {
@@ -24,23 +19,23 @@ export interface CameraRegistry {
   retainConnections(deviceIds: string[]): Promise<void>;
 }
 
+export function getCamerasPath(dataDirectory: string): string {
+  return join(dataDirectory, 'cameras.json');
+}
+
 export async function openCameraRegistry(
   dataDirectory: string,
   logger: Logger,
 ): Promise<CameraRegistry> {
-  const path = join(dataDirectory, 'cameras.json');
-  const stored = await readSecretFile(path, camerasFileSchema);
-  const connections = new Map(Object.entries(stored?.connections ?? {}));
+  const file = createJsonFile({
+    path: getCamerasPath(dataDirectory),
+    version: 1,
+    schema: z.record(z.string(), cameraConnectionSchema),
+  });
+  const connections = new Map(Object.entries((await file.read()) ?? {}));
   // A connection is saved before the server creates its device, so a config
   // that was sent between the two steps must not delete it.
   const unlistedDeviceIds = new Set<string>();
-
-  function writeConnections(): Promise<void> {
-    return writeSecretFile(path, {
-      version: 1,
-      connections: Object.fromEntries(connections),
-    });
-  }
 
   return {
     createDriver(deviceId) {
@@ -57,7 +52,7 @@ export async function openCameraRegistry(
         unlistedDeviceIds.add(deviceId);
       }
       connections.set(deviceId, connection);
-      await writeConnections();
+      await file.write(Object.fromEntries(connections));
     },
 
     async retainConnections(deviceIds) {
@@ -67,7 +62,7 @@ export async function openCameraRegistry(
       );
       if (removedIds.length > 0) {
         removedIds.forEach(deviceId => connections.delete(deviceId));
-        await writeConnections();
+        await file.write(Object.fromEntries(connections));
       }
     },
   };

@@ -1,25 +1,58 @@
 import type { Logger } from 'pino';
 import type { CameraConnection } from './cameraConnection';
-import { type CameraDriver, CameraError } from './cameraDriver';
+import type { CameraDriver } from './cameraDriver';
+import { CameraError } from './cameraError';
 import { addCredentialsToUrl, redactCredentials } from './credentials';
+import { type EventWatcher, startEventWatchers } from './eventWatcher';
+import { createOnvifRingWatcher } from './onvif/ringSubscription';
+import { openBackchannel } from './rtsp/backchannel';
+import type { VendorApi } from './vendors/vendorApi';
+import { createVendorApi } from './vendors/vendors';
 
-function rejectUnsupported(feature: string): Promise<never> {
-  return Promise.reject(new CameraError(`This camera has no ${feature}.`));
+function rejectControl(): Promise<never> {
+  return Promise.reject(new CameraError('unsupportedControl'));
 }
 
+function listEventWatchers(
+  connection: CameraConnection,
+  vendorApi: VendorApi | null,
+): EventWatcher[] {
+  const { features, onvifUrl } = connection;
+  const watchers: EventWatcher[] = [];
+  if (features.ring && onvifUrl) {
+    watchers.push(
+      vendorApi?.watchRings ?? createOnvifRingWatcher(onvifUrl, connection),
+    );
+  }
+  if (features.battery && vendorApi?.watchBattery) {
+    watchers.push(vendorApi.watchBattery);
+  }
+  return watchers;
+}
+
+/** Combines the protocols that the probe found: RTSP, then ONVIF, then the manufacturer's own. */
 export function createCameraDriver(
   connection: CameraConnection,
-  _logger: Logger,
+  logger: Logger,
 ): CameraDriver {
   const { mainStreamUrl, subStreamUrl } = connection;
+  const { talk, siren, light } = connection.features;
+  const vendorApi =
+    connection.vendorApi && createVendorApi(connection.vendorApi, connection);
+  const watchers = listEventWatchers(connection, vendorApi);
+
   return {
     mainStreamUrl: addCredentialsToUrl(mainStreamUrl, connection),
     subStreamUrl: subStreamUrl && addCredentialsToUrl(subStreamUrl, connection),
-    capabilities: { talk: false, siren: false, light: false },
+    capabilities: { talk, siren, light },
     redactCredentials: text => redactCredentials(text, connection),
-    subscribeToEvents: () => ({ close: () => Promise.resolve() }),
-    setSiren: () => rejectUnsupported('siren'),
-    setLight: () => rejectUnsupported('light'),
-    openTalkChannel: () => rejectUnsupported('speaker'),
+    subscribeToEvents: listener =>
+      startEventWatchers(watchers, listener, logger),
+    setSiren: on =>
+      siren && vendorApi ? vendorApi.setSiren(on) : rejectControl(),
+    setLight: on =>
+      light && vendorApi ? vendorApi.setLight(on) : rejectControl(),
+    openTalkChannel: () =>
+      talk ? openBackchannel(mainStreamUrl, connection) : rejectControl(),
   };
 }

@@ -1,0 +1,103 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { z } from 'zod';
+import type { Credentials } from '../credentials';
+import type { EventWatcher } from '../eventWatcher';
+import { createOnvifClient, type OnvifClient } from './onvifClient';
+import { createXmlListSchema } from './xmlList';
+
+/** ONVIF defines no doorbell topic. Reolink's is `RuleEngine/MyRuleDetector/Visitor`. */
+export const RING_TOPIC_PATTERN = /\b(Visitor|DoorBell)\b/i;
+
+/** The library asks the camera to answer a pull within 60 s, and for a subscription of 120 s. */
+const PULL_TIMEOUT_MS = 65_000;
+const RENEW_INTERVAL_MS = 30_000;
+/** Some cameras answer an empty pull at once. */
+const MIN_PULL_INTERVAL_MS = 100;
+const UNSUBSCRIBE_TIMEOUT_MS = 1000;
+
+const ringNotificationSchema = z.object({
+  topic: z
+    .union([z.string(), z.object({ _: z.string() }).transform(({ _ }) => _)])
+    .pipe(z.string().regex(RING_TOPIC_PATTERN)),
+  message: z.object({
+    message: z.object({
+      $: z.object({ PropertyOperation: z.string().optional() }),
+      data: z.object({
+        simpleItem: createXmlListSchema(
+          z.object({ $: z.object({ Value: z.unknown() }) }),
+        ),
+      }),
+    }),
+  }),
+});
+
+const pullResponseSchema = z.object({
+  notificationMessage: createXmlListSchema(z.unknown()),
+});
+
+export function isRingNotification(notification: unknown): boolean {
+  const message =
+    ringNotificationSchema.safeParse(notification).data?.message.message;
+  // `Initialized` repeats the current state to every new subscription.
+  if (!message || message.$.PropertyOperation === 'Initialized') {
+    return false;
+  }
+  return message.data.simpleItem.some(
+    ({ $: { Value } }) => Value === true || Value === 1,
+  );
+}
+
+async function pullRings(
+  client: OnvifClient,
+  onRing: () => void,
+  signal: AbortSignal,
+): Promise<void> {
+  let renewedAtMs = performance.now();
+  while (!signal.aborted) {
+    const { notificationMessage } = await client.callOperation(
+      camera => camera.pullMessages({ messageLimit: 50 }),
+      pullResponseSchema,
+      { timeoutMs: PULL_TIMEOUT_MS, signal },
+    );
+    if (notificationMessage.some(isRingNotification)) {
+      onRing();
+    }
+    if (performance.now() - renewedAtMs > RENEW_INTERVAL_MS) {
+      // Renew is optional in ONVIF. If the subscription has expired, the next pull fails.
+      await client
+        .callOperation(camera => camera.renew(), z.unknown(), { signal })
+        .catch(() => undefined);
+      renewedAtMs = performance.now();
+    }
+    await sleep(MIN_PULL_INTERVAL_MS, undefined, { signal });
+  }
+}
+
+/** Watches a PullPoint subscription for presses of the doorbell button. */
+export function createOnvifRingWatcher(
+  deviceUrl: string,
+  credentials: Credentials,
+): EventWatcher {
+  return async (listener, signal) => {
+    const client = createOnvifClient(deviceUrl, credentials);
+    await client.callOperation(
+      async camera => {
+        // `connect` reads the camera's clock, on which WS-Security timestamps are then based.
+        await camera.connect();
+        await camera.createPullPointSubscription();
+      },
+      z.unknown(),
+      { signal },
+    );
+    try {
+      await pullRings(client, () => listener.onRing(), signal);
+    } finally {
+      // Cameras allow few subscriptions. One that cannot be ended here expires by itself.
+      await client
+        .callOperation(camera => camera.unsubscribe(), z.unknown(), {
+          timeoutMs: UNSUBSCRIBE_TIMEOUT_MS,
+        })
+        .catch(() => undefined);
+    }
+  };
+}

@@ -1,0 +1,113 @@
+import alawmulaw from 'alawmulaw';
+import type { TalkChannel } from '../cameraDriver';
+import { CameraError } from '../cameraError';
+import type { Credentials } from '../credentials';
+import { createRtpPacketizer, type RtpPacketizer } from './rtpPacketizer';
+import { RtspClient } from './rtspClient';
+import { getHeader } from './rtspMessage';
+import { describeStream, type TrackFormat } from './streamTracks';
+
+export const BACKCHANNEL_HEADERS = {
+  Require: 'www.onvif.org/ver20/backchannel',
+};
+
+const MAX_PACKET_SAMPLES = 160;
+/** Cameras end a session after 30 to 60 s without a request. */
+const KEEPALIVE_INTERVAL_MS = 15_000;
+
+/** In order of preference. */
+const TALK_CODECS = [
+  { encoding: 'PCMU/8000', encode: alawmulaw.mulaw.encode },
+  { encoding: 'PCMA/8000', encode: alawmulaw.alaw.encode },
+];
+
+interface BackchannelFormat extends TrackFormat {
+  encode(samples: Int16Array): Uint8Array;
+}
+
+export function findBackchannelFormat(
+  formats: TrackFormat[],
+): BackchannelFormat | undefined {
+  const sendOnly = formats.filter(format => format.direction === 'sendonly');
+  // A server that marks its video `sendonly` describes its own direction, not the client's.
+  if (sendOnly.some(format => format.mediaType === 'video')) {
+    return undefined;
+  }
+  return TALK_CODECS.flatMap(({ encoding, encode }) =>
+    sendOnly
+      .filter(format => format.encoding === encoding)
+      .map(format => ({ ...format, encode })),
+  )[0];
+}
+
+function createSampleWriter(
+  client: RtspClient,
+  format: BackchannelFormat,
+  packetize: RtpPacketizer,
+): TalkChannel['writeSamples'] {
+  let timestamp = 0;
+  return samples => {
+    for (let start = 0; start < samples.length; start += MAX_PACKET_SAMPLES) {
+      const block = samples.subarray(start, start + MAX_PACKET_SAMPLES);
+      client.sendPacket(
+        packetize(format.encode(block), timestamp, timestamp === 0),
+      );
+      timestamp += block.length;
+    }
+  };
+}
+
+async function startSession(
+  client: RtspClient,
+  url: string,
+): Promise<TalkChannel> {
+  const stream = await describeStream(client, url, BACKCHANNEL_HEADERS);
+  const format = findBackchannelFormat(stream.formats);
+  if (!format) {
+    throw new CameraError('unsupportedControl', 'No G.711 backchannel');
+  }
+  const setup = await client.sendRequest('SETUP', format.controlUrl, {
+    ...BACKCHANNEL_HEADERS,
+    Transport: 'RTP/AVP/TCP;unicast;interleaved=0-1',
+  });
+  // The camera may assign other channels than the requested ones.
+  const [, channel = 0] =
+    /interleaved=(\d+)/.exec(getHeader(setup, 'transport') ?? '') ?? [];
+  const packetize = createRtpPacketizer(Number(channel), format.payloadType);
+  const sendSessionRequest = (method: string): Promise<unknown> =>
+    client.sendRequest(method, stream.sessionUrl, {
+      ...BACKCHANNEL_HEADERS,
+      Session: getHeader(setup, 'session')?.split(';')[0],
+    });
+
+  await sendSessionRequest('PLAY');
+  const keepalive = setInterval(() => {
+    sendSessionRequest('OPTIONS').catch(() => client.close());
+  }, KEEPALIVE_INTERVAL_MS);
+  const closed = client.closed.then(() => clearInterval(keepalive));
+
+  return {
+    writeSamples: createSampleWriter(client, format, packetize),
+    closed,
+    async close() {
+      // Closing the socket also ends the session, so a failed TEARDOWN is harmless.
+      await sendSessionRequest('TEARDOWN').catch(() => undefined);
+      client.close();
+      await closed;
+    },
+  };
+}
+
+/** Opens the audio backchannel of the ONVIF Streaming Specification, section 5.3. */
+export async function openBackchannel(
+  url: string,
+  credentials: Credentials,
+): Promise<TalkChannel> {
+  const client = new RtspClient(url, credentials);
+  try {
+    return await startSession(client, url);
+  } catch (error) {
+    client.close();
+    throw error;
+  }
+}
