@@ -28,9 +28,9 @@ export async function analyzeFrames(
       totals.inferences++;
       return detector.detectObjects(image);
     },
-    classifyObject(image) {
+    classifyPackage(image) {
       totals.inferences++;
-      return detector.classifyObject(image);
+      return detector.classifyPackage(image);
     },
   };
   const analyzer = new SceneAnalyzer();

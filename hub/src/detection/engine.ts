@@ -1,12 +1,11 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import { MINUTE_MS, SECOND_MS } from '@lintel/domain';
 import type { Logger } from 'pino';
+import { waitBeforeRetry } from '../backoff';
 import type { Detector } from './inference/detector';
 import { LivePipeline } from './livePipeline';
 import type { DetectionEngine } from './types';
 
-const FIRST_RETRY_DELAY_MS = SECOND_MS;
-const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
+const RETRY_POLICY = { initialDelayMs: SECOND_MS, maxDelayMs: 15 * MINUTE_MS };
 
 interface EngineOptions {
   /** Called again, with exponential backoff, whenever it rejects or its detector stops. */
@@ -46,20 +45,18 @@ export function startDetectionEngine({
   let loading = attemptLoad();
 
   async function superviseDetector(): Promise<void> {
-    let retryDelayMs = FIRST_RETRY_DELAY_MS;
-    for (;;) {
+    for (let failureCount = 0; ; failureCount++) {
       await loading;
       if (detector) {
         await detector.closed;
         setDetector(null);
-        retryDelayMs = FIRST_RETRY_DELAY_MS;
+        failureCount = 0;
       }
-      await delay(retryDelayMs, null, { signal }).catch(() => {});
+      await waitBeforeRetry(failureCount, RETRY_POLICY, signal);
       if (signal.aborted) {
         return;
       }
       logger.info('Loading the object detector again');
-      retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       loading = attemptLoad();
     }
   }

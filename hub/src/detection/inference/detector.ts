@@ -1,4 +1,3 @@
-import type { ObjectLabel } from '@lintel/domain';
 import type { Box } from '../box';
 import type { RgbImage } from '../frames/frame';
 
@@ -17,8 +16,8 @@ export interface Detection {
 /** Requests are answered in the order of their arrival. */
 export interface Detector {
   detectObjects(image: RgbImage): Promise<Detection[]>;
-  /** The probability of each label for the one object that fills `image`. */
-  classifyObject(image: RgbImage): Promise<Record<ObjectLabel, number>>;
+  /** The probability that the object that fills `image` is a package. */
+  classifyPackage(image: RgbImage): Promise<number>;
   /** Resolves when the detector has stopped, whether by `close` or by a fault. */
   readonly closed: Promise<void>;
   close(): Promise<void>;

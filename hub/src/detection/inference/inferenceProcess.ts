@@ -2,13 +2,13 @@
 import { on } from 'node:events';
 import sharp from 'sharp';
 import type { RgbImage } from '../frames/frame';
-import { classifyLogits } from './classification';
+import { scorePackage } from './packageHead';
 import { loadOnnxModel } from './onnxModel';
 import { runShuffleNet } from './shuffleNet';
 import { runYolox } from './yolox';
 
 export interface InferenceRequest {
-  method: 'detectObjects' | 'classifyObject';
+  method: 'detectObjects' | 'classifyPackage';
   image: RgbImage;
 }
 
@@ -28,6 +28,6 @@ for await (const [{ method, image }] of messages) {
   process.send?.(
     method === 'detectObjects'
       ? await runYolox(detectorModel, image)
-      : classifyLogits(await runShuffleNet(classifierModel, image)),
+      : scorePackage(await runShuffleNet(classifierModel, image)),
   );
 }

@@ -82,7 +82,7 @@ export async function loadModelDetector(
   await receiveResponse<'ready'>();
   return {
     detectObjects: image => sendRequest({ method: 'detectObjects', image }),
-    classifyObject: image => sendRequest({ method: 'classifyObject', image }),
+    classifyPackage: image => sendRequest({ method: 'classifyPackage', image }),
     closed,
     close() {
       child.kill('SIGKILL');

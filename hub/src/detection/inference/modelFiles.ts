@@ -1,7 +1,8 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { MINUTE_MS } from '@lintel/domain';
+import { writePrivateFile } from '../../storage/privateFile';
 
 export interface ModelFile {
   name: string;
@@ -34,14 +35,14 @@ export const CLASSIFIER_MODEL: ModelFile = {
 
 const DOWNLOAD_TIMEOUT_MS = 5 * MINUTE_MS;
 
-function computeSha256(content: Uint8Array): string {
+function computeSha256(content: Buffer): string {
   return createHash('sha256').update(content).digest('hex');
 }
 
 async function downloadModel(
   model: ModelFile,
   { modelBaseUrl = model.publisherBaseUrl, signal }: ModelSource,
-): Promise<Uint8Array> {
+): Promise<Buffer> {
   const url = `${modelBaseUrl.replace(/\/$/, '')}/${model.name}`;
   const timeout = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
   const response = await fetch(url, {
@@ -52,7 +53,7 @@ async function downloadModel(
   if (!response.ok) {
     throw new Error(`${url} answered with status ${response.status}`);
   }
-  const content = new Uint8Array(await response.arrayBuffer());
+  const content = Buffer.from(await response.arrayBuffer());
   const sha256 = computeSha256(content);
   if (sha256 !== model.sha256) {
     throw new Error(`${url} has SHA-256 ${sha256}, expected ${model.sha256}`);
@@ -77,9 +78,6 @@ export async function ensureModelFile(
       { cause: error.cause },
     );
   });
-  const temporaryPath = `${path}.${randomUUID()}.partial`;
-  await mkdir(source.modelDirectory, { recursive: true });
-  await writeFile(temporaryPath, content);
-  await rename(temporaryPath, path);
+  await writePrivateFile(path, content);
   return path;
 }

@@ -107,8 +107,8 @@ export class InspectionPlanner {
     const region = fitSquare(
       best.box,
       Math.max(
-        2.2 * getLongSide(best.box),
-        80,
+        3 * getLongSide(best.box),
+        160,
         Math.max(frame.width, frame.height) / 6,
       ),
       frame,
