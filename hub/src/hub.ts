@@ -6,6 +6,9 @@ import type { HubClock } from './clock';
 import type { DetectionEngine } from './detection';
 import { DeviceManager } from './devices/deviceManager';
 import { startSnapshotUploads } from './devices/snapshotUploads';
+import { registerControlCommands } from './live/controlCommands';
+import { registerStreamCommands } from './live/streamCommands';
+import { registerTalkCommands } from './live/talkCommands';
 import { loadHubIdentity } from './pairing/hubIdentity';
 import { EventClock } from './recording/eventClock';
 import { Spool } from './spool/spool';
@@ -76,12 +79,16 @@ export async function startHub(dependencies: HubDependencies): Promise<Hub> {
     signal,
   });
   startSnapshotUploads(devices, uplink, mediaClient, signal);
+  registerStreamCommands({ commands, devices, uplink, credentials });
+  registerControlCommands(commands, devices);
+  const closeTalkChannels = registerTalkCommands(commands, devices);
   const uplinkClosed = uplink.run(signal);
 
   return {
     async close() {
       controller.abort();
       await uplinkClosed;
+      await closeTalkChannels();
       await devices.close();
       await spool.close();
     },

@@ -6,6 +6,8 @@ import { registerDevices } from './devices/deviceRoutes';
 import type { FeatureHost } from './featureHost';
 import { registerHistory } from './history/historyRoutes';
 import { registerHubSocket } from './hubs/hubSocketRoutes';
+import { registerCameraControls } from './live/controlRoutes';
+import { registerLiveVideo } from './live/liveRoutes';
 import { registerLocations } from './locations/locationRoutes';
 import { registerMembers } from './members/memberRoutes';
 import { registerModes } from './modes/modeRoutes';
@@ -17,6 +19,7 @@ import { registerZones } from './zones/zoneRoutes';
 
 /** Express tries routes in order, so the most frequently called features come first. */
 export const FEATURES: ((host: FeatureHost) => void)[] = [
+  registerLiveVideo,
   registerDashboard,
   registerModes,
   registerAuth,
@@ -26,6 +29,7 @@ export const FEATURES: ((host: FeatureHost) => void)[] = [
   registerLocations,
   registerMembers,
   registerDevices,
+  registerCameraControls,
   registerZones,
   registerSchedules,
   registerHistory,

@@ -12,6 +12,8 @@ export const PART_ID_BYTES = 4;
 export const MAX_RELAY_MESSAGE_BYTES = 8 * 1024 * 1024;
 export const MAX_LIVE_STREAMS_PER_HUB = 16;
 
+/** How far behind the live edge a player stays; Apple's players require three parts. */
+export const HOLD_BACK_PART_COUNT = 3;
 /** Complete segments in a playlist; Apple's players require six. */
 export const LIVE_SEGMENT_COUNT = 6;
 /** A player can still request a segment shortly after it has left the playlist. */
@@ -33,7 +35,6 @@ const livePartSchema = z.object({
   segmentNumber: z.uint32(),
   durationSec: z.number().positive().max(60),
   isIndependent: z.boolean(),
-  endsSegment: z.boolean(),
 });
 export type LivePart = z.infer<typeof livePartSchema>;
 
@@ -47,8 +48,9 @@ const streamDescriptionSchema = z.object({
   peakBitsPerSec: z.int32().positive(),
   partTargetSec: z.number().positive().max(60),
   initSegment: z.base64().max(64 * 1024),
-  /** The buffered parts. Only the latest ones' bytes follow unrequested. */
   parts: z.array(livePartSchema).min(1).max(MAX_RETAINED_PART_COUNT),
+  /** The bytes of this part and of all later ones follow. Earlier ones are sent on request. */
+  firstPushedPartId: z.uint32(),
 });
 export type StreamDescription = z.infer<typeof streamDescriptionSchema>;
 

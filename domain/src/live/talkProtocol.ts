@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../api/primitives';
+import { defineHubCommand } from '../sockets/hubCommand';
 
 /**
  * One connection for each press of the talk button. The app sends a TalkRequest, waits
@@ -35,3 +36,26 @@ export function encodeTalkAudio(samples: Float32Array): ArrayBuffer {
   });
   return view.buffer;
 }
+
+const talkParamsSchema = z.object({ deviceId: idSchema, talkId: idSchema });
+
+export const startTalkCommand = defineHubCommand({
+  name: 'startTalk',
+  params: talkParamsSchema,
+  result: z.null(),
+  timeoutMs: 7000,
+});
+
+export const writeTalkAudioCommand = defineHubCommand({
+  name: 'writeTalkAudio',
+  params: talkParamsSchema.extend({ pcm: z.base64() }),
+  result: z.null(),
+  timeoutMs: 3000,
+});
+
+export const stopTalkCommand = defineHubCommand({
+  name: 'stopTalk',
+  params: talkParamsSchema,
+  result: z.null(),
+  timeoutMs: 7000,
+});

@@ -28,14 +28,24 @@ export function createFrameAssembler({
   let audioDeadlineMs = 0;
   let timeline: Timeline | null = null;
 
+  function startTimeline(nowMs: number): Timeline | null {
+    const [first, second] = pendingVideo;
+    const awaitsAudio = expectsAudio && !audioMoov && nowMs < audioDeadlineMs;
+    if (!videoMoov || !first || !second || awaitsAudio) {
+      return null;
+    }
+    // FFmpeg's RTSP demuxer gives the first frame no timestamp.
+    first.duration = second.duration;
+    return getTimeline(createStreamFormat(videoMoov, audioMoov));
+  }
+
   function flushVideo(): void {
     const nowMs = performance.now();
-    if (!videoMoov || (expectsAudio && !audioMoov && nowMs < audioDeadlineMs)) {
-      return;
-    }
-    timeline ??= getTimeline(createStreamFormat(videoMoov, audioMoov));
-    for (const sample of pendingVideo.splice(0)) {
-      onFrame(timeline.addVideo(sample, nowMs));
+    timeline ??= startTimeline(nowMs);
+    if (timeline) {
+      for (const sample of pendingVideo.splice(0)) {
+        onFrame(timeline.addVideo(sample, nowMs));
+      }
     }
   }
 

@@ -9,6 +9,7 @@ import PQueue from 'p-queue';
 import { z } from 'zod';
 import type { CameraRegistry } from '../cameras/cameraRegistry';
 import { createJsonFile, type JsonFile } from '../storage/jsonFile';
+import { CommandError } from '../uplink/commandRegistry';
 import { DeviceWorker, type DeviceServices } from './deviceWorker';
 
 interface DeviceManagerOptions extends DeviceServices {
@@ -39,6 +40,7 @@ export class DeviceManager extends EventEmitter<{
   private readonly workers = new Map<string, DeviceWorker>();
   private readonly updates = new PQueue({ concurrency: 1 });
   private readonly configFile: JsonFile<DeviceConfig[]>;
+  private readonly unsubscribeFromDetection: () => void;
   private configs: DeviceConfig[] = [];
 
   constructor(private readonly options: DeviceManagerOptions) {
@@ -49,7 +51,7 @@ export class DeviceManager extends EventEmitter<{
       schema: z.array(deviceConfigSchema),
     });
     options.spool.on('writableChange', () => this.reportStatus(this.configs));
-    options.detection.onAvailabilityChange(() =>
+    this.unsubscribeFromDetection = options.detection.onAvailabilityChange(() =>
       this.reportStatus(this.configs),
     );
   }
@@ -79,7 +81,26 @@ export class DeviceManager extends EventEmitter<{
     return this.workers.get(deviceId);
   }
 
+  requireWorker(deviceId: string): DeviceWorker {
+    const worker = this.findWorker(deviceId);
+    if (!worker) {
+      throw new CommandError(
+        'The hub does not know this camera. Remove it and add it again.',
+      );
+    }
+    return worker;
+  }
+
+  requireOnlineWorker(deviceId: string): DeviceWorker {
+    const worker = this.requireWorker(deviceId);
+    if (!worker.getStatus().online) {
+      throw new CommandError('The camera is offline.');
+    }
+    return worker;
+  }
+
   close(): Promise<void> {
+    this.unsubscribeFromDetection();
     return this.updates.add(() => this.reconcileWorkers([]));
   }
 

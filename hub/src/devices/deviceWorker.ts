@@ -5,6 +5,7 @@ import { analyzeStream } from '../capture/analyzeStream';
 import { captureStream } from '../capture/captureStream';
 import { FrameBuffer } from '../capture/frameBuffer';
 import type { CameraPipeline, DetectionEngine } from '../detection';
+import { DeviceControls } from '../live/deviceControls';
 import type { EventClock } from '../recording/eventClock';
 import { EventRecorder } from '../recording/eventRecorder';
 import type { Spool } from '../spool/spool';
@@ -22,6 +23,7 @@ export class DeviceWorker {
   readonly deviceId: string;
   readonly frames = new FrameBuffer();
   readonly logger: Logger;
+  readonly controls: DeviceControls;
   private readonly controller = new AbortController();
   /** Aborts when the worker closes. */
   readonly signal = this.controller.signal;
@@ -40,6 +42,7 @@ export class DeviceWorker {
   ) {
     this.deviceId = config.deviceId;
     this.logger = services.logger.child({ deviceId: this.deviceId });
+    this.controls = new DeviceControls(driver, this.logger);
     this.health = new StreamHealth(onStatusChange);
     this.recorder = new EventRecorder({
       deviceId: this.deviceId,
@@ -94,7 +97,11 @@ export class DeviceWorker {
   async close(): Promise<void> {
     this.controller.abort();
     this.health.close();
-    await Promise.all([...this.streams, this.subscription.close()]);
+    await Promise.all([
+      ...this.streams,
+      this.subscription.close(),
+      this.controls.close(),
+    ]);
     this.recorder.endEvent();
   }
 

@@ -1,12 +1,20 @@
-import {
-  BoxParser,
-  type AudioSampleEntry,
-  type VisualSampleEntry,
-} from 'mp4box';
+import { BoxParser, type VisualSampleEntry } from 'mp4box';
 import { parseBox, serializeBox } from './boxes';
 import { AUDIO_TRACK_ID, type AudioFormat, type StreamFormat } from './types';
 
 type MovieBox = InstanceType<typeof BoxParser.box.moov>;
+type AacSampleEntry = InstanceType<typeof BoxParser.sampleEntry.mp4a>;
+
+const DECODER_CONFIG_TAG = 4;
+const DECODER_SPECIFIC_INFO_TAG = 5;
+
+/** Reads the AudioSpecificConfig, because FFmpeg 5 writes 2 in the sample entry even for mono. */
+function getChannelCount(entry: AacSampleEntry): number {
+  const config = entry.esds.esd
+    ?.findDescriptor(DECODER_CONFIG_TAG)
+    ?.findDescriptor(DECODER_SPECIFIC_INFO_TAG)?.data;
+  return ((config?.[1] ?? 0) >> 3) & 0xf;
+}
 
 function createFileTypeBox(): Buffer {
   return serializeBox(
@@ -31,11 +39,11 @@ function addAudioTrack(moov: MovieBox, audioMoov: Buffer): AudioFormat | null {
   moov.boxes?.splice(moov.boxes.indexOf(moov.mvex), 0, trak);
   moov.mvex.addBox(trex);
 
-  const entry = trak.mdia.minf.stbl.stsd.entries[0] as AudioSampleEntry;
+  const entry = trak.mdia.minf.stbl.stsd.entries[0] as AacSampleEntry;
   return {
     codec: entry.getCodec(),
     sampleRate: trak.mdia.mdhd.timescale,
-    channelCount: entry.getChannelCount(),
+    channelCount: getChannelCount(entry),
   };
 }
 
