@@ -1,3 +1,4 @@
+import { createUpgradeRequestBilling } from '../../mobile/native/billing';
 import { createSocketPushChannel } from '../../mobile/native/push/socketPushChannel';
 import type { AppServices, CrashReporter } from '../../mobile/src/services';
 import { createBannerPresenter } from './adapters/bannerPresenter';
@@ -34,11 +35,7 @@ export function createBrowserServices(
     storage,
     network: networkMonitor,
     push: createSocketPushChannel({ presenter, storage, crashReporter }),
-    createBilling: client => ({
-      getTier: async () => (await client.getSubscription()).tier,
-      purchase: async () => void (await client.requestUpgrade()),
-      cancel: async () => void (await client.cancelSubscription()),
-    }),
+    createBilling: createUpgradeRequestBilling,
     permissions,
     passkeys: passkeyProvider,
     mediaFiles,

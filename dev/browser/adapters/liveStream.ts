@@ -1,3 +1,5 @@
+import { LIVE_HLS_CONFIG } from '@lintel/domain';
+
 /** Plays an HLS playlist in `video`. Returns the function that detaches it. */
 export function attachLiveStream(
   video: HTMLVideoElement,
@@ -6,8 +8,7 @@ export function attachLiveStream(
 ): () => void {
   // Loaded on demand, so that the app's start does not include a library that phones lack.
   const player = import('hls.js').then(({ default: Hls }) => {
-    // A rate above 1 lets playback catch up with the live edge.
-    const hls = new Hls({ maxLiveSyncPlaybackRate: 1.5 });
+    const hls = new Hls(LIVE_HLS_CONFIG);
     hls.on(
       Hls.Events.ERROR,
       (_event, { fatal, error }) => fatal && onError(error),

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isApiError } from '../utils/errors';
+import { isExpectedError } from '../utils/errors';
 import { showErrorToast } from '../utils/toast';
 import { useServices } from './useServices';
 
@@ -22,7 +22,7 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      if (!isApiError(error)) {
+      if (!isExpectedError(error)) {
         crashReporter.reportError(error);
       }
       showErrorToast(failureTitle, error);

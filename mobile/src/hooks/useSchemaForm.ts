@@ -8,7 +8,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { getErrorMessage, isApiError } from '../utils/errors';
+import { getErrorMessage, isApiError, isExpectedError } from '../utils/errors';
 import { useServices } from './useServices';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
@@ -45,9 +45,10 @@ export function useSchemaForm<Input extends FieldValues, Output>({
 
   function showSubmitError(error: unknown): void {
     const message = getErrorMessage(error);
-    if (!isApiError(error)) {
+    if (!isExpectedError(error)) {
       crashReporter.reportError(error);
     } else if (
+      isApiError(error) &&
       error.field &&
       get(form.getValues(), error.field) !== undefined
     ) {

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { isTomorrow } from 'date-fns/isTomorrow';
 import { useMemo } from 'react';
 import { formatDay, type Instant } from '../utils/time';
 import { useServices } from './useServices';
@@ -10,6 +11,8 @@ interface TimeFormat {
   formatTimeWithSeconds(instant: Instant): string;
   /** "Today, 4:12 PM". */
   formatDayAndTime(instant: Instant): string;
+  /** "4:12 PM" or "4:12 PM tomorrow", for an instant within the next day. */
+  formatUpcomingTime(instant: Instant): string;
 }
 
 /** Formats in the phone's time zone and clock style. */
@@ -22,6 +25,8 @@ export function useTimeFormat(): TimeFormat {
       formatTime,
       formatTimeWithSeconds: instant =>
         format(instant, uses24HourClock ? 'HH:mm:ss' : 'h:mm:ss a'),
+      formatUpcomingTime: instant =>
+        formatTime(instant) + (isTomorrow(instant) ? ' tomorrow' : ''),
       formatDayAndTime: instant =>
         `${formatDay(instant, Date.now())}, ${formatTime(instant)}`,
     };

@@ -1,6 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 import { UpsellDialog } from '../components/common/UpsellDialog';
 import { useCredentials } from '../hooks/useSession';
 import { useAppSelector } from '../hooks/useStore';
@@ -11,6 +11,7 @@ import { homeScreens } from './homeScreens';
 import { liveScreens } from './liveScreens';
 import { pairingScreens } from './pairingScreens';
 import { routinesScreens } from './routinesScreens';
+import { SessionEffects } from './SessionEffects';
 import { settingsScreens } from './settingsScreens';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -19,6 +20,7 @@ export function RootNavigator(): ReactElement | null {
   const { colors, isDark } = useTheme();
   const isSessionRestored = useAppSelector(state => state.session.isRestored);
   const isSignedIn = useCredentials() !== null;
+  const [isReady, setIsReady] = useState(false);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -32,9 +34,14 @@ export function RootNavigator(): ReactElement | null {
     return null;
   }
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      onReady={() => setIsReady(true)}
+    >
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator
+          screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+        >
           {isSignedIn ? (
             <>
               <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -51,6 +58,7 @@ export function RootNavigator(): ReactElement | null {
         </Stack.Navigator>
       </BottomSheetModalProvider>
       <UpsellDialog />
+      {isSignedIn && isReady && <SessionEffects />}
     </NavigationContainer>
   );
 }

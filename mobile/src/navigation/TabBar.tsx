@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName, Text, Touchable } from '../components/common';
 import { useAppSelector } from '../hooks/useStore';
+import { selectMissedCount } from '../store/selectors';
 import { createThemedStyles, radii, spacing } from '../theme';
 import type { TabParamList } from './types';
 
@@ -20,9 +21,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
-  const missedCount = useAppSelector(
-    ({ dashboard }) => dashboard.data?.missedCount ?? 0,
-  );
+  const missedCount = useAppSelector(selectMissedCount);
 
   return (
     <View

@@ -3,7 +3,6 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useDashboardSync } from '../hooks/dashboard/useDashboardSync';
 import { useAppSelector } from '../hooks/useStore';
 import { HomeScreen } from '../screens/dashboard/HomeScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
@@ -19,9 +18,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-/** Mounted for the whole session, so it also hosts the session's background work. */
 export function TabNavigator(): ReactElement {
-  useDashboardSync();
   const isOwner = useAppSelector(state =>
     selectLocations(state).some(({ role }) => role === 'owner'),
   );

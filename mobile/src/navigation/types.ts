@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FeedFilters } from '../api/services/eventService';
 import type { EmergencyParamList } from './emergencyScreens';
 import type { HomeParamList } from './homeScreens';
 import type { LiveParamList } from './liveScreens';
@@ -9,7 +10,7 @@ import type { SettingsParamList } from './settingsScreens';
 
 export type TabParamList = {
   Home: undefined;
-  Feed: { locationId?: string } | undefined;
+  Feed: FeedFilters | undefined;
   Routines: undefined;
   Settings: undefined;
 };

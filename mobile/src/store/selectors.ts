@@ -29,6 +29,10 @@ export function selectLatestSnapshot(
   return live && (!fetched || live.takenAt >= fetched.takenAt) ? live : fetched;
 }
 
+export function selectMissedCount(state: RootState): number {
+  return state.dashboard.data?.missedCount ?? 0;
+}
+
 export function selectIsOffline({ connection }: RootState): boolean {
   return !connection.hasNetwork || connection.serverStatus === 'unreachable';
 }

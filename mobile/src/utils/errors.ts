@@ -10,6 +10,9 @@ export interface ApiError {
   status: number | null;
 }
 
+/** An expected failure outside the API whose `message` is written for the app's users. */
+export class UserFacingError extends Error {}
+
 export function isApiError(error: unknown): error is ApiError {
   return (
     typeof error === 'object' &&
@@ -26,7 +29,16 @@ export function hasErrorReason(
   return isApiError(error) && reasons.includes(error.reason);
 }
 
+/** Other errors are defects, which go to the CrashReporter. */
+export function isExpectedError(
+  error: unknown,
+): error is ApiError | UserFacingError {
+  return isApiError(error) || error instanceof UserFacingError;
+}
+
 /** Returns user-facing text. Messages of other errors are technical, so they are never shown. */
 export function getErrorMessage(error: unknown): string {
-  return isApiError(error) ? error.message : 'Something went wrong. Try again.';
+  return isExpectedError(error)
+    ? error.message
+    : 'Something went wrong. Try again.';
 }

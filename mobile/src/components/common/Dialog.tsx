@@ -26,6 +26,7 @@ export function Dialog({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={accessibilityLabel}
       onRequestClose={onClose}
     >

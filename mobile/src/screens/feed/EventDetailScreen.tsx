@@ -1,6 +1,62 @@
+import { EVENT_RETENTION_DAYS } from '@lintel/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import {
+  EmptyState,
+  IconButton,
+  QueryContent,
+  Screen,
+} from '../../components/common';
+import { EventContent } from '../../components/feed/EventContent';
+import { useViewedEvent } from '../../hooks/feed/useViewedEvent';
+import type { ScreenProps } from '../../navigation/types';
+import { hasErrorReason } from '../../utils/errors';
+import { getEventTitle } from '../../utils/feed/eventText';
 
-export function EventDetailScreen(): ReactElement {
-  return <Screen title="Event" />;
+function EventView({ eventId }: { eventId: string }): ReactElement {
+  const navigation = useNavigation();
+  const query = useViewedEvent(eventId);
+  const event = query.data;
+
+  if (hasErrorReason(query.error, 'notFound', 'gone')) {
+    return (
+      <Screen title="Event">
+        <EmptyState
+          icon="videocam-off"
+          title="This event is gone"
+          message={`It was deleted, or it is more than ${EVENT_RETENTION_DAYS} days old.`}
+          action={{ label: 'Go back', onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title={event ? getEventTitle(event) : 'Event'}
+      headerAction={
+        event && (
+          <IconButton
+            icon="videocam"
+            color="primary"
+            accessibilityLabel="Open live view"
+            onPress={() =>
+              navigation.navigate('LiveView', { deviceId: event.deviceId })
+            }
+          />
+        )
+      }
+    >
+      <QueryContent query={query} skeletonHeights={[200, 72, 200]}>
+        {loadedEvent => <EventContent event={loadedEvent} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+export function EventDetailScreen({
+  route,
+}: ScreenProps<'EventDetail'>): ReactElement {
+  const { eventId } = route.params;
+  // A notification tapped on this screen changes the params without remounting it.
+  return <EventView key={eventId} eventId={eventId} />;
 }

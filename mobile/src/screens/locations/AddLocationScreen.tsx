@@ -1,6 +1,23 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Screen, SubmitButton } from '../../components/common';
+import { LocationFields } from '../../components/locations/LocationFields';
+import { useNewLocationForm } from '../../hooks/locations/useLocationForm';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { ScreenProps } from '../../navigation/types';
 
-export function AddLocationScreen(): ReactElement {
-  return <Screen title="Add location" />;
+export function AddLocationScreen({
+  navigation,
+}: ScreenProps<'AddLocation'>): ReactElement {
+  const form = useNewLocationForm(location =>
+    navigation.replace('AddDevice', { locationId: location.id }),
+  );
+  useUnsavedChangesGuard(form.hasUnsavedChanges);
+  return (
+    <Screen
+      title="Add location"
+      footer={<SubmitButton label="Save" form={form} />}
+    >
+      <LocationFields form={form} />
+    </Screen>
+  );
 }

@@ -1,6 +1,48 @@
+import type { Location } from '@lintel/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Button, Screen, SubmitButton } from '../../components/common';
+import { LocationFields } from '../../components/locations/LocationFields';
+import { LocationGate } from '../../components/locations/LocationGate';
+import { useDeleteLocation } from '../../hooks/locations/useDeleteLocation';
+import { useEditLocationForm } from '../../hooks/locations/useLocationForm';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import type { ScreenProps } from '../../navigation/types';
+import { showToast } from '../../utils/toast';
 
-export function EditLocationScreen(): ReactElement {
-  return <Screen title="Edit location" />;
+const TITLE = 'Edit location';
+
+function LocationEditor({ location }: { location: Location }): ReactElement {
+  const navigation = useNavigation();
+  const form = useEditLocationForm(location, () => {
+    showToast('success', 'Location saved');
+    navigation.goBack();
+  });
+  const deletion = useDeleteLocation(location, () =>
+    navigation.dispatch(StackActions.popToTop()),
+  );
+  useUnsavedChangesGuard(form.hasUnsavedChanges && !deletion.isPending);
+
+  return (
+    <Screen title={TITLE} footer={<SubmitButton label="Save" form={form} />}>
+      <LocationFields form={form} />
+      <Button
+        label="Delete location"
+        variant="dangerOutline"
+        icon="delete"
+        loading={deletion.isPending}
+        onPress={deletion.run}
+      />
+    </Screen>
+  );
+}
+
+export function EditLocationScreen({
+  route,
+}: ScreenProps<'EditLocation'>): ReactElement {
+  return (
+    <LocationGate locationId={route.params.locationId} title={TITLE}>
+      {location => <LocationEditor location={location} />}
+    </LocationGate>
+  );
 }

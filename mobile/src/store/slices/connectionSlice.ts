@@ -7,11 +7,14 @@ interface ConnectionState {
   hasNetwork: boolean;
   /** The outcome of the latest Dashboard read. `failing` means an error response. */
   serverStatus: 'unknown' | 'reachable' | 'failing' | 'unreachable';
+  /** The locations on the open Dashboard, whose hubs send fresh snapshots. */
+  watchedLocationIds: string[];
 }
 
 const initialState: ConnectionState = {
   hasNetwork: true,
   serverStatus: 'unknown',
+  watchedLocationIds: [],
 };
 
 const { getDashboard } = dashboardService.endpoints;
@@ -22,6 +25,12 @@ export const connectionSlice = createSlice({
   reducers: {
     networkChanged(state, action: PayloadAction<boolean>) {
       state.hasNetwork = action.payload;
+    },
+    watchedLocationsChanged(state, action: PayloadAction<string[]>) {
+      state.watchedLocationIds = action.payload;
+    },
+    socketClosed(state) {
+      state.serverStatus = 'unknown';
     },
   },
   extraReducers: builder =>
@@ -42,4 +51,5 @@ export const connectionSlice = createSlice({
       }),
 });
 
-export const { networkChanged } = connectionSlice.actions;
+export const { networkChanged, watchedLocationsChanged, socketClosed } =
+  connectionSlice.actions;

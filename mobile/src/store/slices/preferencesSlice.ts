@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { isSessionChange } from './sessionSlice';
 
 export type ThemePreference = 'system' | 'light' | 'dark';
-export type WidgetId = 'mode' | 'devices' | 'events' | 'emergency';
+export type WidgetId = 'mode' | 'devices' | 'events';
 
 export interface WidgetSetting {
   id: WidgetId;
@@ -17,6 +17,7 @@ export interface Preferences {
   locationSelection: string | null;
   /** In display order. */
   widgets: WidgetSetting[];
+  isEmergencyButtonVisible: boolean;
   shouldOfferPasskey: boolean;
   shouldOfferNotifications: boolean;
 }
@@ -31,8 +32,8 @@ const initialState: Preferences = {
     { id: 'mode', visible: true },
     { id: 'devices', visible: true },
     { id: 'events', visible: true },
-    { id: 'emergency', visible: true },
   ],
+  isEmergencyButtonVisible: true,
   shouldOfferPasskey: false,
   shouldOfferNotifications: true,
 };

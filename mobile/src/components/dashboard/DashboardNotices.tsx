@@ -1,0 +1,65 @@
+import type { Device, Location } from '@lintel/domain';
+import type { ReactElement } from 'react';
+import { useActiveSnoozes } from '../../hooks/snooze/useSnoozes';
+import { useAppSelector } from '../../hooks/useStore';
+import { formatList } from '../../utils/text';
+import { Banner } from '../common';
+import { InvitationCard } from '../locations/InvitationCard';
+import { SnoozeBanner } from '../snooze/SnoozeBanner';
+import { NotificationPrompt } from './SetupPrompts';
+
+interface DashboardNoticesProps {
+  locations: Location[];
+  devices: Device[];
+}
+
+function lacksObjectDetection(location: Location, devices: Device[]): boolean {
+  return (
+    location.entitled &&
+    devices.some(
+      ({ locationId, online, reported }) =>
+        locationId === location.id &&
+        online &&
+        reported?.objectDetectionAvailable === false,
+    )
+  );
+}
+
+/** Conditions that need attention. They stay above the widgets and cannot be hidden. */
+export function DashboardNotices({
+  locations,
+  devices,
+}: DashboardNoticesProps): ReactElement {
+  const invitations = useAppSelector(
+    state => state.dashboard.data?.invitations,
+  );
+  const snoozes = useActiveSnoozes().filter(({ locationId }) =>
+    locations.some(({ id }) => id === locationId),
+  );
+  const motionOnlyNames = locations
+    .filter(location => lacksObjectDetection(location, devices))
+    .map(({ name }) => name);
+
+  return (
+    <>
+      {motionOnlyNames.length > 0 && (
+        <Banner
+          icon="warning"
+          tint="orange"
+          title="Object detection unavailable"
+          message={`Cameras at ${formatList(motionOnlyNames)} report plain motion until the hub has loaded its detection model.`}
+        />
+      )}
+      {snoozes.map(snooze => (
+        <SnoozeBanner
+          key={snooze.deviceId ?? snooze.locationId}
+          snooze={snooze}
+        />
+      ))}
+      {invitations?.map(invitation => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+      <NotificationPrompt />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { type CameraEvent, MINUTE_MS } from '@lintel/domain';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNow } from '../../hooks/useNow';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { spacing } from '../../theme';
+import type { FeedRow } from '../../utils/feed/feedRows';
+import { joinDetails } from '../../utils/text';
+import { formatDay } from '../../utils/time';
+import { SignedPicture, Text } from '../common';
+import { EventCard } from './EventCard';
+
+function DayHeading({ dayStartMs }: { dayStartMs: number }): ReactElement {
+  const nowMs = useNow(MINUTE_MS);
+  return (
+    <Text role="heading" variant="secondaryStrong" color="textMuted">
+      {formatDay(dayStartMs, nowMs)}
+    </Text>
+  );
+}
+
+const FeedEventCard = memo(function FeedEventCardContent({
+  event,
+}: {
+  event: CameraEvent;
+}): ReactElement {
+  const { formatTime } = useTimeFormat();
+  return (
+    <EventCard
+      event={event}
+      details={joinDetails(formatTime(event.startedAt), event.locationName)}
+      thumbnail={
+        <SignedPicture mediaKey={event.thumbKey} url={event.thumbUrl} />
+      }
+    />
+  );
+});
+
+export function renderFeedRow({ item: row }: { item: FeedRow }): ReactElement {
+  return (
+    <View style={styles.row}>
+      {row.type === 'day' ? (
+        <DayHeading dayStartMs={row.dayStartMs} />
+      ) : (
+        <FeedEventCard event={row.event} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md / 2 },
+});

@@ -1,0 +1,47 @@
+import { type ReactElement, useState } from 'react';
+import type { LocationForm } from '../../hooks/locations/useLocationForm';
+import { SelectField, TextField } from '../common';
+import { listCountryOptions, listTimeZoneOptions } from './locationOptions';
+
+export function LocationFields({ form }: { form: LocationForm }): ReactElement {
+  const [countryOptions] = useState(listCountryOptions);
+  const [timeZoneOptions] = useState(() =>
+    listTimeZoneOptions(form.getValues('timeZone')),
+  );
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="name"
+        label="Name"
+        placeholder="Home, Lake Cabin, Mom’s house"
+        autoCapitalize="words"
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('dispatchAddress')}
+      />
+      <TextField
+        control={form.control}
+        name="dispatchAddress"
+        label="Street address"
+        hint="Where help is sent in an emergency. You can add it later."
+        placeholder="Street, city and postal code"
+        autoComplete="street-address"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <SelectField
+        control={form.control}
+        name="countryCode"
+        label="Country"
+        options={countryOptions}
+      />
+      <SelectField
+        control={form.control}
+        name="timeZone"
+        label="Time zone"
+        hint="Schedules follow this time zone."
+        options={timeZoneOptions}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import type { Location } from '@lintel/domain';
+import type { ReactElement } from 'react';
+import { useLocation } from '../../hooks/useLocations';
+import { EmptyState, Screen } from '../common';
+
+interface LocationGateProps {
+  locationId: string;
+  /** The screen title when the location is gone. */
+  title: string;
+  children(location: Location): ReactElement;
+}
+
+/** Renders a location's screen for as long as the user has access to that location. */
+export function LocationGate({
+  locationId,
+  title,
+  children,
+}: LocationGateProps): ReactElement {
+  const location = useLocation(locationId);
+  if (location) {
+    return children(location);
+  }
+  return (
+    <Screen title={title}>
+      <EmptyState
+        icon="location-off"
+        title="This location is gone"
+        message="It was deleted, or it is no longer shared with you."
+      />
+    </Screen>
+  );
+}

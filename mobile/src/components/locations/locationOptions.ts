@@ -1,0 +1,26 @@
+import { rawTimeZones } from '@vvo/tzdb';
+import { countries } from 'countries-list';
+import type { SearchOption } from '../common';
+
+export function listCountryOptions(): SearchOption[] {
+  return Object.entries(countries)
+    .map(([code, { name, native }]) => ({
+      value: code,
+      title: name,
+      keywords: native,
+    }))
+    .sort((a, b) => a.title.localeCompare(b.title));
+}
+
+/** Zones with the same rules share one option, which keeps `currentTimeZone` as its value. */
+export function listTimeZoneOptions(currentTimeZone: string): SearchOption[] {
+  const currentZone =
+    rawTimeZones.find(({ name }) => name === currentTimeZone) ??
+    rawTimeZones.find(({ group }) => group.includes(currentTimeZone));
+  return rawTimeZones.map(zone => ({
+    value: zone === currentZone ? currentTimeZone : zone.name,
+    title: `${zone.name.replace(/.*\//, '').replaceAll('_', ' ')} (${zone.alternativeName})`,
+    subtitle: zone.countryName,
+    keywords: [...zone.mainCities, ...zone.group, zone.abbreviation].join(' '),
+  }));
+}

@@ -1,0 +1,112 @@
+import type { Device, Location } from '@lintel/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useNextScheduledChange } from '../../hooks/modes/useNextScheduledChange';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useAppSelector } from '../../hooks/useStore';
+import { createThemedStyles, radii, sizes, spacing } from '../../theme';
+import { findCurrentChoice } from '../../utils/modes/modeChoices';
+import { formatCount } from '../../utils/text';
+import { Icon, MODE_APPEARANCES, Text, Touchable } from '../common';
+
+interface ModeButtonProps {
+  locations: Location[];
+  devices: Device[];
+  onPress(): void;
+}
+
+/** Cached confirmations are never shown as current. */
+function useConfirmationText(devices: Device[]): string {
+  const isOffline = useIsOffline();
+  const isCurrent = useAppSelector(
+    state => state.connection.serverStatus === 'reachable',
+  );
+  if (isOffline) {
+    return 'Can’t be changed while offline';
+  }
+  if (!isCurrent) {
+    return 'Checking cameras…';
+  }
+  if (devices.length === 0) {
+    return 'No cameras yet';
+  }
+  const confirmedCount = devices.filter(({ confirmed }) => confirmed).length;
+  return `${confirmedCount} of ${formatCount(devices.length, 'camera')} confirmed`;
+}
+
+export function ModeButton({
+  locations,
+  devices,
+  onPress,
+}: ModeButtonProps): ReactElement {
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const confirmationText = useConfirmationText(devices);
+  const nextChange = useNextScheduledChange(locations);
+  const choice = findCurrentChoice(locations);
+  const name = choice?.name ?? 'Mixed';
+
+  return (
+    <Touchable
+      aria-label={[`Mode: ${name}`, confirmationText, nextChange]
+        .filter(Boolean)
+        .join('. ')}
+      accessibilityHint="Opens the mode picker"
+      disabled={isOffline}
+      onPress={onPress}
+      style={[styles.button, choice?.kind === 'disarmed' && styles.disarmed]}
+    >
+      <View style={styles.summary}>
+        <View style={styles.icon}>
+          <Icon
+            name={choice ? MODE_APPEARANCES[choice.kind].icon : 'security'}
+            size={sizes.iconLarge}
+            color="onFill"
+          />
+        </View>
+        <View style={styles.text}>
+          <Text variant="screen" color="onFill">
+            {name}
+          </Text>
+          <Text variant="secondary" color="onFill">
+            {confirmationText}
+          </Text>
+        </View>
+        <Icon name="unfold-more" color="onFill" />
+      </View>
+      {nextChange && (
+        <View style={styles.schedule}>
+          <Icon name="schedule" size={18} color="onFill" />
+          <Text variant="secondary" color="onFill" style={styles.text}>
+            {nextChange}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryFill,
+  },
+  disarmed: { backgroundColor: colors.neutralFill },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  icon: {
+    padding: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.onFillSubtle,
+  },
+  text: { flex: 1 },
+  schedule: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.onFillSubtle,
+  },
+}));
