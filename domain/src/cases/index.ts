@@ -1,3 +1,7 @@
+export * from './alarmRules';
+export * from './caseRoutes';
+export * from './caseText';
+export * from './caseTransitions';
 export * from './emergencyCase';
-
-export const caseRoutes = {};
+export * from './emergencyRestriction';
+export * from './monitoring';

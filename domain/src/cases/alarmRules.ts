@@ -1,0 +1,45 @@
+import type { Placement } from '../devices/device';
+import { MINUTE_MS, SECOND_MS } from '../durations';
+
+/** A member's disarm within this time cancels an alarm case. */
+export const DISARM_WINDOW_MS = 30 * SECOND_MS;
+/** After this time without an agent, the household is told to call emergency services. */
+export const UNANSWERED_TIMEOUT_MS = 60 * SECOND_MS;
+/** Activity on an open case after this time without any alerts everyone again. */
+export const CASE_QUIET_PERIOD_MS = 5 * MINUTE_MS;
+/** An older event goes to the alarm centre only when an agent confirms it. */
+export const MAX_AUTOMATIC_HAND_OFF_AGE_MS = 5 * MINUTE_MS;
+
+/** A person event on a monitored camera, with the location's state at the event's start. */
+export interface PersonDetection {
+  /** Null unless the mode was of kind `away`. */
+  armedDurationMs: number | null;
+  /** Time from the event's start to a member's next disarm, which a late event can already have. */
+  disarmDelayMs: number | null;
+  placement: Placement;
+  deviceHasZones: boolean;
+  insideZone: boolean;
+}
+
+export function shouldRaiseAlarm(
+  detection: PersonDetection,
+  options: { exitDelaySec: number; zonesOnly: boolean },
+): boolean {
+  const { armedDurationMs, disarmDelayMs, deviceHasZones, insideZone } =
+    detection;
+  const wasArmed =
+    armedDurationMs !== null &&
+    armedDurationMs >= options.exitDelaySec * SECOND_MS;
+  const wasDisarmedInTime =
+    disarmDelayMs !== null && disarmDelayMs <= DISARM_WINDOW_MS;
+  const isOutsideZones = options.zonesOnly && deviceHasZones && !insideZone;
+  return wasArmed && !wasDisarmedInTime && !isOutsideZones;
+}
+
+/** Someone outdoors and in no zone can be a passer-by, which an agent has to judge. */
+export function allowsAutomaticHandOff({
+  placement,
+  insideZone,
+}: PersonDetection): boolean {
+  return placement === 'indoor' || insideZone;
+}
