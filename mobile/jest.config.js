@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@gorhom',
+  '@shopify',
   '@sentry',
   '@noble',
   '@scure',
@@ -25,7 +26,10 @@ module.exports = {
     // The entry that Metro uses. In the CommonJS build, worklets capture whole modules.
     '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
   },
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup.js',
+    '@shopify/flash-list/jestSetup.js',
+  ],
   setupFilesAfterEnv: ['<rootDir>/test/mobile/setupJest.ts'],
   transform: {
     '^.+\\.(js|ts|tsx)$': [
