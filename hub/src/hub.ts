@@ -9,7 +9,10 @@ import { startSnapshotUploads } from './devices/snapshotUploads';
 import { registerControlCommands } from './live/controlCommands';
 import { registerStreamCommands } from './live/streamCommands';
 import { registerTalkCommands } from './live/talkCommands';
+import { registerCameraCommands } from './pairing/cameraCommands';
 import { loadHubIdentity } from './pairing/hubIdentity';
+import { startPairing } from './pairing/pairing';
+import type { PairingEnvironment } from './pairing/pairingEnvironment';
 import { EventClock } from './recording/eventClock';
 import { Spool } from './spool/spool';
 import { CommandRegistry } from './uplink/commandRegistry';
@@ -24,10 +27,12 @@ export interface HubDependencies {
   clock: HubClock;
   /** The caller closes it, so several hubs in one process can share it. */
   detection: DetectionEngine;
+  pairingEnvironment: PairingEnvironment;
   logger: Logger;
 }
 
 export interface Hub {
+  pairingCode: string;
   close(): Promise<void>;
 }
 
@@ -82,12 +87,31 @@ export async function startHub(dependencies: HubDependencies): Promise<Hub> {
   registerStreamCommands({ commands, devices, uplink, credentials });
   registerControlCommands(commands, devices);
   const closeTalkChannels = registerTalkCommands(commands, devices);
+  const environment = dependencies.pairingEnvironment;
+  registerCameraCommands({
+    commands,
+    cameras,
+    keyPair: identity.keyPair,
+    discoveryTarget: environment.discoveryTarget,
+    onConnectionSaved: () => undefined,
+  });
+  const pairing = startPairing({
+    serverUrl,
+    dataDirectory,
+    identity,
+    environment,
+    uplink,
+    cameras,
+    logger,
+  });
   const uplinkClosed = uplink.run(signal);
 
   return {
+    pairingCode: identity.pairingCode,
     async close() {
       controller.abort();
       await uplinkClosed;
+      await pairing.close();
       await closeTalkChannels();
       await devices.close();
       await spool.close();

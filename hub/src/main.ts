@@ -4,6 +4,7 @@ import { checkFfmpeg } from './capture/ffmpegCheck';
 import { createSystemClock } from './clock';
 import { loadModelDetector, startDetectionEngine } from './detection';
 import { startHub } from './hub';
+import { createSystemPairingEnvironment } from './pairing/systemEnvironment';
 import { parseSettings } from './settings';
 
 async function runHub(): Promise<void> {
@@ -19,7 +20,13 @@ async function runHub(): Promise<void> {
     loadDetector: signal =>
       loadModelDetector({ modelDirectory, modelBaseUrl, signal }),
   });
-  const hub = await startHub({ ...settings, clock, detection, logger });
+  const hub = await startHub({
+    ...settings,
+    clock,
+    detection,
+    pairingEnvironment: createSystemPairingEnvironment(),
+    logger,
+  });
   logger.info({ serverUrl: settings.serverUrl }, 'Hub started');
 
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);

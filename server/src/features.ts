@@ -12,6 +12,7 @@ import { registerLocations } from './locations/locationRoutes';
 import { registerMembers } from './members/memberRoutes';
 import { registerModes } from './modes/modeRoutes';
 import { registerProbes } from './operations/probeRoutes';
+import { registerPairing } from './pairing/pairingRoutes';
 import { registerPasskeys } from './passkeys/passkeyRoutes';
 import { registerPlans } from './plans/planRoutes';
 import { registerSchedules } from './schedules/scheduleRoutes';
@@ -29,6 +30,7 @@ export const FEATURES: ((host: FeatureHost) => void)[] = [
   registerLocations,
   registerMembers,
   registerDevices,
+  registerPairing,
   registerCameraControls,
   registerZones,
   registerSchedules,

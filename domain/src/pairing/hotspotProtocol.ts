@@ -4,7 +4,11 @@ import { sealedMessageSchema } from './sealing';
 /** The hub's address on its own hotspot. */
 export const HOTSPOT_ADDRESS = { host: '10.42.0.1', port: 8642 };
 
-/** GET answers a WifiStatus. POST takes a `wifiRequestSchema` body and answers 202 with the new WifiStatus. */
+/**
+ * POST takes a `wifiRequestSchema` body and answers 202, or 403 when it was sealed with
+ * another code. The hotspot then closes, and opens again only if the join fails.
+ * GET answers a `wifiStatusSchema` body.
+ */
 export const HOTSPOT_WIFI_PATH = '/wifi';
 
 export const wifiRequestSchema = z.object({
@@ -15,11 +19,11 @@ const wifiFailureSchema = z.enum([
   'wrongPassword',
   'networkNotFound',
   'joinFailed',
+  'serverUnreachable',
 ]);
 export type WifiFailure = z.infer<typeof wifiFailureSchema>;
 
 export const wifiStatusSchema = z.object({
-  /** The outcome of the latest request. */
-  state: z.enum(['idle', 'joining', 'joined', ...wifiFailureSchema.options]),
+  /** Why the latest join failed; null before the first one. */
+  failure: wifiFailureSchema.nullable(),
 });
-export type WifiStatus = z.infer<typeof wifiStatusSchema>;

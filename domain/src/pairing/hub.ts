@@ -4,12 +4,13 @@ import { deviceSchema } from '../devices/device';
 import { hexKeySchema } from './pairingKeys';
 
 export const MAX_HUBS_PER_OWNER = 200;
+export const MAX_HUB_NAME_LENGTH = 40;
 
 export const hubRegistrationSchema = z.object({
   /** The hub's bearer token. The server stores only hashes of both tokens. */
   token: hexKeySchema,
   claimToken: hexKeySchema,
-  name: createTextSchema('a name', 40),
+  name: createTextSchema('a name', MAX_HUB_NAME_LENGTH),
   publicKey: hexKeySchema,
   publicKeyMac: hexKeySchema,
 });

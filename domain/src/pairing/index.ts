@@ -8,7 +8,6 @@ export {
   deriveClaimToken,
   deriveHotspotCredentials,
 } from './pairingKeys';
+export * from './pairingRoutes';
 export * from './sealing';
 export * from './wifiCredentials';
-
-export const pairingRoutes = {};

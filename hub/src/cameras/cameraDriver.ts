@@ -1,7 +1,5 @@
 import type { Capabilities } from '@lintel/domain';
 
-export const TALK_SAMPLE_RATE_HZ = 8000;
-
 export interface CameraListener {
   onRing(): void;
   onBatteryLevel(batteryPct: number): void;
@@ -25,8 +23,6 @@ export interface CameraDriver {
   mainStreamUrl: string;
   subStreamUrl: string | null;
   capabilities: Capabilities;
-  /** Removes the password, raw or encoded, from text such as FFmpeg's stderr. */
-  redactCredentials(text: string): string;
   /** Reconnects by itself until it is closed. */
   subscribeToEvents(listener: CameraListener): CameraSubscription;
   setSiren(on: boolean): Promise<void>;

@@ -13,14 +13,10 @@ import { createCameraDriver } from './createCameraDriver';
 export interface CameraRegistry {
   /** Returns null when no connection is stored for `deviceId`. */
   createDriver(deviceId: string): CameraDriver | null;
-  getConnections(): ReadonlyMap<string, CameraConnection>;
+  hasOnvifDevice(deviceUrl: string): boolean;
   saveConnection(deviceId: string, connection: CameraConnection): Promise<void>;
   /** Deletes the connections, and so the passwords, of devices that are not in `deviceIds`. */
   retainConnections(deviceIds: string[]): Promise<void>;
-}
-
-export function getCamerasPath(dataDirectory: string): string {
-  return join(dataDirectory, 'cameras.json');
 }
 
 export async function openCameraRegistry(
@@ -28,7 +24,7 @@ export async function openCameraRegistry(
   logger: Logger,
 ): Promise<CameraRegistry> {
   const file = createJsonFile({
-    path: getCamerasPath(dataDirectory),
+    path: join(dataDirectory, 'cameras.json'),
     version: 1,
     schema: z.record(z.string(), cameraConnectionSchema),
   });
@@ -45,7 +41,8 @@ export async function openCameraRegistry(
         : null;
     },
 
-    getConnections: () => connections,
+    hasOnvifDevice: deviceUrl =>
+      [...connections.values()].some(({ onvifUrl }) => onvifUrl === deviceUrl),
 
     async saveConnection(deviceId, connection) {
       if (!connections.has(deviceId)) {

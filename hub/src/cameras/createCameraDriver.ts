@@ -2,7 +2,7 @@ import type { Logger } from 'pino';
 import type { CameraConnection } from './cameraConnection';
 import type { CameraDriver } from './cameraDriver';
 import { CameraError } from './cameraError';
-import { addCredentialsToUrl, redactCredentials } from './credentials';
+import { addCredentialsToUrl } from './credentials';
 import { type EventWatcher, startEventWatchers } from './eventWatcher';
 import { createOnvifRingWatcher } from './onvif/ringSubscription';
 import { openBackchannel } from './rtsp/backchannel';
@@ -45,7 +45,6 @@ export function createCameraDriver(
     mainStreamUrl: addCredentialsToUrl(mainStreamUrl, connection),
     subStreamUrl: subStreamUrl && addCredentialsToUrl(subStreamUrl, connection),
     capabilities: { talk, siren, light },
-    redactCredentials: text => redactCredentials(text, connection),
     subscribeToEvents: listener =>
       startEventWatchers(watchers, listener, logger),
     setSiren: on =>

@@ -3,8 +3,6 @@ export interface Credentials {
   password: string;
 }
 
-const REDACTED = '***';
-
 export function addCredentialsToUrl(
   url: string,
   { username, password }: Credentials,
@@ -15,16 +13,4 @@ export function addCredentialsToUrl(
   // URL's password setter leaves "%" unescaped, which FFmpeg would then decode.
   const userInfo = `${encodeURIComponent(username)}:${encodeURIComponent(password)}`;
   return url.replace('://', () => `://${userInfo}@`);
-}
-
-export function redactCredentials(
-  text: string,
-  { password }: Credentials,
-): string {
-  const withoutUserInfo = text.replace(/:\/\/[^/\s]*@/g, `://${REDACTED}@`);
-  return password
-    ? withoutUserInfo
-        .replaceAll(encodeURIComponent(password), REDACTED)
-        .replaceAll(password, REDACTED)
-    : withoutUserInfo;
 }

@@ -13,6 +13,8 @@ import { CommandError, type CommandRegistry } from './commandRegistry';
 import { openServerSocket, type ServerCredentials } from './serverSocket';
 
 const RECONNECT_BACKOFF = { initialDelayMs: 500, maxDelayMs: 15_000 };
+/** How `ws` reports an upgrade that is answered with 401. */
+const UNAUTHENTICATED_ERROR = 'Unexpected server response: 401';
 
 export type ServerMessage<Type> = Extract<ServerToHubMessage, { type: Type }>;
 
@@ -30,9 +32,12 @@ export class Uplink extends EventEmitter<{
   /** Follows the first `config` of a connection. */
   connect: [];
   disconnect: [];
+  /** The server does not know the hub's token. */
+  unauthenticated: [];
 }> {
   isConnected = false;
   private socket: WebSocket | null = null;
+  private retryDelay = new AbortController();
 
   constructor(private readonly options: UplinkOptions) {
     super();
@@ -40,8 +45,10 @@ export class Uplink extends EventEmitter<{
 
   /** Keeps the connection open until `signal` aborts. */
   async run(signal: AbortSignal): Promise<void> {
+    addAbortListener(signal, () => this.skipRetryDelay());
     let failureCount = 0;
     while (!signal.aborted) {
+      this.retryDelay = new AbortController();
       const closeCode = await this.connect(signal, failureCount);
       if (this.isConnected) {
         this.options.logger.info({ closeCode }, 'Disconnected from the server');
@@ -49,8 +56,16 @@ export class Uplink extends EventEmitter<{
         this.emit('disconnect');
         failureCount = 0;
       }
-      await waitBeforeRetry(failureCount++, RECONNECT_BACKOFF, signal);
+      await waitBeforeRetry(
+        failureCount++,
+        RECONNECT_BACKOFF,
+        this.retryDelay.signal,
+      );
     }
+  }
+
+  skipRetryDelay(): void {
+    this.retryDelay.abort();
   }
 
   /** Drops `message` while disconnected; callers resend their state on `connect`. */
@@ -69,6 +84,10 @@ export class Uplink extends EventEmitter<{
     this.socket = socket;
     socket.on('message', (data: Buffer) => this.handleMessage(data.toString()));
     socket.on('error', error => {
+      if (error.message === UNAUTHENTICATED_ERROR) {
+        this.emit('unauthenticated');
+        return;
+      }
       const level = failureCount <= 1 && !signal.aborted ? 'warn' : 'debug';
       logger[level]({ reason: error.message }, 'Server connection failed');
     });

@@ -1,0 +1,68 @@
+import getPort from 'get-port';
+import type { PairingEnvironment } from '../../hub/src/pairing/pairingEnvironment';
+import { startDiscoveryResponder } from '../cameras/onvif/discoveryResponder';
+import type { SimulatedCamera } from '../cameras/simulatedCamera';
+import { startNetworkLink } from './networkLink';
+import { SimulatedWifi } from './simulatedWifi';
+
+const LOOPBACK_HOST = '127.0.0.1';
+
+export interface HomeNetworkOptions {
+  serverUrl: string;
+  hubName?: string;
+  /** The hub starts offline and opens its hotspot. By default it is on a cable. */
+  needsWifi?: boolean;
+  hotspotPort?: number;
+}
+
+/** A home's network for one hub, entirely on loopback. */
+export interface HomeNetwork {
+  /** Spread these into the dependencies of `startHub`. */
+  hubDependencies: {
+    serverUrl: string;
+    pairingEnvironment: PairingEnvironment;
+  };
+  /** The cameras that discovery finds. Callers add to it. */
+  cameras: SimulatedCamera[];
+  wifi: SimulatedWifi;
+  hotspotUrl: string;
+  close(): Promise<void>;
+}
+
+export async function startHomeNetwork({
+  serverUrl,
+  hubName = 'Simulated hub',
+  needsWifi = false,
+  hotspotPort,
+}: HomeNetworkOptions): Promise<HomeNetwork> {
+  const cameras: SimulatedCamera[] = [];
+  const wifi = new SimulatedWifi(!needsWifi);
+  const discovery = await startDiscoveryResponder(() => cameras);
+  const link = needsWifi
+    ? await startNetworkLink(serverUrl, () => wifi.isConnected)
+    : null;
+  const port = hotspotPort ?? (await getPort({ host: LOOPBACK_HOST }));
+
+  return {
+    hubDependencies: {
+      serverUrl: link?.serverUrl ?? serverUrl,
+      pairingEnvironment: {
+        hubName,
+        wifi,
+        hotspotAddress: { host: LOOPBACK_HOST, port },
+        discoveryTarget: {
+          ...discovery.address,
+          getLocalAddresses: () => [LOOPBACK_HOST],
+        },
+        showPairingCode() {},
+      },
+    },
+    cameras,
+    wifi,
+    hotspotUrl: `http://${LOOPBACK_HOST}:${port}`,
+    async close() {
+      link?.close();
+      await discovery.close();
+    },
+  };
+}
