@@ -1,6 +1,10 @@
 import { MINUTE_MS, routes, SECOND_MS } from '@lintel/domain';
 import type { FeatureHost } from '../featureHost';
-import { endLapsedPlan, renewPaidPlans } from './planExpiryService';
+import {
+  endLapsedPlan,
+  renewPaidPlans,
+  warnOfEndingPlan,
+} from './planExpiryService';
 import {
   cancelSubscription,
   getSubscription,
@@ -26,6 +30,11 @@ export function registerPlans({
     name: 'lapsedPlans',
     intervalMs: 10 * SECOND_MS,
     run: () => endLapsedPlan(context),
+  });
+  addSweep({
+    name: 'planWarnings',
+    intervalMs: MINUTE_MS,
+    run: () => warnOfEndingPlan(context),
   });
   addSweep({
     name: 'planRenewals',
