@@ -24,9 +24,9 @@ export async function analyzeFrames(
   const totals = { frames: 0, inferences: 0 };
   const countingDetector: Detector | null = detector && {
     ...detector,
-    detectObjects(image) {
+    detectObjects(image, options) {
       totals.inferences++;
-      return detector.detectObjects(image);
+      return detector.detectObjects(image, options);
     },
     classifyPackage(image) {
       totals.inferences++;

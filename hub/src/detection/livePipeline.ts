@@ -88,13 +88,10 @@ export class LivePipeline implements CameraPipeline {
     frame: Frame,
   ): Promise<void> {
     try {
-      if (!this.config.motion) {
-        analyzer.learnBackground(frame);
-        return;
-      }
-      const detector = this.config.detectObjects
-        ? this.options.getDetector()
-        : null;
+      // A disarmed camera keeps following motion, so that it detects as soon as it is armed.
+      const { motion, detectObjects } = this.config;
+      const detector =
+        motion && detectObjects ? this.options.getDetector() : null;
       const observations = await analyzer.analyzeFrame(frame, detector);
       // The camera may have been disarmed during the inference.
       if (this.config.motion) {

@@ -1,77 +1,91 @@
-import { getArea, intersectBoxes, getMeanSide, padBox } from './box';
+import { SECOND_MS } from '@lintel/domain';
+import { getCoverage, getMeanSide, padBox } from './box';
 import type { Frame } from './frames/frame';
 import type { Detector } from './inference/detector';
-import { MotionDetector } from './motion/motionField';
+import { MotionDetector, type MotionField } from './motion/motionField';
 import { MotionTracker, type MotionTrack } from './motion/motionTracker';
-import { inspectRegion } from './objects/inspectRegion';
+import { runInspection } from './objects/inspection';
 import { InspectionPlanner } from './objects/inspectionPlanner';
 import { ObjectTracker } from './objects/objectTracker';
 import type { Observation } from './observation';
 
+/** An object counts as active for this long after it last moved. */
+const ACTIVE_DURATION_MS = SECOND_MS;
+/** How long the model may try to name travelling movement before it is plain motion. */
+const RECOGNITION_TIMEOUT_MS = 2 * SECOND_MS;
+/** Smaller blobs are insects, snowflakes and leaves, unless the model says otherwise. */
+const MIN_PLAIN_MOTION_CELL_COUNT = 20;
+
+function isBeside(motion: MotionTrack, { box }: Observation): boolean {
+  return getCoverage(motion.box, padBox(box, getMeanSide(box) / 2)) > 0;
+}
+
+/** The detection pipeline for one stream of frames: motion, inspection, tracking and packages. */
 export class SceneAnalyzer {
   private readonly motionDetector = new MotionDetector();
   private readonly motionTracker = new MotionTracker();
   private readonly objectTracker = new ObjectTracker();
   private readonly planner = new InspectionPlanner();
-  private readonly explained = new WeakSet<MotionTrack>();
+  /** Blobs that are, or were, a recognised object or its shadow. */
+  private readonly explainedMotions = new WeakSet<MotionTrack>();
 
-  learnBackground(frame: Frame): void {
-    this.motionDetector.detectMotion(frame);
-  }
-
+  /** Without a detector, all movement is plain motion. */
   async analyzeFrame(
     frame: Frame,
     detector: Detector | null,
   ): Promise<Observation[]> {
     const field = this.motionDetector.detectMotion(frame);
     const motions = this.motionTracker.updateTracks(field);
-    if (detector) {
-      this.objectTracker.followMotion(field, frame);
-      const region = this.planner.chooseRegion(
-        frame,
-        motions,
-        this.objectTracker.tracks,
-      );
-      if (region) {
-        this.objectTracker.recordInspection(
-          region,
-          await inspectRegion(detector, frame, region),
-          field,
-          frame,
-        );
-      }
-    } else {
-      this.objectTracker.tracks = [];
+    this.objectTracker.followMotion(field);
+    if (!detector) {
+      return this.listPlainMotion(motions, frame.timeMs);
     }
-    const observations: Observation[] = [];
-    for (const { id, label, box, score, movedAtMs } of this.objectTracker
-      .tracks) {
-      if (label && frame.timeMs - movedAtMs < 1000) {
-        observations.push({ trackId: id, label, box, score });
-        motions
-          .filter(
-            motion =>
-              getArea(
-                intersectBoxes(motion.box, padBox(box, getMeanSide(box) / 2)),
-              ) > 0,
-          )
-          .forEach(motion => this.explained.add(motion));
-      }
+    const objects = await this.observeObjects(field, motions, detector);
+    motions
+      .filter(motion => objects.some(object => isBeside(motion, object)))
+      .forEach(motion => this.explainedMotions.add(motion));
+    return [
+      ...objects,
+      ...this.listPlainMotion(motions, frame.timeMs - RECOGNITION_TIMEOUT_MS),
+    ];
+  }
+
+  private async observeObjects(
+    field: MotionField,
+    motions: MotionTrack[],
+    detector: Detector,
+  ): Promise<Observation[]> {
+    const { frame } = field;
+    const inspection = this.planner.planInspection(
+      frame,
+      motions,
+      this.objectTracker.tracks,
+    );
+    if (inspection) {
+      const sightings = await runInspection(detector, frame, inspection);
+      this.objectTracker.recordInspection(inspection.region, sightings, field);
     }
-    for (const motion of motions) {
-      if (
-        motion.travellingSinceMs !== null &&
-        !this.explained.has(motion) &&
-        frame.timeMs - motion.travellingSinceMs >= (detector ? 1500 : 0)
-      ) {
-        observations.push({
-          trackId: motion.id,
-          label: 'motion',
-          box: motion.box,
-          score: 0,
-        });
+    return this.objectTracker.tracks.flatMap(track => {
+      const { id, label, box } = track;
+      if (!label || frame.timeMs - track.movedAtMs >= ACTIVE_DURATION_MS) {
+        return [];
       }
-    }
-    return observations;
+      const score =
+        track.sightedAtMs === frame.timeMs
+          ? track.lastSighting.scores[label]
+          : 0;
+      return { trackId: id, label, box, score };
+    });
+  }
+
+  private listPlainMotion(
+    motions: MotionTrack[],
+    travellingByMs: number,
+  ): Observation[] {
+    return motions
+      .filter(({ travel }) => travel && travel.sinceMs <= travellingByMs)
+      .filter(({ cellCount }) => cellCount >= MIN_PLAIN_MOTION_CELL_COUNT)
+      .filter(motion => !this.explainedMotions.has(motion))
+      .map(({ id, box }) => ({ trackId: id, label: 'motion', box, score: 0 }));
   }
 }

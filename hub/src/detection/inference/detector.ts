@@ -13,9 +13,14 @@ export interface Detection {
   scores: LabelScores;
 }
 
+export interface DetectOptions {
+  /** Removes colour and stretches contrast, which helps with dim and distant objects. */
+  enhanced?: boolean;
+}
+
 /** Requests are answered in the order of their arrival. */
 export interface Detector {
-  detectObjects(image: RgbImage): Promise<Detection[]>;
+  detectObjects(image: RgbImage, options?: DetectOptions): Promise<Detection[]>;
   /** The probability that the object that fills `image` is a package. */
   classifyPackage(image: RgbImage): Promise<number>;
   /** Resolves when the detector has stopped, whether by `close` or by a fault. */

@@ -2,14 +2,16 @@
 import { on } from 'node:events';
 import sharp from 'sharp';
 import type { RgbImage } from '../frames/frame';
-import { scorePackage } from './packageHead';
+import type { DetectOptions } from './detector';
 import { loadOnnxModel } from './onnxModel';
+import { scorePackage } from './packageHead';
 import { runShuffleNet } from './shuffleNet';
 import { runYolox } from './yolox';
 
 export interface InferenceRequest {
   method: 'detectObjects' | 'classifyPackage';
   image: RgbImage;
+  options?: DetectOptions;
 }
 
 // Ctrl-C reaches the whole process group; the parent decides when this process ends.
@@ -24,10 +26,10 @@ const classifierModel = await loadOnnxModel(classifierPath);
 
 const messages = on(process, 'message') as AsyncIterable<[InferenceRequest]>;
 process.send?.('ready');
-for await (const [{ method, image }] of messages) {
+for await (const [{ method, image, options }] of messages) {
   process.send?.(
     method === 'detectObjects'
-      ? await runYolox(detectorModel, image)
+      ? await runYolox(detectorModel, image, options)
       : scorePackage(await runShuffleNet(classifierModel, image)),
   );
 }

@@ -81,7 +81,8 @@ export async function loadModelDetector(
 
   await receiveResponse<'ready'>();
   return {
-    detectObjects: image => sendRequest({ method: 'detectObjects', image }),
+    detectObjects: (image, options) =>
+      sendRequest({ method: 'detectObjects', image, options }),
     classifyPackage: image => sendRequest({ method: 'classifyPackage', image }),
     closed,
     close() {

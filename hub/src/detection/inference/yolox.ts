@@ -1,6 +1,12 @@
 import { getArea, getBounds, getIou, intersectBoxes, scaleBox } from '../box';
 import { openImage, type RgbImage } from '../frames/frame';
-import { getTopLabel, getTopScore, type Detection } from './detector';
+import {
+  getTopLabel,
+  getTopScore,
+  type Detection,
+  type DetectOptions,
+} from './detector';
+import { enhanceImage } from './enhanceImage';
 import type { OnnxModel } from './onnxModel';
 
 const INPUT_SIDE_PX = 416;
@@ -102,8 +108,11 @@ function suppressNonMaxima(candidates: Detection[]): Detection[] {
 export async function runYolox(
   model: OnnxModel,
   image: RgbImage,
+  { enhanced }: DetectOptions = {},
 ): Promise<Detection[]> {
-  const output = await model(await createInput(image));
+  const output = await model(
+    await createInput(enhanced ? enhanceImage(image) : image),
+  );
   const scale = Math.max(image.width, image.height) / INPUT_SIDE_PX;
   const candidates = decodeOutput(output)
     .map(({ box, scores }) => ({

@@ -15,6 +15,7 @@ const MAX_RESIDUAL_RATIO = 0.7;
 
 /** What moved in one frame. */
 export interface MotionField {
+  frame: Frame;
   grid: LumaGrid;
   previousGrid: LumaGrid;
   /** The scene HISTORY_MS earlier. */
@@ -36,6 +37,7 @@ export class MotionDetector {
     );
     this.changeDetector ??= new ChangeDetector(grid);
     return {
+      frame,
       grid,
       previousGrid,
       pastGrid,

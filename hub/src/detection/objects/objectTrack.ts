@@ -1,17 +1,7 @@
-import {
-  getHeight,
-  getWidth,
-  padBox,
-  getMeanSide,
-  translateBox,
-  type Box,
-  type Size,
-} from '../box';
+import { clamp, getMeanSide, padBox, translateBox, type Box } from '../box';
 import {
   getTopLabel,
-  MOVING_LABELS,
-  type Detection,
-  type LabelScores,
+  getTopScore,
   type MovingLabel,
 } from '../inference/detector';
 import { correlateGrids } from '../motion/lumaGrid';
@@ -21,140 +11,109 @@ import {
   type MotionField,
 } from '../motion/motionField';
 import { createTrackId } from '../observation';
+import { isDisplaced } from './displacement';
+import type { Sighting } from './inspection';
+import { LabelEvidence } from './labelEvidence';
 
-/** Scores below this are as common on clutter as on objects, and add no evidence. */
-const NEUTRAL_SCORE = 0.25;
-const EVIDENCE_DECAY = 0.9;
-/** More than one sighting can give. */
-const MIN_EVIDENCE: LabelScores = { person: 0.8, vehicle: 0.8, animal: 1 };
-const MIN_SPREAD: LabelScores = { person: 0.3, vehicle: 0.6, animal: 0.3 };
+/** A vehicle moves as a whole; people and animals can move one limb. */
+const MIN_MOTION_SPREAD = { person: 0.3, vehicle: 0.6, animal: 0.3 };
+/** Above this, the same thing was in the box seconds ago. */
 const MAX_PAST_CORRELATION = 0.9;
-const MIN_DISPLACEMENT_RATIO = 0.1;
+const MIN_VIEW_WEIGHT = 0.25;
 
-export interface Sighting extends Detection {
-  /** The edge of the inspected region cuts the box, so the object may be larger. */
-  truncated: boolean;
-}
-
-function measureAxisShift(
-  from: [number, number],
-  to: [number, number],
-  limit: number,
-): number {
-  const startShift = to[0] - from[0];
-  const endShift = to[1] - from[1];
-  const margin = limit / 100;
-  if (Math.min(from[0], to[0]) < margin) {
-    return Math.abs(endShift);
-  }
-  if (Math.max(from[1], to[1]) > limit - margin) {
-    return Math.abs(startShift);
-  }
-  return Math.min(Math.abs(startShift), Math.abs(endShift));
-}
-
-function isDisplaced(from: Box, to: Box, size: Size): boolean {
-  const x = measureAxisShift(
-    [from.left, from.right],
-    [to.left, to.right],
-    size.width,
-  );
-  const y = measureAxisShift(
-    [from.top, from.bottom],
-    [to.top, to.bottom],
-    size.height,
-  );
-  return (
-    x >= Math.max(2, MIN_DISPLACEMENT_RATIO * getWidth(to)) ||
-    y >= Math.max(2, MIN_DISPLACEMENT_RATIO * getHeight(to))
-  );
-}
-
+/** One object. It gets a label only when it has moved and several sightings agree. */
 export class ObjectTrack {
   readonly id = createTrackId();
+  readonly evidence = new LabelEvidence();
   box: Box;
+  /** Null until confirmed. */
   label: MovingLabel | null = null;
-  score = 0;
-  sightingCount = 0;
+  lastSighting: Sighting;
+  inspectionCount = 0;
+  /** Inspections since the last sighting. */
   missCount = 0;
   inspectedAtMs = 0;
   sightedAtMs = 0;
   movedAtMs = -Infinity;
-  evidence: LabelScores = { person: 0, vehicle: 0, animal: 0 };
-  likelyLabel: MovingLabel;
-  private origin: Box | null = null;
+  private firstWholeBox: Box | null = null;
   private displaced = false;
+  private maxSidePx = 0;
 
-  constructor(sighting: Sighting) {
+  constructor(sighting: Sighting, field: MotionField) {
     this.box = sighting.box;
-    this.likelyLabel = getTopLabel(sighting.scores);
+    this.lastSighting = sighting;
+    this.recordSighting(sighting, field);
   }
 
-  followMotion(field: MotionField): void {
-    this.score = 0;
-    if (measureMotionSpread(field, this.box) >= MIN_SPREAD[this.likelyLabel]) {
-      this.box = translateBox(
-        this.box,
-        estimateShift(field, padBox(this.box, getMeanSide(this.box) / 4)),
-      );
-      this.movedAtMs = field.grid.timeMs;
-    }
-  }
-
-  recordSighting(
-    { box, scores, truncated }: Sighting,
-    field: MotionField,
-    frameSize: Size,
-  ): void {
-    const { timeMs } = field.grid;
-    if (truncated && this.origin) {
-      return;
-    }
-    this.box = box;
-    this.inspectedAtMs = this.sightedAtMs = timeMs;
-    this.missCount = 0;
-    this.sightingCount++;
-    this.likelyLabel = this.label ?? getTopLabel(scores);
-    this.score = scores[this.likelyLabel];
-    const moving =
-      measureMotionSpread(field, box) >= MIN_SPREAD[this.likelyLabel];
-    if (moving) {
-      this.movedAtMs = timeMs;
-    }
-    if (truncated) {
-      return;
-    }
-    this.origin ??= box;
-    if (
-      !moving ||
-      correlateGrids(field.pastGrid, field.grid, box) > MAX_PAST_CORRELATION
-    ) {
-      return;
-    }
-    this.displaced ||= isDisplaced(this.origin, box, frameSize);
-    for (const label of MOVING_LABELS) {
-      this.evidence[label] =
-        this.evidence[label] * EVIDENCE_DECAY +
-        Math.max(0, scores[label] - NEUTRAL_SCORE);
-    }
-    const label = getTopLabel(this.evidence);
-    const rivalEvidence = MOVING_LABELS.reduce(
-      (sum, other) => sum + (other === label ? 0 : this.evidence[other]),
-      0,
+  getLikelyLabel(): MovingLabel {
+    const { totals } = this.evidence;
+    return (
+      this.label ??
+      getTopLabel(getTopScore(totals) > 0 ? totals : this.lastSighting.scores)
     );
-    if (
-      this.displaced &&
-      this.evidence[label] - rivalEvidence >= MIN_EVIDENCE[label]
-    ) {
-      this.label = label;
+  }
+
+  /** Moves the box with the picture, which needs no inference. */
+  followMotion(field: MotionField): void {
+    if (this.isMoving(field)) {
+      const searchBox = padBox(this.box, getMeanSide(this.box) / 4);
+      this.box = translateBox(this.box, estimateShift(field, searchBox));
+      this.movedAtMs = field.frame.timeMs;
+    }
+  }
+
+  recordSighting(sighting: Sighting, field: MotionField): void {
+    const { box, truncated } = sighting;
+    const { timeMs } = field.frame;
+    this.inspectionCount++;
+    this.missCount = 0;
+    this.sightedAtMs = timeMs;
+    if (truncated && this.firstWholeBox) {
+      return;
+    }
+    this.inspectedAtMs = timeMs;
+    this.lastSighting = sighting;
+    this.box = box;
+    if (!truncated) {
+      this.firstWholeBox ??= box;
+    }
+    if (this.isMoving(field)) {
+      this.movedAtMs = timeMs;
+      this.addEvidence(sighting, field);
     }
   }
 
   recordMiss(timeMs: number): void {
-    this.inspectedAtMs = timeMs;
+    this.inspectionCount++;
     this.missCount++;
-    for (const label of MOVING_LABELS) {
-      this.evidence[label] *= EVIDENCE_DECAY;
+    this.inspectedAtMs = timeMs;
+    this.evidence.decay(this.getViewWeight());
+  }
+
+  private isMoving(field: MotionField): boolean {
+    return (
+      measureMotionSpread(field, this.box) >=
+      MIN_MOTION_SPREAD[this.getLikelyLabel()]
+    );
+  }
+
+  /** A distant view counts less than the closest so far: from afar, a deer's back resembles a person. */
+  private getViewWeight(): number {
+    return clamp(getMeanSide(this.box) / this.maxSidePx, MIN_VIEW_WEIGHT, 1);
+  }
+
+  private addEvidence({ box, scores }: Sighting, field: MotionField): void {
+    if (
+      !this.firstWholeBox ||
+      correlateGrids(field.pastGrid, field.grid, box) > MAX_PAST_CORRELATION
+    ) {
+      return;
+    }
+    this.displaced ||= isDisplaced(this.firstWholeBox, box, field.frame);
+    this.maxSidePx = Math.max(this.maxSidePx, getMeanSide(box));
+    this.evidence.addScores(scores, this.getViewWeight());
+    if (this.displaced) {
+      this.label = this.evidence.getConclusiveLabel() ?? this.label;
     }
   }
 }

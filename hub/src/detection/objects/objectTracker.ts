@@ -1,49 +1,72 @@
-import { SECOND_MS } from '@lintel/domain';
+import { MINUTE_MS, SECOND_MS } from '@lintel/domain';
 import {
+  getBounds,
   getCoverage,
   getIou,
   getLongSide,
   getMeanSide,
+  intersectBoxes,
   padBox,
-  getBounds,
   type Box,
-  type Size,
 } from '../box';
 import { getTopLabel } from '../inference/detector';
 import type { MotionField } from '../motion/motionField';
-import { ObjectTrack, type Sighting } from './objectTrack';
+import { isVisibleInRegion, type Sighting } from './inspection';
+import { ObjectTrack } from './objectTrack';
 
-const MAX_MISS_COUNT = 4;
-const TRACK_TIMEOUT_MS = 60 * SECOND_MS;
+const MAX_MISS_COUNT = 3;
+const LOST_TIMEOUT_MS = 3 * SECOND_MS;
+const STATIONARY_TIMEOUT_MS = MINUTE_MS;
+const MIN_VISIBLE_RATIO = 0.1;
+const MIN_SAME_LABEL_IOU = 0.2;
+const MIN_OTHER_LABEL_IOU = 0.45;
 
-function measureMatch(track: ObjectTrack, sighting: Sighting): number {
-  const margin =
-    Math.min(getMeanSide(track.box), getMeanSide(sighting.box)) / 4;
-  const iou = getIou(padBox(track.box, margin), padBox(sighting.box, margin));
+/** Positive when `sighting` may be the object of `track`; higher is likelier. */
+function measureMatch(
+  track: ObjectTrack,
+  { box, scores }: Sighting,
+  timeMs: number,
+): number {
+  const margin = Math.min(getLongSide(track.box), getLongSide(box)) / 5;
+  const iou = getIou(padBox(track.box, margin), padBox(box, margin));
+  const labels = [track.getLikelyLabel(), getTopLabel(scores)];
+  const minIou =
+    labels[0] === labels[1] ? MIN_SAME_LABEL_IOU : MIN_OTHER_LABEL_IOU;
+  if (iou > minIou) {
+    return 1 + iou - minIou;
+  }
+  // A body changes its outline as it turns, so a moving one may match loosely.
+  const isMovingBody =
+    !labels.includes('vehicle') && timeMs - track.movedAtMs < SECOND_MS;
+  const isNear =
+    getCoverage(box, padBox(track.box, getMeanSide(track.box) / 2)) > 0.6;
+  return isMovingBody && isNear ? 0.01 + iou : 0;
+}
+
+function isExpired(track: ObjectTrack, { frame }: MotionField): boolean {
+  const timeoutMs =
+    track.missCount >= MAX_MISS_COUNT ? LOST_TIMEOUT_MS : STATIONARY_TIMEOUT_MS;
   return (
-    iou - (getTopLabel(sighting.scores) === track.likelyLabel ? 0.2 : 0.45)
+    frame.timeMs - track.sightedAtMs > timeoutMs ||
+    getCoverage(track.box, getBounds(frame)) < MIN_VISIBLE_RATIO
   );
 }
 
+/** Keeps the identity of objects between inspections. */
 export class ObjectTracker {
   tracks: ObjectTrack[] = [];
 
-  followMotion(field: MotionField, frameSize: Size): void {
+  followMotion(field: MotionField): void {
     this.tracks.forEach(track => track.followMotion(field));
-    this.tracks = this.tracks.filter(
-      track =>
-        track.missCount < MAX_MISS_COUNT &&
-        getCoverage(track.box, getBounds(frameSize)) > 0.1 &&
-        field.grid.timeMs - track.sightedAtMs < TRACK_TIMEOUT_MS,
-    );
+    this.tracks = this.tracks.filter(track => !isExpired(track, field));
   }
 
   recordInspection(
     region: Box,
     sightings: Sighting[],
     field: MotionField,
-    frameSize: Size,
   ): void {
+    const { frame } = field;
     const unmatchedTracks = new Set(this.tracks);
     const unmatchedSightings = new Set(sightings);
     const pairs = this.tracks
@@ -51,36 +74,47 @@ export class ObjectTracker {
         sightings.map(sighting => ({
           track,
           sighting,
-          match: measureMatch(track, sighting),
+          match: measureMatch(track, sighting, frame.timeMs),
         })),
       )
       .filter(({ match }) => match > 0)
       .sort((first, second) => second.match - first.match);
     for (const { track, sighting } of pairs) {
-      if (unmatchedTracks.has(track) && unmatchedSightings.delete(sighting)) {
+      if (unmatchedTracks.has(track) && unmatchedSightings.has(sighting)) {
         unmatchedTracks.delete(track);
-        track.recordSighting(sighting, field, frameSize);
+        unmatchedSightings.delete(sighting);
+        track.recordSighting(sighting, field);
       }
     }
     for (const track of unmatchedTracks) {
       if (
-        getCoverage(track.box, region) >=
-          0.8 * getCoverage(track.box, getBounds(frameSize)) &&
-        getLongSide(track.box) > getLongSide(region) / 12
+        isVisibleInRegion(intersectBoxes(track.box, getBounds(frame)), region)
       ) {
-        track.recordMiss(field.grid.timeMs);
+        track.recordMiss(frame.timeMs);
       }
     }
     for (const sighting of unmatchedSightings) {
-      if (
-        sighting.truncated &&
-        this.tracks.some(track => getCoverage(sighting.box, track.box) > 0.7)
-      ) {
-        continue;
+      if (!this.isPartOfTrackedObject(sighting, frame.timeMs)) {
+        this.tracks.push(new ObjectTrack(sighting, field));
       }
-      const track = new ObjectTrack(sighting);
-      track.recordSighting(sighting, field, frameSize);
-      this.tracks.push(track);
     }
+  }
+
+  /** Such as a wheel, or legs that the model takes for an animal. */
+  private isPartOfTrackedObject(
+    { box, scores, truncated }: Sighting,
+    timeMs: number,
+  ): boolean {
+    const label = getTopLabel(scores);
+    const isDistinct = !truncated && scores[label] >= 0.5;
+    return (
+      !isDistinct &&
+      this.tracks.some(
+        track =>
+          timeMs - track.sightedAtMs <= SECOND_MS &&
+          getCoverage(box, track.box) > 0.8 &&
+          (track.getLikelyLabel() !== 'vehicle' || label === 'vehicle'),
+      )
+    );
   }
 }

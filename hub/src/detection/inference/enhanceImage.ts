@@ -1,0 +1,38 @@
+import type { RgbImage } from '../frames/frame';
+
+/** The share of pixels that may saturate at each end. */
+const CLIPPED_RATIO = 0.01;
+/** Unlike sharp's `normalise`, the stretch is limited: more would turn noise into shapes. */
+const MAX_GAIN = 4;
+
+function findPercentile(histogram: Uint32Array, pixelCount: number): number {
+  let remainingCount = pixelCount;
+  return histogram.findIndex(count => (remainingCount -= count) < 0);
+}
+
+/** A grey copy of `image` with its contrast stretched. */
+export function enhanceImage({ data, width, height }: RgbImage): RgbImage {
+  const luma = new Uint8Array(width * height);
+  const histogram = new Uint32Array(256);
+  for (let index = 0; index < luma.length; index++) {
+    const offset = index * 3;
+    const value =
+      (77 * data[offset]! + 150 * data[offset + 1]! + 29 * data[offset + 2]!) >>
+      8;
+    luma[index] = value;
+    histogram[value]!++;
+  }
+  const black = findPercentile(histogram, luma.length * CLIPPED_RATIO);
+  const white = findPercentile(histogram, luma.length * (1 - CLIPPED_RATIO));
+  const gain = Math.min(MAX_GAIN, 255 / (white - black));
+
+  const output = new Uint8ClampedArray(data.length);
+  for (let index = 0; index < luma.length; index++) {
+    const offset = index * 3;
+    output[offset] =
+      output[offset + 1] =
+      output[offset + 2] =
+        (luma[index]! - black) * gain;
+  }
+  return { data: output, width, height };
+}
