@@ -1,0 +1,104 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import type { Device, LocationInput } from '@lintel/domain';
+import { pino } from 'pino';
+import type { UserClient } from '../../dev/api/apiClient';
+import { addCamera, claimHub } from '../../dev/cameras/pairingClient';
+import {
+  type SimulatedCameraOptions,
+  startSimulatedCamera,
+} from '../../dev/cameras/simulatedCamera';
+import { startSimulatedHub } from '../../dev/homes/simulatedHub';
+import type { HomeNetworkOptions } from '../../dev/wifi/homeNetwork';
+import type { DetectionEngine } from '../../hub/src/detection';
+import { createLocation, listDevices } from './household';
+import { waitUntil } from './waitUntil';
+
+type CameraSpec = SimulatedCameraOptions &
+  Partial<Pick<Device, 'name' | 'type' | 'placement'>>;
+
+interface HubSpec extends Partial<HomeNetworkOptions> {
+  cameras?: CameraSpec[];
+}
+
+export type HomeFactory = ReturnType<typeof createHomeFactory>;
+
+/** Starts real hubs with simulated cameras, and closes them together. */
+export function createHomeFactory(
+  serverUrl: string,
+  detection: DetectionEngine,
+) {
+  const logger = pino({
+    level: process.env.PRINT_HUB_LOG ? 'debug' : 'silent',
+  });
+  const closeHandlers: (() => Promise<void>)[] = [];
+
+  async function startUnpairedHub({
+    cameras: specs = [{}],
+    ...options
+  }: HubSpec = {}) {
+    const dataDirectory = await mkdtemp(path.join(tmpdir(), 'lintel-hub-'));
+    const hub = await startSimulatedHub({
+      serverUrl,
+      dataDirectory,
+      detection,
+      logger,
+      ...options,
+    });
+    closeHandlers.push(async () => {
+      await hub.close();
+      await rm(dataDirectory, { recursive: true });
+    });
+    const cameras = await Promise.all(
+      specs.map(spec => startSimulatedCamera(spec)),
+    );
+    hub.network.cameras.push(...cameras);
+    return { hub, cameras, camera: cameras[0]!, dataDirectory };
+  }
+
+  /** A disarmed location whose cameras are paired through the API, online and confirmed. */
+  async function startHome(
+    owner: UserClient,
+    {
+      location: locationInput,
+      ...spec
+    }: HubSpec & { location?: Partial<LocationInput> } = {},
+  ) {
+    const location = await createLocation(owner, locationInput);
+    const started = await startUnpairedHub(spec);
+    const claimedHub = await claimHub(owner, started.hub.pairingCode);
+    for (const [index, camera] of started.cameras.entries()) {
+      const {
+        name = 'Front Door',
+        type = 'camera',
+        placement = 'outdoor',
+      } = spec.cameras?.[index] ?? {};
+      await addCamera(owner, claimedHub, camera.login, {
+        locationId: location.id,
+        name,
+        type,
+        placement,
+      });
+    }
+    await waitUntil('the cameras are online with a snapshot', async () =>
+      (await listDevices(owner, location)).every(
+        device => device.confirmed && device.snapshot,
+      ),
+    );
+    const devices = await listDevices(owner, location);
+    return {
+      ...started,
+      location,
+      locationId: location.id,
+      devices,
+      deviceId: devices[0]!.id,
+    };
+  }
+
+  return {
+    startUnpairedHub,
+    startHome,
+    close: () => Promise.all(closeHandlers.splice(0).map(close => close())),
+  };
+}
