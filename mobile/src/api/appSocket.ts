@@ -9,11 +9,11 @@ import {
   type ServerToAppMessage,
 } from '@lintel/domain';
 import type { StoredSession } from '../services';
+import { getRetryDelayMs } from '../utils/retryDelay';
+import { createWebSocket, discardWebSocket } from './webSocket';
 
 const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
 const HEARTBEAT_TIMEOUT_MS = 2.5 * APP_HEARTBEAT_INTERVAL_MS;
-const FIRST_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 15 * SECOND_MS;
 
 interface AppSocketHandlers {
   /** Fires after every successful authentication: send `presence` or `subscribePush` here. */
@@ -31,19 +31,6 @@ export interface AppSocket {
   /** Replaces the connection without delay, as needed after a network change or a suspension. */
   reconnect(): void;
   close(): void;
-}
-
-export function toSocketUrl(httpUrl: string): string {
-  return httpUrl.replace(/^http/, 'ws');
-}
-
-/** Exponential backoff. The jitter spreads the clients of a restarted server over time. */
-export function getRetryDelayMs(failureCount: number): number {
-  const limitMs = Math.min(
-    FIRST_RETRY_DELAY_MS * 2 ** failureCount,
-    MAX_RETRY_DELAY_MS,
-  );
-  return limitMs * (0.5 + Math.random() / 2);
 }
 
 /** Connects to the session's server and stays connected until `close`. */
@@ -67,13 +54,9 @@ export function openAppSocket(
   }
 
   function releaseSocket(nextState: 'disconnected' | 'closed'): void {
-    const releasedSocket = socket;
     state = nextState;
     clearTimeout(timer);
-    releasedSocket.onopen = () => releasedSocket.close(); // Android ignores close() during the handshake.
-    releasedSocket.onmessage = null;
-    releasedSocket.onclose = null;
-    releasedSocket.close();
+    discardWebSocket(socket);
   }
 
   function scheduleRetry(): void {
@@ -107,7 +90,7 @@ export function openAppSocket(
   }
 
   function connectSocket(): void {
-    socket = new WebSocket(toSocketUrl(session.serverUrl + APP_SOCKET_PATH));
+    socket = createWebSocket(session.serverUrl, APP_SOCKET_PATH);
     socket.onopen = () =>
       writeMessage({ type: 'authenticate', token: session.token });
     socket.onmessage = event => handleMessage(String(event.data));

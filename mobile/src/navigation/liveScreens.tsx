@@ -6,7 +6,7 @@ export type LiveParamList = {
 };
 
 export const liveScreens = (
-  <Stack.Group>
+  <Stack.Group screenOptions={{ orientation: 'default' }}>
     <Stack.Screen name="LiveView" component={LiveViewScreen} />
   </Stack.Group>
 );

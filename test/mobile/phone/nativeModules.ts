@@ -1,0 +1,79 @@
+// Replaces only the native side of each library, so that its JavaScript validates the adapters' arguments.
+// Import this before the adapter under test.
+import { randomBytes } from 'node:crypto';
+import { NativeModules } from 'react-native';
+import { fileEntries, fileSystemModule } from './fileSystemModule';
+
+let keychainItem: { username: string; password: string } | false = false;
+
+export const keychainModule = {
+  getGenericPasswordForOptions: jest.fn(async () => keychainItem),
+  setGenericPasswordForOptions: jest.fn(async (options, username, password) => {
+    keychainItem = { username, password };
+    return options;
+  }),
+  resetGenericPasswordForOptions: jest.fn(async () => {
+    keychainItem = false;
+  }),
+};
+
+export const notificationModule = {
+  getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
+  getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
+  getDisplayedNotifications: jest.fn(async (): Promise<{ id: string }[]> => []),
+  isChannelBlocked: jest.fn(async () => false),
+  createChannel: jest.fn(async () => {}),
+  displayNotification: jest.fn(async _notification => {}),
+  cancelDisplayedNotifications: jest.fn(async () => {}),
+  stopForegroundService: jest.fn(async () => {}),
+};
+
+export const permissionsModule = {
+  getConstants: () => ({
+    available: ['ios.permission.CAMERA', 'ios.permission.MICROPHONE'],
+  }),
+  check: jest.fn(async () => 'granted'),
+  request: jest.fn(async () => 'granted'),
+  checkNotifications: jest.fn(async () => ({ status: 'granted' })),
+  requestNotifications: jest.fn(async () => ({ status: 'granted' })),
+};
+
+export const shareModule = {
+  getConstants: () => ({}),
+  isBase64File: async () => false,
+  open: jest.fn(async _options => ({ success: true })),
+};
+
+const modules = {
+  NotifeeApiModule: notificationModule,
+  RNCNetInfo: {
+    configure() {},
+    getCurrentState: async () => ({ type: 'wifi', isConnected: true }),
+  },
+  RNFSManager: fileSystemModule,
+  RNGetRandomValues: {
+    getRandomBase64: (byteCount: number) =>
+      randomBytes(byteCount).toString('base64'),
+  },
+  RNKeychainManager: keychainModule,
+  RNLocalize: {
+    getCountry: () => 'US',
+    getTimeZone: () => 'America/New_York',
+    uses24HourClock: () => false,
+  },
+  RNPermissions: permissionsModule,
+  RNShare: shareModule,
+};
+
+for (const [name, nativeModule] of Object.entries(modules)) {
+  NativeModules[name] = {
+    addListener() {},
+    removeListeners() {},
+    ...nativeModule,
+  };
+}
+
+beforeEach(() => {
+  keychainItem = false;
+  fileEntries.clear();
+});
