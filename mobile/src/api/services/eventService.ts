@@ -2,8 +2,6 @@ import type { CameraEvent, FeedQuery, Page } from '@lintel/domain';
 import { baseApi, defineMutation, defineQuery } from '../baseApi';
 
 const FEED_PAGE_SIZE = 50;
-/** Pages further from the viewport are dropped, which bounds memory and the cost of a refetch. */
-const MAX_CACHED_PAGES = 4;
 
 export type FeedFilters = Omit<FeedQuery, 'cursor' | 'limit'>;
 
@@ -19,7 +17,6 @@ export const eventService = baseApi.injectEndpoints({
       {
         infiniteQueryOptions: {
           initialPageParam: [],
-          maxPages: MAX_CACHED_PAGES,
           getNextPageParam: ({ nextCursor }, _pages, cursors) =>
             nextCursor ? [...cursors, nextCursor] : undefined,
           getPreviousPageParam: (_page, _pages, cursors) =>

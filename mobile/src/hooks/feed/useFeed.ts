@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import {
   eventService,
   type FeedFilters,
@@ -6,6 +6,10 @@ import {
 import { type FeedRow, listFeedRows } from '../../utils/feed/feedRows';
 import { type QueryResult, useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
+import { useAppDispatch } from '../useStore';
+
+/** Pages further from the viewport are dropped, which bounds memory and the cost of a refetch. */
+const MAX_CACHED_PAGES = 4;
 
 export interface Feed extends QueryResult<FeedRow[]> {
   hasOlderEvents: boolean;
@@ -15,6 +19,7 @@ export interface Feed extends QueryResult<FeedRow[]> {
 }
 
 export function useFeed(filters: FeedFilters): Feed {
+  const dispatch = useAppDispatch();
   const query = eventService.useListEventsInfiniteQuery(filters);
   const {
     currentData,
@@ -28,6 +33,22 @@ export function useFeed(filters: FeedFilters): Feed {
     () => currentData && listFeedRows(currentData.pages),
     [currentData],
   );
+
+  // RTK Query's `maxPages` adds and drops a page in one update. FlashList keeps the
+  // scroll position only when the row count changes, so the drop is a separate update.
+  const furthestPageIndexRef = useRef<0 | -1>(0);
+  const hasExcessPage =
+    !isFetching && (currentData?.pages.length ?? 0) > MAX_CACHED_PAGES;
+  useEffect(() => {
+    if (hasExcessPage) {
+      dispatch(
+        eventService.util.updateQueryData('listEvents', filters, data => {
+          data.pages.splice(furthestPageIndexRef.current, 1);
+          data.pageParams.splice(furthestPageIndexRef.current, 1);
+        }),
+      );
+    }
+  }, [dispatch, filters, hasExcessPage]);
 
   // A reloaded first page ends earlier if events arrived since it was dropped.
   const secondCursor = currentData?.pageParams[1]?.at(-1);
@@ -47,8 +68,14 @@ export function useFeed(filters: FeedFilters): Feed {
     refetch,
     hasOlderEvents: hasNextPage,
     hasNewerEvents: hasPreviousPage,
-    loadOlderEvents: () => void query.fetchNextPage(),
-    loadNewerEvents: () => void query.fetchPreviousPage(),
+    loadOlderEvents() {
+      furthestPageIndexRef.current = 0;
+      void query.fetchNextPage();
+    },
+    loadNewerEvents() {
+      furthestPageIndexRef.current = -1;
+      void query.fetchPreviousPage();
+    },
   };
 }
 
