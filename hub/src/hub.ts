@@ -93,7 +93,7 @@ export async function startHub(dependencies: HubDependencies): Promise<Hub> {
     cameras,
     keyPair: identity.keyPair,
     discoveryTarget: environment.discoveryTarget,
-    onConnectionSaved: () => undefined,
+    onConnectionSaved: deviceId => void devices.restartWorker(deviceId),
   });
   const pairing = startPairing({
     serverUrl,

@@ -77,6 +77,15 @@ export class DeviceManager extends EventEmitter<{
     });
   }
 
+  /** Applies a changed camera address or password. */
+  restartWorker(deviceId: string): Promise<void> {
+    return this.updates.add(async () => {
+      await this.workers.get(deviceId)?.close();
+      this.workers.delete(deviceId);
+      await this.reconcileWorkers(this.configs);
+    });
+  }
+
   findWorker(deviceId: string): DeviceWorker | undefined {
     return this.workers.get(deviceId);
   }

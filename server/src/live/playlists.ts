@@ -118,14 +118,12 @@ export function buildLowLatencyPlaylist(
     segments.unshift(buildSegment(segment, ageSec < partWindowSec));
     ageSec += segment.durationSec;
   }
-  segments
-    .at(-1)
-    ?.parts.push(
-      new types.PartialSegment({
-        hint: true,
-        uri: `part-${index.lastPartId + 1}.mp4`,
-      }),
-    );
+  segments.at(-1)?.parts.push(
+    new types.PartialSegment({
+      hint: true,
+      uri: `part-${index.lastPartId + 1}.mp4`,
+    }),
+  );
 
   return buildMediaPlaylist(index, segments, {
     partTargetDuration: roundDuration(partTargetSec),
@@ -134,6 +132,6 @@ export function buildLowLatencyPlaylist(
       partHoldBack: roundDuration(
         HOLD_BACK_PART_COUNT * partTargetSec + HOLD_BACK_MARGIN_SEC,
       ),
-    } as types.LowLatencyCompatibility,
+    } as types.MediaPlaylist['lowLatencyCompatibility'],
   });
 }
