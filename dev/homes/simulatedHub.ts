@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { createSystemClock } from '../../hub/src/clock';
+import { createSystemClock, type HubClock } from '../../hub/src/clock';
 import type { DetectionEngine } from '../../hub/src/detection';
 import { startHub } from '../../hub/src/hub';
 import {
@@ -14,11 +14,14 @@ export interface SimulatedHubOptions extends HomeNetworkOptions {
   dataDirectory: string;
   detection: DetectionEngine;
   logger: Logger;
+  clock?: HubClock;
 }
 
 export interface SimulatedHub {
   pairingCode: string;
   network: HomeNetwork;
+  /** Stops the hub and starts it again on the same data directory. */
+  restart(whileStopped?: () => unknown): Promise<void>;
   /** Also closes the cameras in `network.cameras`. */
   close(): Promise<void>;
 }
@@ -28,20 +31,27 @@ export async function startSimulatedHub({
   dataDirectory,
   detection,
   logger,
+  clock,
   ...networkOptions
 }: SimulatedHubOptions): Promise<SimulatedHub> {
   const network = await startHomeNetwork(networkOptions);
-  const hub = await startHub({
+  const dependencies = {
     ...network.hubDependencies,
     dataDirectory,
     spoolMaxBytes: SPOOL_MAX_BYTES,
-    clock: await createSystemClock(),
+    clock: clock ?? (await createSystemClock()),
     detection,
     logger,
-  });
+  };
+  let hub = await startHub(dependencies);
   return {
     pairingCode: hub.pairingCode,
     network,
+    async restart(whileStopped) {
+      await hub.close();
+      await whileStopped?.();
+      hub = await startHub(dependencies);
+    },
     async close() {
       await hub.close();
       await Promise.all([

@@ -9,8 +9,10 @@ import {
   type SimulatedCameraOptions,
   startSimulatedCamera,
 } from '../../dev/cameras/simulatedCamera';
-import { startSimulatedHub } from '../../dev/homes/simulatedHub';
-import type { HomeNetworkOptions } from '../../dev/wifi/homeNetwork';
+import {
+  type SimulatedHubOptions,
+  startSimulatedHub,
+} from '../../dev/homes/simulatedHub';
 import type { DetectionEngine } from '../../hub/src/detection';
 import { createLocation, listDevices } from './household';
 import { waitUntil } from './waitUntil';
@@ -18,7 +20,7 @@ import { waitUntil } from './waitUntil';
 type CameraSpec = SimulatedCameraOptions &
   Partial<Pick<Device, 'name' | 'type' | 'placement'>>;
 
-interface HubSpec extends Partial<HomeNetworkOptions> {
+interface HubSpec extends Partial<SimulatedHubOptions> {
   cameras?: CameraSpec[];
 }
 
@@ -62,19 +64,28 @@ export function createHomeFactory(
     owner: UserClient,
     {
       location: locationInput,
+      streamUrls = [],
       ...spec
-    }: HubSpec & { location?: Partial<LocationInput> } = {},
+    }: HubSpec & {
+      location?: Partial<LocationInput>;
+      /** RTSP streams to add after the simulated cameras. */
+      streamUrls?: string[];
+    } = {},
   ) {
     const location = await createLocation(owner, locationInput);
     const started = await startUnpairedHub(spec);
     const claimedHub = await claimHub(owner, started.hub.pairingCode);
-    for (const [index, camera] of started.cameras.entries()) {
+    const logins = [
+      ...started.cameras.map(camera => camera.login),
+      ...streamUrls.map(address => ({ address, username: '', password: '' })),
+    ];
+    for (const [index, login] of logins.entries()) {
       const {
         name = 'Front Door',
         type = 'camera',
         placement = 'outdoor',
       } = spec.cameras?.[index] ?? {};
-      await addCamera(owner, claimedHub, camera.login, {
+      await addCamera(owner, claimedHub, login, {
         locationId: location.id,
         name,
         type,

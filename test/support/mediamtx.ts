@@ -1,0 +1,70 @@
+import { once } from 'node:events';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { connect } from 'node:net';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import getPort from 'get-port';
+import { startProcess } from './childProcess';
+import { waitUntil } from './waitUntil';
+
+export function findFreePort() {
+  return getPort({ host: '127.0.0.1' });
+}
+
+export function waitForPort(port: number) {
+  return waitUntil(`port ${port} accepts connections`, () => {
+    const socket = connect(port, '127.0.0.1');
+    return once(socket, 'connect').then(
+      () => socket.destroy(),
+      () => null,
+    );
+  });
+}
+
+/** MediaMTX with RTSP over TCP on loopback. `settings` can enable its other protocols. */
+export async function startMediamtx(settings: Record<string, unknown> = {}) {
+  const rtspPort = await findFreePort();
+  const directory = await mkdtemp(path.join(tmpdir(), 'lintel-mediamtx-'));
+  const configPath = path.join(directory, 'mediamtx.yml');
+  const config = {
+    logLevel: 'error',
+    rtspAddress: `127.0.0.1:${rtspPort}`,
+    rtspTransports: ['tcp'],
+    rtmp: false,
+    srt: false,
+    hls: false,
+    webrtc: false,
+    paths: { all_others: {} },
+    ...settings,
+  };
+  await writeFile(configPath, JSON.stringify(config));
+  const mediamtx = await startProcess('mediamtx', [configPath], {
+    cwd: directory,
+    stdio: ['ignore', 2, 2],
+  });
+  await waitForPort(rtspPort);
+
+  return {
+    pid: mediamtx.pid,
+    rtspPort,
+    getStreamUrl: (name: string) => `rtsp://127.0.0.1:${rtspPort}/${name}`,
+    async close() {
+      await mediamtx.close();
+      await rm(directory, { recursive: true });
+    },
+  };
+}
+
+/** `args` are FFmpeg's inputs and codecs. */
+export function publishStream(url: string, args: string[]) {
+  return startProcess('ffmpeg', [
+    '-v',
+    'fatal',
+    ...args,
+    '-f',
+    'rtsp',
+    '-rtsp_transport',
+    'tcp',
+    url,
+  ]);
+}
