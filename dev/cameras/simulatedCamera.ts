@@ -12,12 +12,15 @@ import {
 import { listenOnLoopback } from './loopbackListener';
 import { createOnvifRouter } from './onvif/onvifRouter';
 import { createRtspServer } from './rtsp/rtspServer';
-import type { ActionName } from './scenes/actions';
 import type { SceneName } from './scenes/backgrounds';
 import { createDahuaRouter } from './vendors/dahuaRouter';
 import { createReolinkRouter } from './vendors/reolinkRouter';
+import {
+  type ActionControls,
+  createActionControls,
+} from './video/actionControls';
 import { ClipPlayer } from './video/clipPlayer';
-import { loadSceneClip, loadVideoFileClip } from './video/clips';
+import { type Clip, loadSceneClip, loadVideoFileClip } from './video/clips';
 
 export interface SimulatedCameraOptions {
   model?: CameraModelName;
@@ -30,7 +33,7 @@ export interface SimulatedCameraOptions {
   httpPort?: number;
 }
 
-export interface SimulatedCamera {
+export interface SimulatedCamera extends ActionControls {
   id: string;
   model: CameraModel;
   /** What a user enters in Add Device. */
@@ -39,10 +42,6 @@ export interface SimulatedCamera {
   mainStreamUrl: string;
   subStreamUrl: string;
   state: CameraState;
-  /** Fills the cache, so that `playAction` starts within a second. */
-  prepareAction(action: ActionName): Promise<void>;
-  /** Resolves when the action has ended. */
-  playAction(action: ActionName): Promise<void>;
   playVideoFile(videoFile: string): Promise<void>;
   pressDoorbell(): void;
   setPluggedIn(pluggedIn: boolean): void;
@@ -89,9 +88,11 @@ export async function startSimulatedCamera(
   const model: CameraModel = CAMERA_MODELS[options.model ?? 'onvifCamera'];
   const state = createInitialState();
   const events: CameraContext['events'] = new EventEmitter();
-  const player = new ClipPlayer(
-    await (videoFile ? loadVideoFileClip(videoFile) : loadSceneClip(scene)),
-  );
+  const loadIdleClip = (hasParcel: boolean): Promise<Clip> =>
+    videoFile
+      ? loadVideoFileClip(videoFile)
+      : loadSceneClip({ scene, hasParcel });
+  const player = new ClipPlayer(await loadIdleClip(false));
   const camera = { model, username, password, state, player, events };
 
   const rtspServer = createRtspServer(camera);
@@ -111,12 +112,7 @@ export async function startSimulatedCamera(
     mainStreamUrl,
     subStreamUrl: `${rtspOrigin}/sub`,
     state,
-    async prepareAction(action) {
-      await loadSceneClip(scene, action);
-    },
-    async playAction(action) {
-      await player.playClip(await loadSceneClip(scene, action));
-    },
+    ...createActionControls(player, scene, loadIdleClip),
     async playVideoFile(path) {
       await player.playClip(await loadVideoFileClip(path));
     },

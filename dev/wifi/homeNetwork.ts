@@ -2,6 +2,7 @@ import getPort from 'get-port';
 import type { PairingEnvironment } from '../../hub/src/pairing/pairingEnvironment';
 import { startDiscoveryResponder } from '../cameras/onvif/discoveryResponder';
 import type { SimulatedCamera } from '../cameras/simulatedCamera';
+import { startHotspotProxy } from './hotspotProxy';
 import { startNetworkLink } from './networkLink';
 import { SimulatedWifi } from './simulatedWifi';
 
@@ -41,7 +42,11 @@ export async function startHomeNetwork({
   const link = needsWifi
     ? await startNetworkLink(serverUrl, () => wifi.isConnected)
     : null;
-  const port = hotspotPort ?? (await getPort({ host: LOOPBACK_HOST }));
+  const hotspotAddress = {
+    host: LOOPBACK_HOST,
+    port: await getPort({ host: LOOPBACK_HOST }),
+  };
+  const hotspotProxy = await startHotspotProxy(hotspotAddress, hotspotPort);
 
   return {
     hubDependencies: {
@@ -49,7 +54,7 @@ export async function startHomeNetwork({
       pairingEnvironment: {
         hubName,
         wifi,
-        hotspotAddress: { host: LOOPBACK_HOST, port },
+        hotspotAddress,
         discoveryTarget: {
           ...discovery.address,
           getLocalAddresses: () => [LOOPBACK_HOST],
@@ -59,9 +64,10 @@ export async function startHomeNetwork({
     },
     cameras,
     wifi,
-    hotspotUrl: `http://${LOOPBACK_HOST}:${port}`,
+    hotspotUrl: hotspotProxy.url,
     async close() {
       link?.close();
+      hotspotProxy.close();
       await discovery.close();
     },
   };

@@ -1,39 +1,115 @@
-import { drawPerson, type Outfit } from './person';
+import { drawCar } from './car';
+import { drawDog } from './dog';
+import { drawParcel } from './parcel';
+import { drawPerson, type Outfit, OUTFITS } from './person';
 import { CANVAS, drawAt } from './svg';
 
 export interface SceneAction {
   durationSec: number;
+  /** The moment that best shows the action. */
+  thumbnailSec: number;
+  /** Whether the parcel lies in the scene afterwards. Other actions leave it as it was. */
+  leavesParcel?: boolean;
   /** Returns the SVG that is drawn over the background at `timeSec`. */
   drawFrame(timeSec: number): string;
 }
 
 const GROUND_Y = 330;
-const WALK_DURATION_SEC = 6;
-const STRIDES_PER_SECOND = 0.9;
+const CROSSING_DURATION_SEC = 6;
+const TURN_SEC = CROSSING_DURATION_SEC / 2;
+const PARCEL_LIFT_DURATION_SEC = 0.5;
+const PARCEL_CARRY_HEIGHT = 100;
 
-/** Walks in from the left edge, turns well before the center, and leaves the same way. */
-function drawWalk(timeSec: number, outfit: Outfit): string {
-  const progress = timeSec / WALK_DURATION_SEC;
-  const x = -30 + 270 * Math.sin(Math.PI * progress);
+/** The walker enters from the left edge, turns well before the center, and leaves the same way. */
+function getWalkerX(timeSec: number): number {
+  return -40 + 280 * Math.sin((Math.PI * timeSec) / CROSSING_DURATION_SEC);
+}
+
+function drawWalker(timeSec: number, outfit: Outfit): string {
   return drawAt(
-    { x, y: GROUND_Y, scale: 0.92, mirrored: progress > 0.5 },
-    drawPerson(2 * Math.PI * STRIDES_PER_SECOND * timeSec, outfit),
+    {
+      x: getWalkerX(timeSec),
+      y: GROUND_Y,
+      scale: 0.92,
+      mirrored: timeSec > TURN_SEC,
+    },
+    drawPerson(2 * Math.PI * 0.9 * timeSec, outfit),
   );
 }
 
+/** The parcel in the walker's hands. At TURN_SEC it is on the ground. */
+function drawCarriedParcel(timeSec: number): string {
+  const lift = Math.min(
+    1,
+    Math.abs(timeSec - TURN_SEC) / PARCEL_LIFT_DURATION_SEC,
+  );
+  const carryOffset = timeSec > TURN_SEC ? -40 : 40;
+  const x = getWalkerX(timeSec) + lift * carryOffset + (1 - lift) * 80;
+  return drawAt(
+    { x, y: GROUND_Y + 8 - lift * PARCEL_CARRY_HEIGHT },
+    drawParcel(),
+  );
+}
+
+export function drawRestingParcel(): string {
+  return drawCarriedParcel(TURN_SEC);
+}
+
+/** From `margin` beyond the left edge to `margin` beyond the right one. */
+function getCrossingX(timeSec: number, margin: number): number {
+  return (
+    ((CANVAS.width + 2 * margin) * timeSec) / CROSSING_DURATION_SEC - margin
+  );
+}
+
+const CROSSING = { durationSec: CROSSING_DURATION_SEC, thumbnailSec: 2.5 };
+
 export const ACTIONS = {
   personLeft: {
-    durationSec: WALK_DURATION_SEC,
-    drawFrame: timeSec =>
-      drawWalk(timeSec, { jacket: '#b8432f', sleeve: '#993425' }),
+    ...CROSSING,
+    drawFrame: timeSec => drawWalker(timeSec, OUTFITS.red),
   },
   personRight: {
-    durationSec: WALK_DURATION_SEC,
+    ...CROSSING,
     drawFrame: timeSec =>
       drawAt(
         { x: CANVAS.width, y: 0, mirrored: true },
-        drawWalk(timeSec, { jacket: '#c9782a', sleeve: '#a86120' }),
+        drawWalker(timeSec, OUTFITS.orange),
       ),
+  },
+  vehicle: {
+    ...CROSSING,
+    drawFrame: timeSec =>
+      drawAt(
+        { x: getCrossingX(timeSec, 110), y: 194, scale: 0.7 },
+        drawCar(timeSec * 400),
+      ),
+  },
+  animal: {
+    ...CROSSING,
+    drawFrame: timeSec =>
+      drawAt(
+        { x: getCrossingX(timeSec, 90), y: 320, scale: 0.9 },
+        drawDog(2 * Math.PI * 1.6 * timeSec),
+      ),
+  },
+  package: {
+    durationSec: 10,
+    thumbnailSec: 9,
+    leavesParcel: true,
+    drawFrame: timeSec =>
+      drawCarriedParcel(Math.min(timeSec, TURN_SEC)) +
+      (timeSec < CROSSING_DURATION_SEC
+        ? drawWalker(timeSec, OUTFITS.purple)
+        : ''),
+  },
+  packageTaken: {
+    ...CROSSING,
+    thumbnailSec: 4,
+    leavesParcel: false,
+    drawFrame: timeSec =>
+      drawCarriedParcel(Math.max(timeSec, TURN_SEC)) +
+      drawWalker(timeSec, OUTFITS.red),
   },
 } satisfies Record<string, SceneAction>;
 

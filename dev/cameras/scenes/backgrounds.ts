@@ -55,7 +55,7 @@ function drawLivingRoom(): string {
     <path d="M88 262v14M328 262v14" stroke="#4a3626" stroke-width="7"/>
     <rect x="82" y="156" width="252" height="80" rx="15" fill="#587490"/>
     <path d="M208 162v60" stroke="#4c6680" stroke-width="2"/>
-    <rect x="104" y="182" width="42" height="40" rx="9" fill="#e2b866"/>
+    <rect x="104" y="182" width="42" height="40" rx="9" fill="#e9dfc8"/>
     <rect x="80" y="220" width="256" height="46" rx="9" fill="#6886a3"/>
     <path d="M80 208v46M336 208v46" stroke="#4f6a85" stroke-width="25" stroke-linecap="round"/>`;
 }

@@ -30,14 +30,15 @@ export class ClipPlayer extends EventEmitter<{ frame: [MediaFrame] }> {
   private chimeStartSample = -Infinity;
   private timer?: NodeJS.Timeout;
 
-  constructor(readonly idleClip: Clip) {
+  constructor(public idleClip: Clip) {
     super();
     this.playback = { clip: idleClip, position: 0 };
     this.scheduleFrame();
   }
 
-  /** Resolves after the clip's last frame. */
-  playClip(clip: Clip): Promise<void> {
+  /** Resolves after the clip's last frame. `idleClip` loops once the queue is empty. */
+  playClip(clip: Clip, idleClip = this.idleClip): Promise<void> {
+    this.idleClip = idleClip;
     return new Promise(onEnd => this.queue.push({ clip, position: 0, onEnd }));
   }
 
@@ -71,7 +72,8 @@ export class ClipPlayer extends EventEmitter<{ frame: [MediaFrame] }> {
   private takeVideoFrame(): EncodedFrame {
     const { clip, position, onEnd } = this.playback;
     const frame = clip[position];
-    const hasWaitingClip = clip === this.idleClip && this.queue.length > 0;
+    const isIdle = !onEnd;
+    const hasWaitingClip = isIdle && this.queue.length > 0;
     if (!frame || (hasWaitingClip && isKeyframe(frame.main))) {
       onEnd?.();
       this.playback = this.queue.shift() ?? {

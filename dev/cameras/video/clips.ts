@@ -1,7 +1,7 @@
 import { readFile, stat } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import sharp from 'sharp';
-import { type ActionName, ACTIONS } from '../scenes/actions';
+import { type ActionName, ACTIONS, drawRestingParcel } from '../scenes/actions';
 import { BACKGROUNDS, type SceneName } from '../scenes/backgrounds';
 import { createSvg } from '../scenes/svg';
 import {
@@ -39,9 +39,16 @@ async function* rasterizeFrames(
   }
 }
 
-/** Without an action, the clip is one second of the empty scene. */
-function encodeScene(scene: SceneName, action?: ActionName): Promise<string> {
-  const background = BACKGROUNDS[scene]();
+export interface SceneClip {
+  scene: SceneName;
+  /** Without an action, the clip is one second of the still scene. */
+  action?: ActionName;
+  hasParcel?: boolean;
+}
+
+function encodeScene({ scene, action, hasParcel }: SceneClip): Promise<string> {
+  const background =
+    BACKGROUNDS[scene]() + (hasParcel ? drawRestingParcel() : '');
   const durationSec = action ? ACTIONS[action].durationSec : 1;
   const overlays = Array.from(
     { length: durationSec * FRAME_RATE },
@@ -65,11 +72,8 @@ async function readClip(directory: string): Promise<Clip> {
   return mainFrames.map((main, index) => ({ main, sub: subFrames[index]! }));
 }
 
-export async function loadSceneClip(
-  scene: SceneName,
-  action?: ActionName,
-): Promise<Clip> {
-  return readClip(await encodeScene(scene, action));
+export async function loadSceneClip(sceneClip: SceneClip): Promise<Clip> {
+  return readClip(await encodeScene(sceneClip));
 }
 
 export async function loadVideoFileClip(videoFile: string): Promise<Clip> {
@@ -89,13 +93,16 @@ export interface ActionMedia {
   durationSec: number;
 }
 
-/** An action as an MP4 file with a JPEG of its middle frame, for seeded events. */
+/** An action as an MP4 file with a JPEG thumbnail, for seeded events. */
 export async function exportActionMedia(
   scene: SceneName,
   action: ActionName,
 ): Promise<ActionMedia> {
-  const { durationSec } = ACTIONS[action];
-  const streamPath = getStreamPath(await encodeScene(scene, action), 'main');
+  const { durationSec, thumbnailSec } = ACTIONS[action];
+  const streamPath = getStreamPath(
+    await encodeScene({ scene, action }),
+    'main',
+  );
   const getMedia = (directory: string): ActionMedia => ({
     clipPath: join(directory, 'clip.mp4'),
     thumbnailPath: join(directory, 'thumbnail.jpg'),
@@ -104,7 +111,7 @@ export async function exportActionMedia(
   const buildArgs = (directory: string): string[] => [
     ...['-r', String(FRAME_RATE), '-i', streamPath],
     ...['-c', 'copy', '-movflags', 'faststart', getMedia(directory).clipPath],
-    ...['-ss', String(durationSec / 2), '-frames:v', '1', '-s', '640x360'],
+    ...['-ss', String(thumbnailSec), '-frames:v', '1', '-s', '640x360'],
     ...['-q:v', '3', getMedia(directory).thumbnailPath],
   ];
   return getMedia(
