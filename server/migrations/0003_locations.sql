@@ -55,6 +55,7 @@ CREATE TABLE mode_changes (
   mode_id uuid NOT NULL,
   mode_name text NOT NULL,
   mode_kind text NOT NULL,
+  source text NOT NULL CHECK (source IN ('user', 'schedule')),
   PRIMARY KEY (location_id, changed_at, id)
 );
 

@@ -5,6 +5,7 @@ import { openContext } from './core/openContext';
 import { createDependencies } from './dependencies';
 import type { RunWithContext } from './operations/operatorCommand';
 import { addPlanCommands } from './plans/planCommands';
+import { addStaffCommands } from './staff/staffCommands';
 
 const runWithContext: RunWithContext = async action => {
   const { context, close } = await openContext(
@@ -21,6 +22,7 @@ program
   .name('npm run operator --')
   .description("Administer a Lintel server. It reads the server's settings.");
 addPlanCommands(program, runWithContext);
+addStaffCommands(program, runWithContext);
 
 try {
   await program.parseAsync();

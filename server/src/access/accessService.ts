@@ -3,13 +3,19 @@ import type { Request } from 'express';
 import type { Context } from '../core/context';
 import { ApiError, createNotFoundError } from '../core/errors';
 import { hashToken, readBearerToken } from '../core/tokens';
+import { touchStaffSession } from '../staff/staffSessionQueries';
 import {
   findHubCaller,
   findLocationCaller,
   findUserCaller,
   type ResourceReference,
 } from './accessQueries';
-import type { CallerByAccess, HubCaller, LocationCaller } from './callers';
+import type {
+  CallerByAccess,
+  HubCaller,
+  LocationCaller,
+  StaffCaller,
+} from './callers';
 
 export function requireAuthenticated<Caller>(caller: Caller | null): Caller {
   if (!caller) {
@@ -62,6 +68,20 @@ async function authorizeMember(
   return caller;
 }
 
+async function authorizeStaff(
+  { db, clock }: Context,
+  route: Route,
+  token: string,
+): Promise<StaffCaller> {
+  const caller = requireAuthenticated(
+    await touchStaffSession(db, hashToken(token), clock.now()),
+  );
+  if (route.access === 'operator' && caller.role !== 'operator') {
+    throw new ApiError('role', 'Only an operator can do that.');
+  }
+  return caller;
+}
+
 /** Enforces the route's declared access level and returns who is calling. */
 export async function authorizeRequest(
   context: Context,
@@ -89,6 +109,6 @@ export async function authorizeRequest(
       return authenticateHub(context, token);
     case 'agent':
     case 'operator':
-      return requireAuthenticated<never>(null);
+      return authorizeStaff(context, route, token);
   }
 }

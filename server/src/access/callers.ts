@@ -1,4 +1,4 @@
-import type { Role } from '@lintel/domain';
+import type { Role, StaffRole } from '@lintel/domain';
 
 export interface UserCaller {
   sessionId: string;
@@ -18,6 +18,13 @@ export interface HubCaller {
   hubId: string;
 }
 
+export interface StaffCaller {
+  sessionId: string;
+  staffId: string;
+  displayName: string;
+  role: StaffRole;
+}
+
 export interface CallerByAccess {
   public: null;
   signedUrl: null;
@@ -25,6 +32,6 @@ export interface CallerByAccess {
   member: LocationCaller;
   owner: LocationCaller;
   hub: HubCaller;
-  agent: never;
-  operator: never;
+  agent: StaffCaller;
+  operator: StaffCaller;
 }

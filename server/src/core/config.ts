@@ -1,5 +1,6 @@
 import { serverUrlSchema } from '@lintel/domain';
 import { z } from 'zod';
+import { RECEIVER_SETTINGS } from './receiverSettings';
 
 const PORT_MESSAGE = 'Expected a port from 0 to 65535.';
 const portSchema = z.coerce.number(PORT_MESSAGE).int().min(0).max(65535);
@@ -46,12 +47,19 @@ const configSchema = z.object({
     .string()
     .min(32, 'Expected at least 32 random characters: openssl rand -hex 32.'),
   MEDIA_DIR: z.string().default('.data/media'),
+  S3_BUCKET_URL: z
+    .url({ protocol: /^https?$/, error: 'Expected https://host/bucket.' })
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   TRIAL_DAYS: z.coerce.number().int().min(0).max(3650).default(30),
   LOG_LEVEL: z
     .string()
     .toLowerCase()
     .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
     .default('info'),
+  ...RECEIVER_SETTINGS,
   PASSKEY_ORIGINS: createCommaListSchema(serverUrlSchema),
   IOS_APP_IDS: createCommaListSchema(z.string()),
   ANDROID_PACKAGE: z.string().optional(),
@@ -78,7 +86,11 @@ export function parseConfig(
       value?.trim() || undefined,
     ]),
   );
-  const result = configSchema.safeParse(settings);
+  const result = configSchema
+    .refine(config => config.RECEIVER_URL || !config.RECEIVER_BACKUP_URL, {
+      path: ['RECEIVER_URL'],
+    })
+    .safeParse(settings);
   if (result.success) {
     return result.data;
   }

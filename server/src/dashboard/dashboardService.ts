@@ -2,6 +2,7 @@ import type { Dashboard } from '@lintel/domain';
 import type { UserCaller } from '../access/callers';
 import type { Context } from '../core/context';
 import { addSnapshotUrl } from '../devices/deviceService';
+import { addEventMedia } from '../events/eventService';
 import { createImageUrlBuilder } from '../media/mediaUrls';
 import { selectDashboard } from './dashboardQueries';
 
@@ -16,9 +17,8 @@ export async function getDashboard(
     ...row,
     serverTime: now.toISOString(),
     devices: row.devices.map(device => addSnapshotUrl(device, buildImageUrl)),
-    latestEvents: [],
-    missedCount: 0,
-    snoozes: [],
-    openCases: [],
+    latestEvents: row.latestEvents.map(event =>
+      addEventMedia(event, buildImageUrl),
+    ),
   };
 }

@@ -8,6 +8,7 @@ import {
   type Page,
 } from '@lintel/domain';
 import type { LocationCaller } from '../access/callers';
+import { requireNoHeldEvents } from '../cases/deletionGuards';
 import { hubConfigChanged, locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
@@ -171,6 +172,7 @@ async function removeLockedDevice(
   now: Date,
 ): Promise<void> {
   const { locationId, hubId } = device;
+  await requireNoHeldEvents(tx, device);
   await deleteDevice(tx, device.id);
   await recordHistory(
     tx,

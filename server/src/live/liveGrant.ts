@@ -1,3 +1,4 @@
+import { isAgentGrantValid } from '../cases/videoAccessQueries';
 import type { Context } from '../core/context';
 import { hasDeviceAccess } from './liveQueries';
 
@@ -14,6 +15,8 @@ type GrantCheck = (
 const GRANT_CHECKS = {
   member: ({ db }, sessionId, deviceId) =>
     hasDeviceAccess(db, sessionId, deviceId),
+  agent: ({ db, clock }, grantId, deviceId) =>
+    isAgentGrantValid(db, grantId, deviceId, clock.now()),
 } satisfies Record<string, GrantCheck>;
 
 /** Names the stored row that allows a viewer to watch a device. */

@@ -9,6 +9,7 @@ import {
 } from '@lintel/domain';
 import { normalizeTimeZone } from '@lintel/domain/scheduleTiming';
 import type { LocationCaller, UserCaller } from '../access/callers';
+import { requireNoOpenCase } from '../cases/deletionGuards';
 import {
   accessGranted,
   accessRevoked,
@@ -132,6 +133,7 @@ export async function removeLocations(
   tx: Transaction,
   locationIds: string[],
 ): Promise<void> {
+  await requireNoOpenCase(tx, locationIds);
   for (const { locationId, userIds, hubIds } of await deleteLocations(
     tx,
     locationIds,

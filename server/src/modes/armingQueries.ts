@@ -33,8 +33,8 @@ export function updateCurrentModes(
       WHERE l.id = m.location_id
       RETURNING m.*
     )
-    INSERT INTO mode_changes (location_id, changed_at, mode_id, mode_name, mode_kind)
-    SELECT location_id, ${now}, id, name, kind FROM updated
+    INSERT INTO mode_changes (location_id, changed_at, mode_id, mode_name, mode_kind, source)
+    SELECT location_id, ${now}, id, name, kind, ${source} FROM updated
     RETURNING location_id AS "locationId", mode_id AS "modeId", mode_name AS name, mode_kind AS kind`);
 }
 

@@ -1,5 +1,6 @@
 import type { ArmingResult } from '@lintel/domain';
 import type { LocationCaller } from '../access/callers';
+import { cancelAlarmOnDisarm } from '../cases/alarmService';
 import { locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
@@ -97,6 +98,9 @@ export async function setLocationMode(
       [{ locationId, actorName: displayName, text: `Set ${mode.name}` }],
       now,
     );
+    if (mode.kind === 'disarmed') {
+      await cancelAlarmOnDisarm(tx, caller, now);
+    }
   });
 
   const { currentModeId, nextScheduledChange, devices } =

@@ -87,3 +87,16 @@ export function selectUpgradeRequests(
     FROM subscriptions s JOIN users u ON u.id = s.user_id
     WHERE s.upgrade_requested_at IS NOT NULL ORDER BY s.upgrade_requested_at`);
 }
+
+export function selectAccountPlans(
+  db: Queryable,
+  search: string,
+  offset: number,
+  limit: number,
+): Promise<(SubscriptionRow & { email: string; displayName: string })[]> {
+  return db.query(sql`
+    SELECT ${SUBSCRIPTION_COLUMNS}, u.email, u.display_name AS "displayName"
+    FROM subscriptions s JOIN users u ON u.id = s.user_id
+    WHERE strpos(lower(u.email || ' ' || u.display_name), lower(${search})) > 0
+    ORDER BY s.upgrade_requested_at NULLS LAST, u.email OFFSET ${offset} LIMIT ${limit}`);
+}

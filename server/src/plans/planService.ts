@@ -22,7 +22,10 @@ import {
 
 export const BILLING_PERIOD_DAYS = 30;
 
-function describeSubscription(row: SubscriptionRow, now: Date): Subscription {
+export function describeSubscription(
+  row: SubscriptionRow,
+  now: Date,
+): Subscription {
   const entitled = isEntitled(row, now);
   // A plan that has just lapsed is reported as such before the sweep has stored that.
   const plan = entitled ? row : endPlan(row);
@@ -152,6 +155,16 @@ export function revokePlan(
       ? { ...row, cancelled: true, renewsAt: now.toISOString() }
       : { ...row, trialEndsAt: now.toISOString() },
   );
+}
+
+export function declineUpgradeRequest(
+  context: Context,
+  userId: string,
+): Promise<Subscription> {
+  return changeSubscription(context, userId, row => ({
+    ...row,
+    upgradeRequestedAt: null,
+  }));
 }
 
 export function listUpgradeRequests({

@@ -1,0 +1,48 @@
+import { routes } from '@lintel/domain';
+import type { FeatureHost } from '../featureHost';
+import {
+  addCaseNote,
+  checkSafeWord,
+  claimCase,
+  closeCase,
+  confirmAlarm,
+  dispatchCase,
+  releaseCase,
+} from './agentService';
+import { startAgentLiveSession } from './agentVideoService';
+import { endQueuePolls, getAgentCase, watchQueue } from './queueService';
+
+export function registerAgentCases(host: FeatureHost): void {
+  const { context, handleRoute } = host;
+  handleRoute(routes.watchQueue, ({ caller, query }) =>
+    watchQueue(context, caller, query.revision),
+  );
+  handleRoute(routes.getAgentCase, ({ caller, params }) =>
+    getAgentCase(context, caller, params.caseId),
+  );
+  handleRoute(routes.claimCase, ({ caller, params }) =>
+    claimCase(context, caller, params.caseId),
+  );
+  handleRoute(routes.releaseCase, ({ caller, params }) =>
+    releaseCase(context, caller, params.caseId),
+  );
+  handleRoute(routes.addCaseNote, ({ caller, params, body }) =>
+    addCaseNote(context, caller, params.caseId, body.text),
+  );
+  handleRoute(routes.checkSafeWord, ({ caller, params, body }) =>
+    checkSafeWord(context, caller, params.caseId, body.safeWord),
+  );
+  handleRoute(routes.confirmAlarm, ({ caller, params }) =>
+    confirmAlarm(context, caller, params.caseId),
+  );
+  handleRoute(routes.dispatchCase, ({ caller, params, body }) =>
+    dispatchCase(context, caller, params.caseId, body),
+  );
+  handleRoute(routes.closeCase, ({ caller, params, body }) =>
+    closeCase(context, caller, params.caseId, body),
+  );
+  handleRoute(routes.startAgentLiveSession, ({ caller, params, body }) =>
+    startAgentLiveSession(host, caller, params, body),
+  );
+  host.onClose(() => endQueuePolls(context));
+}

@@ -1,0 +1,110 @@
+import { hash } from 'node:crypto';
+import {
+  type AgentCase,
+  type CaseQueue,
+  isCaseOpen,
+  QUEUE_POLL_TIMEOUT_MS,
+} from '@lintel/domain';
+import { requireAuthenticated } from '../access/accessService';
+import type { StaffCaller } from '../access/callers';
+import type { Context } from '../core/context';
+import { requireFound } from '../core/errors';
+import { selectMonitoring } from '../monitoring/monitoringQueries';
+import { selectOnDutyStaffIds } from '../staff/staffQueries';
+import { findSessionStaffMember } from '../staff/staffSessionQueries';
+import { getCase } from './caseService';
+import { queueChanged } from './caseStepService';
+import {
+  findQueuedCase,
+  selectLocationState,
+  selectQueuedCases,
+} from './caseViewQueries';
+
+async function readQueue(
+  { db, clock }: Context,
+  sessionId: string,
+): Promise<CaseQueue> {
+  const now = clock.now();
+  const content = {
+    // The session can have been revoked during the wait.
+    staffMember: requireAuthenticated(
+      await findSessionStaffMember(db, sessionId, now),
+    ),
+    onDutyCount: (await selectOnDutyStaffIds(db, now)).length,
+    cases: await selectQueuedCases(db),
+  };
+  return {
+    ...content,
+    revision: hash('sha256', JSON.stringify(content)),
+    serverTime: now.toISOString(),
+  };
+}
+
+/**
+ * A long poll: it answers at once unless the queue is still at `knownRevision`. Browsers throttle
+ * a hidden tab's timers but not its requests, so these also serve as the agent's heartbeat.
+ */
+export async function watchQueue(
+  context: Context,
+  { sessionId }: StaffCaller,
+  knownRevision?: string,
+): Promise<CaseQueue> {
+  let wakeUp = (): void => {};
+  // Created before the read, so that a change during the read is not missed.
+  const nextChange = new Promise<void>(resolve => (wakeUp = resolve));
+  const unsubscribe = context.bus.subscribe(queueChanged, () => wakeUp());
+  const timer = setTimeout(wakeUp, QUEUE_POLL_TIMEOUT_MS);
+  try {
+    const queue = await readQueue(context, sessionId);
+    if (queue.revision !== knownRevision) {
+      return queue;
+    }
+    await nextChange;
+    return await readQueue(context, sessionId);
+  } finally {
+    clearTimeout(timer);
+    unsubscribe();
+  }
+}
+
+/** Answers this server's waiting polls, so that they do not delay its shutdown. */
+export function endQueuePolls({ bus }: Context): void {
+  bus.dispatchLocally({ channelName: queueChanged.name, payload: null });
+}
+
+export async function getAgentCase(
+  context: Context,
+  caller: StaffCaller,
+  caseId: string,
+): Promise<AgentCase> {
+  const { db, clock } = context;
+  const queuedCase = requireFound(await findQueuedCase(db, caseId), 'case');
+  if (queuedCase.agent?.id !== caller.staffId) {
+    return { ...queuedCase, timeline: [], premises: null };
+  }
+  const { timeline, dispatchAddress, events, locationId } = await getCase(
+    context,
+    caseId,
+  );
+  if (!isCaseOpen(queuedCase)) {
+    return { ...queuedCase, timeline, premises: null };
+  }
+  const { contacts, entryNotes, hasSafeWord } = await selectMonitoring(
+    db,
+    locationId,
+    clock.now(),
+  );
+  const locationState = await selectLocationState(db, locationId);
+  return {
+    ...queuedCase,
+    timeline,
+    premises: {
+      ...locationState,
+      dispatchAddress,
+      events,
+      contacts,
+      entryNotes,
+      hasSafeWord,
+    },
+  };
+}

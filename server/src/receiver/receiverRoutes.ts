@@ -1,0 +1,38 @@
+import { HOUR_MS, routes, SECOND_MS } from '@lintel/domain';
+import type { FeatureHost } from '../featureHost';
+import { deliverDueSignals, purgeSignals } from './deliveryService';
+import { sendHeartbeats } from './linkService';
+import {
+  getReceiverHealth,
+  listReceiverAccounts,
+  setReceiverAccount,
+} from './receiverService';
+
+export function registerReceiver({
+  context,
+  handleRoute,
+  addSweep,
+}: FeatureHost): void {
+  handleRoute(routes.getReceiverHealth, () => getReceiverHealth(context));
+  handleRoute(routes.listReceiverAccounts, ({ query }) =>
+    listReceiverAccounts(context, query),
+  );
+  handleRoute(routes.setReceiverAccount, ({ params, body }) =>
+    setReceiverAccount(context, params.locationId, body.accountNumber),
+  );
+  addSweep({
+    name: 'receiverSignals',
+    intervalMs: 250,
+    run: () => deliverDueSignals(context),
+  });
+  addSweep({
+    name: 'receiverHeartbeats',
+    intervalMs: SECOND_MS,
+    run: () => sendHeartbeats(context),
+  });
+  addSweep({
+    name: 'orphanedSignals',
+    intervalMs: HOUR_MS,
+    run: () => purgeSignals(context),
+  });
+}

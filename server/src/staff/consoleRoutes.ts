@@ -1,0 +1,59 @@
+import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import express from 'express';
+import type { FeatureHost } from '../featureHost';
+
+const PACKAGE_PATH = createRequire(import.meta.url).resolve(
+  '@lintel/server/package.json',
+);
+export const CONSOLE_OUTPUT_DIRECTORY = path.join(
+  PACKAGE_PATH,
+  '../../console/out',
+);
+
+/** A static export cannot carry nonces, so the policy lists the hashes of the page's inline scripts. */
+function buildContentSecurityPolicy(html: string, publicUrl: string): string {
+  const scriptHashes = [...html.matchAll(/<script>(.*?)<\/script>/gs)].map(
+    ([, script = '']) => `'sha256-${hash('sha256', script, 'base64')}'`,
+  );
+  const sources = `'self' ${new URL(publicUrl).origin}`;
+  return [
+    "default-src 'none'",
+    `script-src 'self' ${scriptHashes.join(' ')}`,
+    // The toast and dialog libraries add style elements at run time.
+    "style-src 'self' 'unsafe-inline'",
+    `connect-src ${sources}`,
+    `img-src ${sources}`,
+    // hls.js feeds the video element through a blob: URL.
+    `media-src ${sources} blob:`,
+    "base-uri 'none'",
+    "form-action 'none'",
+    "frame-ancestors 'none'",
+  ].join('; ');
+}
+
+export function registerConsole({ context, router }: FeatureHost): void {
+  router.use(
+    '/console/_next/static',
+    express.static(path.join(CONSOLE_OUTPUT_DIRECTORY, '_next/static'), {
+      immutable: true,
+      maxAge: '1y',
+    }),
+  );
+  router.use(
+    '/console',
+    express.static(CONSOLE_OUTPUT_DIRECTORY, {
+      setHeaders(response, filePath) {
+        if (filePath.endsWith('.html')) {
+          const html = readFileSync(filePath, 'utf8');
+          response.setHeader(
+            'Content-Security-Policy',
+            buildContentSecurityPolicy(html, context.config.PUBLIC_URL),
+          );
+        }
+      },
+    }),
+  );
+}
