@@ -9,6 +9,7 @@ const sharedColors = {
   onFillTrack: 'rgba(255, 255, 255, 0.4)',
   /** Accents for graphics only: their contrast is too low for text. */
   successAccent: '#10B981',
+  warningAccent: '#F59E0B',
   dangerAccent: '#F87171',
   neutralAccent: '#94A3B8',
   logoLens: '#1E3A8A',

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface RowProps extends AccessibilityProps {
   title: string;
   subtitle?: string;
+  /** A highlighted line below the subtitle. */
+  warning?: string;
   /** Muted text at the end of the row. */
   value?: string;
   icon?: IconName;
@@ -23,6 +25,7 @@ export interface RowProps extends AccessibilityProps {
 export function Row({
   title,
   subtitle,
+  warning,
   value,
   icon,
   destructive = false,
@@ -42,6 +45,11 @@ export function Row({
         {subtitle ? (
           <Text variant="secondary" color="textMuted">
             {subtitle}
+          </Text>
+        ) : null}
+        {warning ? (
+          <Text variant="secondary" color="warning">
+            {warning}
           </Text>
         ) : null}
       </View>
@@ -68,7 +76,7 @@ export function Row({
   }
   return (
     <Touchable
-      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-label={[title, subtitle, warning, value].filter(Boolean).join(', ')}
       disabled={disabled}
       onPress={onPress}
       style={styles.row}

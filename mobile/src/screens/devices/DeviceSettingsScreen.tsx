@@ -1,6 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { StyleSheet } from 'react-native';
+import {
+  Banner,
+  Button,
+  Card,
+  DetailRow,
+  Screen,
+  Section,
+  Touchable,
+} from '../../components/common';
+import { DeviceSnapshot } from '../../components/dashboard/DeviceSnapshot';
+import {
+  DeviceGate,
+  type DeviceProps,
+} from '../../components/devices/DeviceGate';
+import {
+  NameRow,
+  PlacementRow,
+  ZonesRow,
+} from '../../components/devices/DeviceSettingRows';
+import { DeviceStatus } from '../../components/devices/DeviceStatus';
+import { SnoozeRow } from '../../components/snooze/SnoozeRow';
+import { useRemoveDevice } from '../../hooks/devices/useDeviceActions';
+import type { ScreenProps } from '../../navigation/types';
+import { radii } from '../../theme';
+import {
+  describeDeviceKind,
+  listDeviceProblems,
+} from '../../utils/devices/deviceText';
 
-export function DeviceSettingsScreen(): ReactElement {
-  return <Screen title="Device settings" />;
+function DeviceSettings({ device, location }: DeviceProps): ReactElement {
+  const navigation = useNavigation();
+  const removal = useRemoveDevice(device);
+  const deviceId = device.id;
+  const canEdit = location.role === 'owner';
+
+  return (
+    <Screen title={device.name}>
+      {listDeviceProblems(device, location).map(({ title, advice }) => (
+        <Banner
+          key={title}
+          icon="warning"
+          tint="orange"
+          title={title}
+          message={advice}
+        />
+      ))}
+      <Touchable
+        aria-label="Watch live"
+        onPress={() =>
+          navigation.navigate('LiveView', { deviceId }, { pop: true })
+        }
+      >
+        <DeviceSnapshot device={device} style={styles.picture} />
+      </Touchable>
+      <DeviceStatus device={device} location={location} />
+      <Section
+        title="Settings"
+        footnote={
+          canEdit
+            ? undefined
+            : `Only an owner of ${location.name} can change this device.`
+        }
+      >
+        <Card variant="rows">
+          <NameRow device={device} canEdit={canEdit} />
+          <PlacementRow device={device} canEdit={canEdit} />
+          {device.supportsZones && (
+            <ZonesRow
+              device={device}
+              canEdit={canEdit}
+              isEntitled={location.entitled}
+            />
+          )}
+          <SnoozeRow locationId={location.id} deviceId={deviceId} />
+        </Card>
+      </Section>
+      <Section title="About">
+        <Card>
+          <DetailRow label="Location" value={location.name} />
+          <DetailRow label="Type" value={describeDeviceKind(device)} />
+          <DetailRow label="Model" value={device.model || 'Unknown'} />
+          <DetailRow label="Firmware" value={device.firmware || 'Unknown'} />
+        </Card>
+      </Section>
+      {canEdit && (
+        <Button
+          label="Remove device"
+          variant="dangerOutline"
+          icon="delete"
+          loading={removal.isPending}
+          onPress={removal.run}
+        />
+      )}
+    </Screen>
+  );
 }
+
+export function DeviceSettingsScreen({
+  route,
+}: ScreenProps<'DeviceSettings'>): ReactElement {
+  const { deviceId } = route.params;
+  return (
+    // A tapped notification can replace `deviceId` on the open screen.
+    <DeviceGate key={deviceId} deviceId={deviceId} title="Device settings">
+      {props => <DeviceSettings {...props} />}
+    </DeviceGate>
+  );
+}
+
+const styles = StyleSheet.create({ picture: { borderRadius: radii.card } });

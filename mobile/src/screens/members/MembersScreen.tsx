@@ -1,6 +1,68 @@
+import { type Location, MAX_MEMBERS_PER_LOCATION } from '@lintel/domain';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import {
+  AddButton,
+  Card,
+  EmptyState,
+  QueryContent,
+  Screen,
+  Text,
+} from '../../components/common';
+import { LocationGate } from '../../components/locations/LocationGate';
+import { MemberRow } from '../../components/members/MemberRow';
+import { useMembers } from '../../hooks/members/useMembers';
+import type { ScreenProps } from '../../navigation/types';
 
-export function MembersScreen(): ReactElement {
-  return <Screen title="Members" />;
+const TITLE = 'Members';
+
+function MemberList({ location }: { location: Location }): ReactElement {
+  const navigation = useNavigation();
+  const query = useMembers(location.id);
+  return (
+    <QueryContent query={query}>
+      {({ items: members }) => (
+        <>
+          <Text variant="secondary" color="textMuted">
+            These people see the cameras at {location.name} and get its alerts.
+            Whoever created it always stays an owner, and their plan covers
+            everyone.
+          </Text>
+          <Card variant="rows">
+            {members.map(member => (
+              <MemberRow key={member.id} location={location} member={member} />
+            ))}
+          </Card>
+          <AddButton
+            label="Invite someone"
+            isAtLimit={members.length >= MAX_MEMBERS_PER_LOCATION}
+            limitMessage={`A location can have at most ${MAX_MEMBERS_PER_LOCATION} members.`}
+            onPress={() =>
+              navigation.navigate('InviteMember', { locationId: location.id })
+            }
+          />
+        </>
+      )}
+    </QueryContent>
+  );
+}
+
+export function MembersScreen({ route }: ScreenProps<'Members'>): ReactElement {
+  return (
+    <LocationGate locationId={route.params.locationId} title={TITLE}>
+      {location => (
+        <Screen title={TITLE}>
+          {location.role === 'owner' ? (
+            <MemberList location={location} />
+          ) : (
+            <EmptyState
+              icon="group"
+              title="Only owners manage members"
+              message={`Ask an owner of ${location.name} to invite or remove someone.`}
+            />
+          )}
+        </Screen>
+      )}
+    </LocationGate>
+  );
 }

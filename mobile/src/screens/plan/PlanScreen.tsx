@@ -1,6 +1,54 @@
+import type { Subscription } from '@lintel/domain';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import {
+  PLAN_FEATURES,
+  QueryContent,
+  Screen,
+  Section,
+} from '../../components/common';
+import { FeatureCard } from '../../components/plan/FeatureCard';
+import { PlanControls } from '../../components/plan/PlanControls';
+import { PlanSummary } from '../../components/plan/PlanSummary';
+import { useSubscription } from '../../hooks/plan/usePlan';
+
+const FREE_FEATURES = [
+  'Live view, talk, siren and light',
+  'Motion and doorbell alerts',
+  'Modes and schedules',
+];
+
+function PlanDetails({
+  subscription,
+}: {
+  subscription: Subscription;
+}): ReactElement {
+  const { entitled } = subscription;
+  return (
+    <>
+      <PlanSummary subscription={subscription} />
+      <Section
+        title={entitled ? 'Included' : 'A plan adds'}
+        footnote="Your plan covers every location you created, for everyone there. A location shared with you uses its creator’s plan."
+      >
+        <FeatureCard features={PLAN_FEATURES} isAvailable={entitled} />
+      </Section>
+      <Section title="Always free">
+        <FeatureCard features={FREE_FEATURES} isAvailable />
+      </Section>
+    </>
+  );
+}
 
 export function PlanScreen(): ReactElement {
-  return <Screen title="Plan" />;
+  const query = useSubscription();
+  return (
+    <Screen
+      title="Plan"
+      footer={query.data && <PlanControls subscription={query.data} />}
+    >
+      <QueryContent query={query} skeletonHeights={[88, 200, 140]}>
+        {subscription => <PlanDetails subscription={subscription} />}
+      </QueryContent>
+    </Screen>
+  );
 }

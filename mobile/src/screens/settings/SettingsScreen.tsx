@@ -1,6 +1,24 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/common';
+import { AccountSection } from '../../components/settings/AccountSection';
+import { AppSection } from '../../components/settings/AppSection';
+import { LocationSection } from '../../components/settings/LocationSection';
+import { NotificationSection } from '../../components/settings/NotificationSection';
+import { NotificationsOffBanner } from '../../components/settings/NotificationsOffBanner';
+import { ProfileCard } from '../../components/settings/ProfileCard';
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings" />;
+  // Mounting the banner checks the permission, which another tab may have requested.
+  const isFocused = useIsFocused();
+  return (
+    <Screen title="Settings">
+      {isFocused && <NotificationsOffBanner />}
+      <ProfileCard />
+      <LocationSection />
+      <NotificationSection />
+      <AppSection />
+      <AccountSection />
+    </Screen>
+  );
 }

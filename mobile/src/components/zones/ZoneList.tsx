@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { ZoneDraftProps } from '../../utils/zones/zoneDraft';
+import { Text } from '../common';
+import { AddZoneButton } from './AddZoneButton';
+import { ZoneCard } from './ZoneCard';
+
+export function ZoneList({ draft, actions }: ZoneDraftProps): ReactElement {
+  return (
+    <>
+      <Text variant="secondary" color="textMuted">
+        {draft.zones.length > 0
+          ? 'You are notified when someone steps inside a zone. Activity outside is still recorded.'
+          : 'You are notified of activity anywhere in the picture. Add a zone to leave out a street or a neighbor’s door.'}
+      </Text>
+      {draft.zones.map((zone, zoneIndex) => (
+        <ZoneCard
+          key={zoneIndex}
+          zone={zone}
+          zoneIndex={zoneIndex}
+          draft={draft}
+          actions={actions}
+        />
+      ))}
+      <AddZoneButton zoneCount={draft.zones.length} onAdd={actions.addZone} />
+    </>
+  );
+}
