@@ -8,6 +8,7 @@ import { darkColors, radii, spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errors';
 import { formatAge } from '../../utils/time';
 import { EmptyState, Spinner, Text } from '../common';
+import { DeviceSnapshot } from '../dashboard/DeviceSnapshot';
 
 interface StreamNoticeProps {
   device: Device;
@@ -54,13 +55,18 @@ export function StreamNotice({
       />
     );
   }
-  return (
+  const progress = (
     <View role="status" style={styles.progress}>
       <Spinner color="onFill" />
       <Text variant="secondaryStrong">
         {stream.status === 'connecting' ? 'Connecting…' : 'Reconnecting…'}
       </Text>
     </View>
+  );
+  return stream.status === 'connecting' ? (
+    <DeviceSnapshot device={device}>{progress}</DeviceSnapshot>
+  ) : (
+    progress
   );
 }
 
