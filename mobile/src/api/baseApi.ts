@@ -1,6 +1,7 @@
 import {
   type ChangeTopic,
   changeTopicSchema,
+  type Page,
   type RouteName,
   type RouteRequest,
   type RouteResponse,
@@ -9,6 +10,7 @@ import {
 import {
   createApi,
   type EndpointBuilder,
+  type InfiniteQueryDefinition,
   type MutationDefinition,
   type QueryDefinition,
 } from '@reduxjs/toolkit/query/react';
@@ -77,5 +79,34 @@ export function defineMutation<Name extends RouteName>(
   return build.mutation<ResponseOf<Name>, RequestOf<Name>>({
     query: createRequestBuilder(routeName, options),
     invalidatesTags: topics,
+  });
+}
+
+/** A list that is read page by page through `nextCursor`. The first page has a null cursor. */
+export function definePagedQuery<Name extends RouteName>(
+  build: Builder,
+  routeName: Name,
+  topics: ChangeTopic[],
+): InfiniteQueryDefinition<
+  RequestOf<Name>,
+  string | null,
+  BaseQuery,
+  ChangeTopic,
+  ResponseOf<Name>,
+  'api'
+> {
+  return build.infiniteQuery<ResponseOf<Name>, RequestOf<Name>, string | null>({
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: page => (page as Page<unknown>).nextCursor,
+    },
+    query({ queryArg, pageParam: cursor }) {
+      const request = createRequestBuilder(routeName)(queryArg);
+      return {
+        ...request,
+        query: { ...request.query, cursor: cursor ?? undefined },
+      };
+    },
+    providesTags: topics,
   });
 }

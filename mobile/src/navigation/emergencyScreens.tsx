@@ -4,7 +4,7 @@ import { MonitoringScreen } from '../screens/monitoring/MonitoringScreen';
 import { Stack } from './Stack';
 
 export type EmergencyParamList = {
-  Emergency: { locationId?: string };
+  Emergency: { locationId?: string; practice?: boolean };
   CaseStatus: { caseId: string };
   Monitoring: { locationId: string };
 };

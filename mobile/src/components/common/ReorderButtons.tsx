@@ -7,6 +7,7 @@ interface ReorderButtonsProps {
   name: string;
   index: number;
   itemCount: number;
+  disabled?: boolean;
   onMove(toIndex: number): void;
 }
 
@@ -14,6 +15,7 @@ export function ReorderButtons({
   name,
   index,
   itemCount,
+  disabled = false,
   onMove,
 }: ReorderButtonsProps): ReactElement {
   return (
@@ -22,14 +24,14 @@ export function ReorderButtons({
         icon="arrow-upward"
         color="textMuted"
         accessibilityLabel={`Move ${name} up`}
-        disabled={index === 0}
+        disabled={disabled || index === 0}
         onPress={() => onMove(index - 1)}
       />
       <IconButton
         icon="arrow-downward"
         color="textMuted"
         accessibilityLabel={`Move ${name} down`}
-        disabled={index === itemCount - 1}
+        disabled={disabled || index === itemCount - 1}
         onPress={() => onMove(index + 1)}
       />
     </View>

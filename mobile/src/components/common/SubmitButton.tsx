@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { Button } from './Button';
 import { FormError } from './FormError';
 
+/** Part of the result of `useSchemaForm`. */
+export interface SubmittableForm {
+  submit(): Promise<void>;
+  isSubmitting: boolean;
+  submitError?: string;
+}
+
 interface SubmitButtonProps {
   label: string;
-  /** The result of `useSchemaForm`. */
-  form: {
-    submit(): Promise<void>;
-    isSubmitting: boolean;
-    submitError?: string;
-  };
+  form: SubmittableForm;
 }
 
 /** A form's submit button, below the error of its last submission. */

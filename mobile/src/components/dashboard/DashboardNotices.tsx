@@ -4,7 +4,9 @@ import { useActiveSnoozes } from '../../hooks/snooze/useSnoozes';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatList } from '../../utils/text';
 import { Banner } from '../common';
+import { OpenCaseCard } from '../emergency/OpenCaseCard';
 import { InvitationCard } from '../locations/InvitationCard';
+import { MonitoringBanner } from '../monitoring/MonitoringBanner';
 import { SnoozeBanner } from '../snooze/SnoozeBanner';
 import { NotificationPrompt } from './SetupPrompts';
 
@@ -30,6 +32,8 @@ export function DashboardNotices({
   locations,
   devices,
 }: DashboardNoticesProps): ReactElement {
+  // Not filtered by `locations`: an emergency at any home must be seen.
+  const openCases = useAppSelector(state => state.dashboard.data?.openCases);
   const invitations = useAppSelector(
     state => state.dashboard.data?.invitations,
   );
@@ -42,6 +46,14 @@ export function DashboardNotices({
 
   return (
     <>
+      {openCases?.map(caseSummary => (
+        <OpenCaseCard key={caseSummary.id} caseSummary={caseSummary} />
+      ))}
+      {locations
+        .filter(location => location.monitoringEnabled)
+        .map(location => (
+          <MonitoringBanner key={location.id} location={location} />
+        ))}
       {motionOnlyNames.length > 0 && (
         <Banner
           icon="warning"

@@ -1,10 +1,8 @@
 import { type Device, SECOND_MS } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useCachedImage } from '../../hooks/useCachedImage';
 import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectLatestSnapshot } from '../../store/selectors';
+import { useSnapshotImage } from '../../hooks/useSnapshotImage';
 import { createThemedStyles, radii } from '../../theme';
 import { formatAge } from '../../utils/time';
 import { Icon, Picture, type PictureProps, Text } from '../common';
@@ -28,17 +26,7 @@ export function DeviceSnapshot({
   ...pictureProps
 }: { device: Device } & Omit<PictureProps, 'uri'>): ReactElement {
   const styles = useStyles();
-  const snapshot = useAppSelector(state =>
-    selectLatestSnapshot(state, device.id),
-  );
-  const { uri, version: takenAt } = useCachedImage(
-    device.id,
-    snapshot && {
-      mediaKey: snapshot.key,
-      url: snapshot.url,
-      version: snapshot.takenAt,
-    },
-  );
+  const { uri, takenAt } = useSnapshotImage(device.id);
   return (
     <Picture uri={uri} {...pictureProps}>
       {!device.online && (

@@ -24,8 +24,7 @@ export function LatestEventCard({
   const { uri } = useCachedImage(event.id, {
     mediaKey: event.thumbKey,
     url: event.thumbUrl,
-    // The hub replaces the thumbnail as the event develops.
-    version: [...event.labels, event.clipState].join(),
+    version: event.thumbKey,
   });
   const details = joinDetails(
     isToday ? formatTime(event.startedAt) : formatDayAndTime(event.startedAt),

@@ -1,5 +1,6 @@
 import { rawTimeZones } from '@vvo/tzdb';
 import { countries } from 'countries-list';
+import { findTimeZone } from '../../utils/timeZones';
 import type { SearchOption } from '../common';
 
 export function listCountryOptions(): SearchOption[] {
@@ -14,9 +15,7 @@ export function listCountryOptions(): SearchOption[] {
 
 /** Zones with the same rules share one option, which keeps `currentTimeZone` as its value. */
 export function listTimeZoneOptions(currentTimeZone: string): SearchOption[] {
-  const currentZone =
-    rawTimeZones.find(({ name }) => name === currentTimeZone) ??
-    rawTimeZones.find(({ group }) => group.includes(currentTimeZone));
+  const currentZone = findTimeZone(currentTimeZone);
   return rawTimeZones.map(zone => ({
     value: zone === currentZone ? currentTimeZone : zone.name,
     title: `${zone.name.replace(/.*\//, '').replaceAll('_', ' ')} (${zone.alternativeName})`,

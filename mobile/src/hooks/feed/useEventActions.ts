@@ -6,7 +6,7 @@ import type { RemoteFile } from '../../services';
 import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
-import { useConfirm } from '../useConfirm';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { useFetchMediaUrl } from '../useFetchMediaUrl';
 import { useServices } from '../useServices';
 
@@ -17,7 +17,6 @@ type EventActions = Record<
 
 export function useEventActions(event: CameraEvent): EventActions {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { mediaFiles } = useServices();
   const fetchMediaUrl = useFetchMediaUrl();
   const setEventReviewed = useApiCall(eventService.endpoints.setEventReviewed);
@@ -51,18 +50,18 @@ export function useEventActions(event: CameraEvent): EventActions {
     toggleReviewed: useAsyncAction('Could not update the event', () =>
       setEventReviewed({ params, body: { reviewed: !event.reviewed } }),
     ),
-    remove: useAsyncAction('Could not delete the event', async () => {
-      const isConfirmed = await confirm({
+    remove: useConfirmedAction(
+      {
         title: 'Delete this event?',
         message: `It is deleted for everyone at ${event.locationName}, and the history shows that you did it.`,
         confirmLabel: 'Delete event',
-        destructive: true,
-      });
-      if (isConfirmed) {
+        failureTitle: 'Could not delete the event',
+      },
+      async () => {
         await deleteEvent({ params });
         showToast('success', 'Event deleted');
         navigation.goBack();
-      }
-    }),
+      },
+    ),
   };
 }

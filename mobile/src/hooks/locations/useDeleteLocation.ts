@@ -2,27 +2,26 @@ import type { Location } from '@lintel/domain';
 import { locationService } from '../../api/services/locationService';
 import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
-import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
-import { useConfirm } from '../useConfirm';
+import type { AsyncAction } from '../useAsyncAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export function useDeleteLocation(
   location: Location,
   onDeleted: () => void,
 ): AsyncAction {
-  const confirm = useConfirm();
   const deleteLocation = useApiCall(locationService.endpoints.deleteLocation);
-  return useAsyncAction('Could not delete the location', async () => {
-    const isConfirmed = await confirm({
+  return useConfirmedAction(
+    {
       title: `Delete ${location.name}?`,
       message:
         'Its devices, schedule, events and clips are deleted for everyone who shares it. This can’t be undone.',
       confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (isConfirmed) {
+      failureTitle: 'Could not delete the location',
+    },
+    async () => {
       await deleteLocation({ params: { locationId: location.id } });
       showToast('success', `${location.name} deleted`);
       onDeleted();
-    }
-  });
+    },
+  );
 }

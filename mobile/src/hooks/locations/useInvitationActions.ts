@@ -2,13 +2,12 @@ import type { Invitation } from '@lintel/domain';
 import { locationService } from '../../api/services/locationService';
 import { useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
-import { useConfirm } from '../useConfirm';
+import { useConfirmedAction } from '../useConfirmedAction';
 import { usePreference } from '../usePreference';
 
 export function useInvitationActions(
   invitation: Invitation,
 ): Record<'accept' | 'decline', AsyncAction> {
-  const confirm = useConfirm();
   const [, setLocationSelection] = usePreference('locationSelection');
   const acceptInvitation = useApiCall(
     locationService.endpoints.acceptInvitation,
@@ -23,16 +22,16 @@ export function useInvitationActions(
       const location = await acceptInvitation({ params });
       setLocationSelection(location.id);
     }),
-    decline: useAsyncAction('Could not decline the invitation', async () => {
-      const isConfirmed = await confirm({
+    decline: useConfirmedAction(
+      {
         title: 'Decline this invitation?',
         message: `To join ${invitation.locationName} later, you will need a new one.`,
         confirmLabel: 'Decline invitation',
-        destructive: true,
-      });
-      if (isConfirmed) {
+        failureTitle: 'Could not decline the invitation',
+      },
+      async () => {
         await declineInvitation({ params });
-      }
-    }),
+      },
+    ),
   };
 }

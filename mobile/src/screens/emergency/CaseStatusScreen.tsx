@@ -1,6 +1,71 @@
+import {
+  type EmergencyCase,
+  getCaseTitle,
+  isCaseActionAllowed,
+  isCaseOpen,
+} from '@lintel/domain';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { Banner, Button, QueryContent, Screen } from '../../components/common';
+import { CallEmergencyButton } from '../../components/emergency/CallEmergencyButton';
+import { CaseDetails } from '../../components/emergency/CaseDetails';
+import { useCancelCase, useCase } from '../../hooks/emergency/useCase';
+import { useLocation } from '../../hooks/useLocations';
+import type { ScreenProps } from '../../navigation/types';
 
-export function CaseStatusScreen(): ReactElement {
-  return <Screen title="Case" />;
+function CancelCaseButton({
+  emergencyCase,
+}: {
+  emergencyCase: EmergencyCase;
+}): ReactElement {
+  const cancellation = useCancelCase(emergencyCase);
+  const label =
+    emergencyCase.type === 'alarm' ? 'Cancel alarm' : 'Cancel request';
+  return (
+    <Button
+      label={emergencyCase.practice ? 'End practice' : label}
+      variant="dangerOutline"
+      loading={cancellation.isPending}
+      onPress={cancellation.run}
+    />
+  );
+}
+
+export function CaseStatusScreen({
+  route,
+}: ScreenProps<'CaseStatus'>): ReactElement {
+  const query = useCase(route.params.caseId);
+  const emergencyCase = query.data;
+  const location = useLocation(emergencyCase?.locationId);
+
+  return (
+    <Screen
+      title={emergencyCase ? getCaseTitle(emergencyCase) : 'Case'}
+      footer={
+        <>
+          {emergencyCase && isCaseActionAllowed(emergencyCase, 'cancel') && (
+            <CancelCaseButton emergencyCase={emergencyCase} />
+          )}
+          <CallEmergencyButton
+            countryCode={location?.countryCode}
+            prominent={
+              emergencyCase?.unanswered &&
+              !emergencyCase.practice &&
+              isCaseOpen(emergencyCase)
+            }
+          />
+        </>
+      }
+    >
+      {emergencyCase && query.error !== undefined && (
+        <Banner
+          icon="sync-problem"
+          tint="orange"
+          message="This status may be out of date. Trying again…"
+        />
+      )}
+      <QueryContent query={query} skeletonHeights={[84, 210]}>
+        {loadedCase => <CaseDetails emergencyCase={loadedCase} />}
+      </QueryContent>
+    </Screen>
+  );
 }

@@ -1,0 +1,73 @@
+import type { EmergencyCase } from '@lintel/domain';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { radii, spacing, useTheme } from '../../theme';
+import {
+  CASE_HEADLINES,
+  explainCaseStatus,
+} from '../../utils/emergency/caseHeadline';
+import { Card, DetailRow, Row, Section, Text } from '../common';
+import { getCaseFill } from './caseFill';
+import { CaseNotices } from './CaseNotices';
+import { CaseTimeline } from './CaseTimeline';
+
+export function CaseDetails({
+  emergencyCase,
+}: {
+  emergencyCase: EmergencyCase;
+}): ReactElement {
+  const navigation = useNavigation();
+  const { colors } = useTheme();
+  const { formatDayAndTime } = useTimeFormat();
+  const { status, events, locationName, dispatchAddress, createdAt } =
+    emergencyCase;
+  return (
+    <>
+      <View
+        accessible
+        aria-live="polite"
+        style={[
+          styles.status,
+          { backgroundColor: colors[getCaseFill(emergencyCase)] },
+        ]}
+      >
+        <Text role="heading" variant="screen" color="onFill">
+          {CASE_HEADLINES[status]}
+        </Text>
+        <Text variant="secondary" color="onFill">
+          {explainCaseStatus(emergencyCase)}
+        </Text>
+      </View>
+      <CaseNotices emergencyCase={emergencyCase} />
+      <CaseTimeline emergencyCase={emergencyCase} />
+      {events.length > 0 && (
+        <Section title="Clips">
+          <Card variant="rows">
+            {events.map(({ id: eventId, deviceName, startedAt }) => (
+              <Row
+                key={eventId}
+                icon="play-arrow"
+                title={`Person at ${deviceName}`}
+                subtitle={formatDayAndTime(startedAt)}
+                onPress={() => navigation.navigate('EventDetail', { eventId })}
+              />
+            ))}
+          </Card>
+        </Section>
+      )}
+      <Card>
+        <DetailRow label="Location" value={locationName} />
+        {dispatchAddress ? (
+          <DetailRow label="Address" value={dispatchAddress} />
+        ) : null}
+        <DetailRow label="Opened" value={formatDayAndTime(createdAt)} />
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { padding: spacing.lg, borderRadius: radii.card },
+});

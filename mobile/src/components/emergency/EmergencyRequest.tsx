@@ -1,0 +1,118 @@
+import { getEmergencyRestriction, type Location } from '@lintel/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useCreateCase } from '../../hooks/emergency/useCreateCase';
+import { useHasNoResponder } from '../../hooks/emergency/useHasNoResponder';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { Banner, Card, Row, Screen } from '../common';
+import { CallEmergencyButton } from './CallEmergencyButton';
+import { type EmergencyType, EmergencyTypePicker } from './EmergencyTypePicker';
+import { HoldButton } from './HoldButton';
+import { RestrictionBanner } from './RestrictionBanner';
+
+const HOLD_ACTIONS: Record<EmergencyType, string> = {
+  police: 'send police',
+  fire: 'send firefighters',
+  medical: 'send medical help',
+};
+
+const WARNINGS = {
+  failed: {
+    title: 'Help is not confirmed',
+    message: 'Your request may not have arrived. Call emergency services.',
+  },
+  offline: {
+    title: 'Lintel can’t send help while offline',
+    message: 'Call emergency services instead.',
+  },
+  noResponder: {
+    title: 'No agent is on duty',
+    message: 'Nobody may answer a request right now. Call emergency services.',
+  },
+};
+
+interface EmergencyRequestProps {
+  location: Location;
+  practice: boolean;
+}
+
+export function EmergencyRequest({
+  location,
+  practice,
+}: EmergencyRequestProps): ReactElement {
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const hasNoResponder = useHasNoResponder();
+  const createCase = useCreateCase();
+  const [type, setType] = useState<EmergencyType>('police');
+  const [hasFailed, setHasFailed] = useState(false);
+
+  const request = useAsyncAction('Could not send your request', async () => {
+    try {
+      const { id: caseId } = await createCase({
+        locationId: location.id,
+        type,
+        practice,
+      });
+      navigation.dispatch(StackActions.replace('CaseStatus', { caseId }));
+    } catch (error) {
+      setHasFailed(true);
+      throw error;
+    }
+  });
+
+  const restriction = getEmergencyRestriction(location);
+  const isDisabled = restriction !== null || isOffline;
+  const warning =
+    !practice &&
+    ((hasFailed && WARNINGS.failed) ||
+      (isOffline && WARNINGS.offline) ||
+      (hasNoResponder && WARNINGS.noResponder));
+
+  return (
+    <Screen
+      title={practice ? 'Practice: Emergency' : 'Emergency'}
+      footer={
+        <CallEmergencyButton
+          countryCode={location.countryCode}
+          prominent={!practice && Boolean(restriction || warning)}
+        />
+      }
+    >
+      <Card variant="rows">
+        <Row
+          icon="location-on"
+          tint="red"
+          title={location.name}
+          subtitle={location.dispatchAddress || 'No street address'}
+        />
+      </Card>
+      {practice && (
+        <Banner
+          icon="school"
+          tint="blue"
+          message="This is a practice run. No help is sent."
+        />
+      )}
+      {restriction && (
+        <RestrictionBanner location={location} restriction={restriction} />
+      )}
+      {!restriction && warning && (
+        <Banner icon="error" tint="red" {...warning} />
+      )}
+      <EmergencyTypePicker
+        value={type}
+        disabled={isDisabled || request.isPending}
+        onChange={setType}
+      />
+      <HoldButton
+        action={practice ? 'start the practice' : HOLD_ACTIONS[type]}
+        fill={practice ? 'primaryFill' : 'dangerFill'}
+        disabled={isDisabled}
+        isSending={request.isPending}
+        onComplete={request.run}
+      />
+    </Screen>
+  );
+}

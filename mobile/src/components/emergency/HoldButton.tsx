@@ -1,0 +1,131 @@
+import { SECOND_MS } from '@lintel/domain';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  Vibration,
+  View,
+} from 'react-native';
+import { useConfirm } from '../../hooks/useConfirm';
+import { type ColorName, radii, spacing, useTheme } from '../../theme';
+import { Spinner, Text } from '../common';
+import { HoldRing } from './HoldRing';
+
+const HOLD_DURATION_SEC = 2;
+const HOLD_DURATION_MS = HOLD_DURATION_SEC * SECOND_MS;
+
+interface HoldButtonProps {
+  /** A verb phrase: "send police". */
+  action: string;
+  fill: ColorName;
+  disabled: boolean;
+  isSending: boolean;
+  onComplete(): void;
+}
+
+export function HoldButton({
+  action,
+  fill,
+  disabled,
+  isSending,
+  onComplete,
+}: HoldButtonProps): ReactElement {
+  const { colors } = useTheme();
+  const confirm = useConfirm();
+  const { width, height } = useWindowDimensions();
+  const diameter = Math.min(width * 0.55, height * 0.26);
+  const [isPressed, setIsPressed] = useState(false);
+  const isEnabled = !disabled && !isSending;
+  const isHolding = isPressed && isEnabled;
+
+  const completeHold = useEffectEvent(() => {
+    setIsPressed(false);
+    Vibration.vibrate();
+    onComplete();
+  });
+
+  useEffect(() => {
+    if (!isHolding) {
+      return;
+    }
+    const timer = setTimeout(() => completeHold(), HOLD_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isHolding]);
+
+  /** Screen readers activate a control without holding it, so a dialog guards against accidents. */
+  async function confirmWithoutHold(): Promise<void> {
+    const options = {
+      title: 'Are you sure?',
+      message: `This asks Lintel to ${action}.`,
+      confirmLabel: `Yes, ${action}`,
+      destructive: true,
+    };
+    if (isEnabled && (await confirm(options))) {
+      onComplete();
+    }
+  }
+
+  return (
+    <View style={styles.container}>
+      <Pressable
+        role="button"
+        aria-label={`Hold to ${action}`}
+        aria-busy={isSending}
+        accessibilityActions={[{ name: 'activate', label: action }]}
+        onAccessibilityAction={confirmWithoutHold}
+        onAccessibilityTap={confirmWithoutHold}
+        disabled={!isEnabled}
+        pressRetentionOffset={spacing.xxxl}
+        onPressIn={() => setIsPressed(true)}
+        onPressOut={() => setIsPressed(false)}
+        style={{ width: diameter, height: diameter }}
+      >
+        <HoldRing
+          isFilling={isHolding || isSending}
+          durationMs={HOLD_DURATION_MS}
+        />
+        <View
+          style={[
+            styles.face,
+            { backgroundColor: colors[disabled ? 'neutralAccent' : fill] },
+          ]}
+        >
+          {isSending ? (
+            <Spinner color="onFill" size="large" />
+          ) : (
+            <Text variant="title" color="onFill" maxFontSizeMultiplier={1.2}>
+              Hold
+            </Text>
+          )}
+          <Text color="onFill" align="center" maxFontSizeMultiplier={1.2}>
+            {isSending ? 'Sending…' : `${HOLD_DURATION_SEC} s to ${action}`}
+          </Text>
+        </View>
+      </Pressable>
+      {!disabled && (
+        <Text variant="secondary" color="textMuted">
+          Let go to stop.
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+  },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.round,
+    userSelect: 'none',
+  },
+});

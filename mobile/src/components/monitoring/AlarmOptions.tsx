@@ -1,0 +1,81 @@
+import { MAX_EXIT_DELAY_SEC } from '@lintel/domain';
+import { type ReactElement, useState } from 'react';
+import type { MonitoringEditor } from '../../hooks/monitoring/useMonitoring';
+import { useDevices } from '../../hooks/useDevices';
+import {
+  Card,
+  DEVICE_ICONS,
+  OptionSheet,
+  Row,
+  Section,
+  SwitchRow,
+} from '../common';
+
+function formatExitDelay(delaySec: number): string {
+  return delaySec === 0 ? 'None' : `${delaySec} s`;
+}
+
+const EXIT_DELAY_OPTIONS = [0, 15, 30, 60, 90, MAX_EXIT_DELAY_SEC].map(
+  value => ({ value, title: formatExitDelay(value) }),
+);
+
+export function AlarmOptions({
+  editor,
+}: {
+  editor: MonitoringEditor;
+}): ReactElement {
+  const { locationId, monitoring, change } = editor;
+  const devices = useDevices(locationId);
+  const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
+
+  function setDeviceMonitored(deviceId: string, isMonitored: boolean): void {
+    const otherIds = monitoring.excludedDeviceIds.filter(id => id !== deviceId);
+    void change.run({
+      excludedDeviceIds: isMonitored ? otherIds : [...otherIds, deviceId],
+    });
+  }
+
+  return (
+    <Section title="What opens an alarm">
+      <Card variant="rows">
+        <Row
+          title="Exit delay"
+          subtitle="Time to leave after arming"
+          value={formatExitDelay(monitoring.exitDelaySec)}
+          disabled={change.isPending}
+          onPress={() => setIsDelaySheetOpen(true)}
+        />
+        <SwitchRow
+          title="Only inside activity zones"
+          subtitle="A camera without zones uses its whole picture"
+          value={monitoring.zonesOnly}
+          disabled={change.isPending}
+          onValueChange={zonesOnly => change.run({ zonesOnly })}
+        />
+      </Card>
+      {devices.length > 0 && (
+        <Card variant="rows">
+          {devices.map(({ id, name, type }) => (
+            <SwitchRow
+              key={id}
+              icon={DEVICE_ICONS[type]}
+              title={name}
+              value={!monitoring.excludedDeviceIds.includes(id)}
+              disabled={change.isPending}
+              onValueChange={isMonitored => setDeviceMonitored(id, isMonitored)}
+            />
+          ))}
+        </Card>
+      )}
+      {isDelaySheetOpen && (
+        <OptionSheet
+          title="Exit delay"
+          options={EXIT_DELAY_OPTIONS}
+          selectedValue={monitoring.exitDelaySec}
+          onSelect={exitDelaySec => change.run({ exitDelaySec })}
+          onClose={() => setIsDelaySheetOpen(false)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,25 @@
+import { getEmergencyRestriction, type Location } from '@lintel/domain';
+import type { ReactElement } from 'react';
+import { Banner } from '../common';
+
+export function DispatchLimitBanner({
+  location,
+}: {
+  location: Location;
+}): ReactElement | null {
+  const restriction = getEmergencyRestriction(location);
+  if (restriction !== 'country' && restriction !== 'address') {
+    return null;
+  }
+  const condition =
+    restriction === 'country'
+      ? 'Outside the United States'
+      : 'Without a street address';
+  return (
+    <Banner
+      icon="info"
+      tint="orange"
+      message={`${condition}, agents review alarms and call your contacts, but can’t send help.`}
+    />
+  );
+}

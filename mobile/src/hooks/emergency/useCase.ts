@@ -1,0 +1,43 @@
+import { type EmergencyCase, SECOND_MS } from '@lintel/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { caseService } from '../../api/services/caseService';
+import { type QueryResult, useApiCall } from '../useApiCall';
+import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
+import { useConfirm } from '../useConfirm';
+import { useIsForeground } from '../useIsForeground';
+
+const POLL_INTERVAL_MS = 3 * SECOND_MS;
+
+/** Polls while visible, so that the status does not depend on the socket. */
+export function useCase(caseId: string): QueryResult<EmergencyCase> {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const query = caseService.useGetCaseQuery(
+    { params: { caseId } },
+    { pollingInterval: isFocused && isForeground ? POLL_INTERVAL_MS : 0 },
+  );
+  // `data` would hold the previous case while another one loads.
+  return { ...query, data: query.currentData };
+}
+
+export function useCancelCase({
+  id: caseId,
+  practice,
+}: EmergencyCase): AsyncAction {
+  const confirm = useConfirm();
+  const cancelCase = useApiCall(caseService.endpoints.cancelCase);
+  return useAsyncAction('Could not cancel', async () => {
+    const isConfirmed =
+      practice ||
+      (await confirm({
+        title: 'Is everyone safe?',
+        message: 'Cancel only if you are sure that no help is needed.',
+        confirmLabel: 'Yes, cancel it',
+        cancelLabel: 'Keep it open',
+        destructive: true,
+      }));
+    if (isConfirmed) {
+      await cancelCase({ params: { caseId } });
+    }
+  });
+}
