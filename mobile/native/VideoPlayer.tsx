@@ -89,9 +89,12 @@ export function VideoPlayer({
       // A permission prompt makes the app inactive, and a pause would leave the live edge.
       playWhenInactive={isLive}
       allowsExternalPlayback={false}
-      onLoad={({ duration }) => handlers.onLoad?.(duration)}
+      // Android reports both as negative while a fragmented MP4's duration is unknown.
+      onLoad={({ duration }) => handlers.onLoad?.(Math.max(duration, 0))}
+      onProgress={({ currentTime }) =>
+        handlers.onProgress?.(Math.max(currentTime, 0))
+      }
       onReadyForDisplay={() => handlers.onFirstFrame?.()}
-      onProgress={({ currentTime }) => handlers.onProgress?.(currentTime)}
       onBuffer={({ isBuffering }) => handlers.onBufferingChange?.(isBuffering)}
       onEnd={() => handlers.onEnd?.()}
       onError={event => handlers.onError(toPlaybackError(event))}
