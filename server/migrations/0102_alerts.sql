@@ -52,10 +52,9 @@ CREATE INDEX ON alerts (mail_at) WHERE mail_at IS NOT NULL;
 CREATE TABLE pending_pushes (
   alert_id uuid NOT NULL REFERENCES alerts ON DELETE CASCADE,
   session_id uuid NOT NULL REFERENCES sessions ON DELETE CASCADE,
-  send_at timestamptz(3) NOT NULL DEFAULT '-infinity',
   PRIMARY KEY (alert_id, session_id)
 );
-CREATE INDEX ON pending_pushes (session_id, send_at);
+CREATE INDEX ON pending_pushes (session_id);
 
 -- The last push from each camera that sounded for a member, which later ones update quietly.
 CREATE TABLE sounded_pushes (

@@ -3,6 +3,7 @@ import type { Config } from './core/config';
 import type { ServerDependencies } from './core/context';
 import { createLogger } from './core/logger';
 import { createSmtpMailer } from './core/mail';
+import { createStorage } from './core/storage/createStorage';
 
 export function createDependencies(config: Config): ServerDependencies {
   return {
@@ -10,5 +11,6 @@ export function createDependencies(config: Config): ServerDependencies {
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
     mailer: createSmtpMailer(config),
+    storage: createStorage(config),
   };
 }

@@ -1,3 +1,4 @@
 export * from './alertRoutes';
 export * from './alertSettings';
+export * from './notifyRule';
 export * from './pushMessage';

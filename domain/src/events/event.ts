@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
+import { DAY_MS } from '../durations';
 import { labelSchema } from './labels';
 
 export const EVENT_RETENTION_DAYS = 30;
+export const EVENT_RETENTION_MS = EVENT_RETENTION_DAYS * DAY_MS;
 
 export const cameraEventSchema = z.object({
   id: idSchema,

@@ -1,3 +1,4 @@
+export * from './detections';
 export * from './event';
 export * from './eventReport';
 export * from './eventRoutes';

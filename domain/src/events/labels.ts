@@ -27,3 +27,7 @@ export const LABEL_NAMES: Record<Label, string> = {
 export function sortLabels(labels: readonly Label[]): Label[] {
   return LABELS.filter(label => labels.includes(label));
 }
+
+export function isHigherLabel(label: Label, other: Label): boolean {
+  return LABELS.indexOf(label) < LABELS.indexOf(other);
+}

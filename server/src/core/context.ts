@@ -6,6 +6,7 @@ import type { Logger } from './logger';
 import type { Mailer } from './mail';
 import type { RateLimiter } from './rateLimiter';
 import type { Signer } from './signer';
+import type { MediaStorage } from './storage/storage';
 
 /** What an entry point builds and passes to `startServer`. */
 export interface ServerDependencies {
@@ -13,6 +14,7 @@ export interface ServerDependencies {
   clock: Clock;
   logger: Logger;
   mailer: Mailer;
+  storage: MediaStorage;
 }
 
 /** The first parameter of every service function. */

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import type {
+  EventDetection,
+  EventReport,
+  Label,
+  PushMessage,
+  RouteRequest,
+  Routes,
+} from '@lintel/domain';
+import type { UserClient } from '../../dev/api/apiClient';
+import { createHousehold, setMode } from './household';
+import type { ScriptedHub } from './scriptedHub';
+import { connectApp } from './testSocket';
+
+export function buildDetections(...labels: Label[]): EventDetection[] {
+  return labels.map(label => ({ label, zoneIds: [] }));
+}
+
+export async function createArmedHousehold(
+  ...parameters: Parameters<typeof createHousehold>
+) {
+  const household = await createHousehold(...parameters);
+  await setMode(household.owner, household.location, 'away');
+  return household;
+}
+
+/** Sends a report, by default of a person who has just appeared, and waits for its acknowledgement. */
+export async function reportEvent(
+  { hub, deviceId }: { hub: ScriptedHub; deviceId: string },
+  overrides?: Partial<EventReport>,
+) {
+  const event: EventReport = {
+    id: randomUUID(),
+    deviceId,
+    revision: 1,
+    ageMs: 0,
+    durationSec: 0,
+    ended: false,
+    hasClip: true,
+    detections: buildDetections('person'),
+    packageRemoved: false,
+    ...overrides,
+  };
+  const earlierAcks = new Set(hub.listMessages('eventAck'));
+  hub.send({ type: 'event', event });
+  return hub.waitForMessage(
+    'eventAck',
+    ack => ack.eventId === event.id && !earlierAcks.has(ack),
+  );
+}
+
+export function getEvent(client: UserClient, eventId: string) {
+  return client.call('getEvent', { params: { eventId } });
+}
+
+export async function listEventIds(
+  client: UserClient,
+  query: RouteRequest<Routes['listEvents']>['query'] = {},
+) {
+  const { items } = await client.call('listEvents', { query });
+  return items.map(event => event.id);
+}
+
+/** A phone's push channel: it subscribes, registers its token, and by default acknowledges. */
+export async function connectPhone(
+  client: UserClient,
+  { acknowledges = true } = {},
+) {
+  const app = await connectApp(client);
+  const token = randomUUID();
+  app.onMessage(received => {
+    if (received.type === 'push' && acknowledges) {
+      app.send({ type: 'acknowledgePush', id: received.message.id });
+    }
+  });
+  app.send({ type: 'subscribePush', pushToken: token });
+  await client.call('registerPushToken', { body: { token } });
+
+  const markerIds = new Set<string>();
+  async function waitForPush(
+    matches: (push: PushMessage) => boolean = () => true,
+  ) {
+    return (await app.waitForMessage('push', ({ message }) => matches(message)))
+      .message;
+  }
+  return {
+    app,
+    waitForPush,
+    /** Every push queued before this call. Pushes arrive in order, so a test alert marks their end. */
+    async listPushes() {
+      const { alertId } = await client.call('sendTestAlert');
+      markerIds.add(alertId);
+      await waitForPush(push => push.id === alertId);
+      return app
+        .listMessages('push')
+        .map(({ message }) => message)
+        .filter(push => !markerIds.has(push.id));
+    },
+  };
+}
