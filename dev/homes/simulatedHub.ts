@@ -45,7 +45,9 @@ export async function startSimulatedHub({
   };
   let hub = await startHub(dependencies);
   return {
-    pairingCode: hub.pairingCode,
+    get pairingCode() {
+      return hub.pairingCode;
+    },
     network,
     async restart(whileStopped) {
       await hub.close();

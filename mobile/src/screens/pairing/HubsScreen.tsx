@@ -1,6 +1,34 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/common';
+import { EmptyState, QueryContent, Screen } from '../../components/common';
+import { HubCard } from '../../components/pairing/HubCard';
+import { useHubs } from '../../hooks/pairing/useHubs';
+import type { ScreenProps } from '../../navigation/types';
 
-export function HubsScreen(): ReactElement {
-  return <Screen title="Hubs" />;
+export function HubsScreen({
+  navigation,
+  route,
+}: ScreenProps<'Hubs'>): ReactElement {
+  const hubs = useHubs();
+
+  return (
+    <Screen title="Hubs">
+      <QueryContent query={hubs}>
+        {({ items }) =>
+          items.length > 0 ? (
+            items.map(hub => <HubCard key={hub.id} hub={hub} />)
+          ) : (
+            <EmptyState
+              icon="router"
+              title="No hubs yet"
+              message="A hub connects a home’s cameras to Lintel. You set it up with your first device."
+              action={{
+                label: 'Add device',
+                onPress: () => navigation.navigate('AddDevice', route.params),
+              }}
+            />
+          )
+        }
+      </QueryContent>
+    </Screen>
+  );
 }

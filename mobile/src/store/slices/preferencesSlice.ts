@@ -20,6 +20,8 @@ export interface Preferences {
   isEmergencyButtonVisible: boolean;
   shouldOfferPasskey: boolean;
   shouldOfferNotifications: boolean;
+  /** By hub id, the public keys that this phone verified against a pairing code. */
+  hubPublicKeys: Record<string, string>;
 }
 
 export const ALL_LOCATIONS = 'all';
@@ -36,6 +38,7 @@ const initialState: Preferences = {
   isEmergencyButtonVisible: true,
   shouldOfferPasskey: false,
   shouldOfferNotifications: true,
+  hubPublicKeys: {},
 };
 
 export const preferencesSlice = createSlice({

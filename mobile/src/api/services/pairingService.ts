@@ -1,0 +1,25 @@
+import { probeCameraCommand, SECOND_MS } from '@lintel/domain';
+import { baseApi, defineMutation, defineQuery } from '../baseApi';
+
+export const pairingService = baseApi.injectEndpoints({
+  endpoints: build => ({
+    listHubs: defineQuery(build, 'listHubs', ['hubs']),
+    claimHub: defineMutation(build, 'claimHub', ['hubs']),
+    deleteHub: defineMutation(build, 'deleteHub', [
+      'hubs',
+      'devices',
+      'locations',
+      'events',
+    ]),
+    discoverCameras: defineQuery(build, 'discoverCameras', []),
+    probeCamera: defineMutation(build, 'probeCamera', [], {
+      timeoutMs: probeCameraCommand.timeoutMs + 5 * SECOND_MS,
+    }),
+    createDevice: defineMutation(build, 'createDevice', [
+      'hubs',
+      'devices',
+      'locations',
+    ]),
+    reconnectDevice: defineMutation(build, 'reconnectDevice', ['devices']),
+  }),
+});
