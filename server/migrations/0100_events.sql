@@ -83,3 +83,14 @@ BEGIN
 END $$;
 CREATE TRIGGER queue_event_purge AFTER DELETE ON devices
   FOR EACH ROW EXECUTE FUNCTION queue_event_purge();
+
+-- Hubs choose device ids. A device that reused a deleted one's id would inherit its events and its purge.
+CREATE FUNCTION reject_purged_device_id() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF EXISTS (SELECT FROM event_purges WHERE device_id = NEW.id) THEN
+    RAISE unique_violation USING MESSAGE = 'devices.id is still listed in event_purges';
+  END IF;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER reject_purged_device_id AFTER INSERT ON devices
+  FOR EACH ROW EXECUTE FUNCTION reject_purged_device_id();

@@ -5,6 +5,7 @@ import type { Database } from './db/database';
 import type { Logger } from './logger';
 import type { Mailer } from './mail';
 import type { RateLimiter } from './rateLimiter';
+import type { Remuxer } from './remux/remuxer';
 import type { Signer } from './signer';
 import type { MediaStorage } from './storage/storage';
 
@@ -25,4 +26,5 @@ export interface Context extends ServerDependencies {
   bus: Bus;
   signer: Signer;
   rateLimiter: RateLimiter;
+  remuxer: Remuxer;
 }

@@ -5,6 +5,7 @@ import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createPool } from './db/pool';
 import { createRateLimiter } from './rateLimiter';
+import { createRemuxer } from './remux/remuxer';
 import { createSigner } from './signer';
 
 /** Connects to PostgreSQL and migrates it. */
@@ -30,6 +31,7 @@ export async function openContext(
 
   const bus = new Bus(pool, logger);
   const signer = createSigner(config.SECRET_KEY);
+  const remuxer = createRemuxer(logger);
   return {
     context: {
       ...dependencies,
@@ -38,7 +40,11 @@ export async function openContext(
       bus,
       signer,
       rateLimiter: createRateLimiter(pool, signer),
+      remuxer,
     },
-    close: () => pool.end(),
+    async close() {
+      await remuxer.close();
+      await pool.end();
+    },
   };
 }

@@ -2,13 +2,13 @@ import { addMilliseconds, MAX_CLIP_BYTES, MINUTE_MS } from '@lintel/domain';
 import type { Context } from '../core/context';
 import { ApiError, requireFound } from '../core/errors';
 import { FileMissingError } from '../core/storage/storage';
-import { type ClipFinalizer, setClipState } from './clipFinalizer';
 import {
   addUploadedChunk,
   deleteUpload,
   findHubEventMedia,
   lockEventMedia,
 } from './clipQueries';
+import { finalizeClip, setClipState } from './clipRemuxService';
 import { storeFile } from './fileService';
 
 /** A hub that sends no chunk for this long may have been destroyed. */
@@ -57,11 +57,11 @@ export async function storeClipChunk(
 
 /** Resolves only when the final clip is stored, because the hub then deletes its copy. */
 export async function completeClip(
-  { db }: Context,
-  finalizer: ClipFinalizer,
+  context: Context,
   hubId: string,
   { eventId, chunkCount }: { eventId: string; chunkCount: number },
 ): Promise<void> {
+  const { db } = context;
   const media = requireFound(
     await findHubEventMedia(db, hubId, eventId),
     'event',
@@ -73,7 +73,7 @@ export async function completeClip(
     throw createMissingChunkError(media.chunkCount);
   }
   try {
-    await finalizer.finalizeClip(eventId, { isCompleted: true });
+    await finalizeClip(context, eventId, { isCompleted: true });
   } catch (error) {
     if (!(error instanceof FileMissingError)) {
       throw error;

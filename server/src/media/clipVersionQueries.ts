@@ -2,13 +2,22 @@ import sql from 'sql-template-tag';
 import type { Queryable } from '../core/db/database';
 import type { ClipVersion } from './mediaUrls';
 
+export interface LatestClipFile extends ClipVersion {
+  name: string;
+  isUploading: boolean;
+  remuxCount: number;
+}
+
 /** At most one row: the last file of the longest version, the remuxed one if there is one. */
 export function selectLatestClipFile(
   db: Queryable,
   eventId: string,
-): Promise<(ClipVersion & { name: string })[]> {
+): Promise<LatestClipFile[]> {
   return db.query(sql`
-    SELECT name, kind, chunk_index AS "chunkIndex" FROM media_files
+    SELECT name, kind, chunk_index AS "chunkIndex",
+      (SELECT clip_state = 'uploading' FROM events WHERE id = ${eventId}) AS "isUploading",
+      count(*) FILTER (WHERE kind = 'clip') OVER () AS "remuxCount"
+    FROM media_files
     WHERE event_id = ${eventId} AND kind IN ('chunk', 'clip')
     ORDER BY chunk_index DESC, kind = 'clip' DESC LIMIT 1`);
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, routes, SECOND_MS } from '@lintel/domain';
 import type { FeatureHost } from '../featureHost';
-import { ClipFinalizer } from './clipFinalizer';
+import { finalizeTimedOutClip } from './clipRemuxService';
 import { completeClip, storeClipChunk } from './clipUploadService';
 import { downloadMedia } from './downloadService';
 import { deleteTombstonedFiles, expireFiles } from './fileService';
@@ -10,7 +10,8 @@ import {
   storeSnapshot,
   storeThumbnail,
 } from './imageService';
-import { issueMediaUrl, recheckMissingClip } from './mediaUrlService';
+import { issueMediaUrl } from './mediaUrlService';
+import { recheckMissingClip } from './missingClipService';
 import { reportFullStorage } from './storageFullService';
 
 export function registerMedia({
@@ -18,11 +19,7 @@ export function registerMedia({
   apps,
   handleRoute,
   addSweep,
-  onClose,
 }: FeatureHost): void {
-  const finalizer = new ClipFinalizer(context);
-  onClose(() => finalizer.close());
-
   handleRoute(routes.downloadMedia, ({ params, request, response }) =>
     downloadMedia(context, params, request, response),
   );
@@ -54,7 +51,7 @@ export function registerMedia({
     reportFullStorage(
       context,
       caller.hubId,
-      completeClip(context, finalizer, caller.hubId, { ...params, ...body }),
+      completeClip(context, caller.hubId, { ...params, ...body }),
     ),
   );
   context.bus.subscribe(snapshotStored, snapshot =>
@@ -68,7 +65,7 @@ export function registerMedia({
   addSweep({
     name: 'timedOutClips',
     intervalMs: 5 * SECOND_MS,
-    run: () => finalizer.finalizeTimedOutClip(),
+    run: () => finalizeTimedOutClip(context),
   });
   addSweep({
     name: 'missingClips',

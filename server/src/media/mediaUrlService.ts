@@ -1,12 +1,11 @@
-import { addMilliseconds, type MediaUrl, MINUTE_MS } from '@lintel/domain';
-import { locationChanged } from '../core/changes';
+import type { MediaUrl } from '@lintel/domain';
 import type { Context } from '../core/context';
 import { ApiError, createNotFoundError, requireFound } from '../core/errors';
 import { findEventMedia } from './clipQueries';
+import { ensureRemuxedClip } from './clipRemuxService';
 import {
-  claimClipRecheck,
+  type LatestClipFile,
   selectLatestClipFile,
-  updateClipRecheckTime,
 } from './clipVersionQueries';
 import { requireMediaAccess } from './mediaAccessService';
 import { parseMediaKey } from './mediaKeys';
@@ -15,26 +14,17 @@ import {
   createMediaUrl,
   type MediaViewer,
 } from './mediaUrls';
+import { hideEventWithMissingClip } from './missingClipService';
 import { waitForUpload } from './pendingUpload';
 
-const RECHECK_INTERVAL_MS = 10 * MINUTE_MS;
+/** Bounds the storage that the viewers of one uploading clip can use. */
+const MAX_REMUXES_PER_CLIP = 30;
 
-async function setClipRecheckTime(
-  { db, bus }: Context,
-  eventId: string,
-  recheckAt: Date | null,
-): Promise<void> {
-  const event = await updateClipRecheckTime(db, eventId, recheckAt);
-  if (event) {
-    bus.publish(locationChanged, { ...event, topics: ['events'] });
-  }
-}
-
-async function getClipVersion(
+async function getLatestClipFile(
   context: Context,
   eventId: string,
-): Promise<ClipVersion> {
-  const { db, storage, clock } = context;
+): Promise<LatestClipFile> {
+  const { db, storage } = context;
   const [file] = await waitForUpload(context, eventId, () =>
     selectLatestClipFile(db, eventId),
   );
@@ -46,17 +36,41 @@ async function getClipVersion(
         )
       : createNotFoundError('clip');
   }
-  const { name, ...version } = file;
-  if (!(await storage.hasFile(name))) {
-    // The event is hidden, not deleted: the volume may only be unmounted.
-    await setClipRecheckTime(
-      context,
-      eventId,
-      addMilliseconds(clock.now(), RECHECK_INTERVAL_MS),
-    );
+  if (!(await storage.hasFile(file.name))) {
+    await hideEventWithMissingClip(context, eventId);
     throw createNotFoundError('clip');
   }
-  return version;
+  return file;
+}
+
+/**
+ * An uploading clip is remuxed for its viewer, because Android's player cannot seek in bare
+ * fragments. When that would have to wait, or fails, the viewer gets the fragments.
+ */
+async function getClipVersion(
+  context: Context,
+  eventId: string,
+): Promise<ClipVersion> {
+  const { kind, chunkIndex, isUploading, remuxCount } = await getLatestClipFile(
+    context,
+    eventId,
+  );
+  const shouldRemux =
+    kind === 'chunk' &&
+    isUploading &&
+    remuxCount < MAX_REMUXES_PER_CLIP &&
+    context.remuxer.limitConcurrency.pendingCount === 0;
+  try {
+    if (
+      shouldRemux &&
+      (await ensureRemuxedClip(context, eventId, chunkIndex))
+    ) {
+      return { kind: 'clip', chunkIndex };
+    }
+  } catch (err) {
+    context.logger.warn({ err, eventId }, 'Could not remux an uploading clip');
+  }
+  return { kind, chunkIndex };
 }
 
 export async function issueMediaUrl(
@@ -71,23 +85,4 @@ export async function issueMediaUrl(
       ? await getClipVersion(context, subject.id)
       : undefined;
   return createMediaUrl(context, key, { viewer, clipVersion });
-}
-
-/** Shows one hidden event again if its clip is back in storage. Resolves to false when none is due. */
-export async function recheckMissingClip(context: Context): Promise<boolean> {
-  const { db, storage, clock } = context;
-  const now = clock.now();
-  const event = await claimClipRecheck(
-    db,
-    addMilliseconds(now, RECHECK_INTERVAL_MS),
-    now,
-  );
-  if (!event) {
-    return false;
-  }
-  const [file] = await selectLatestClipFile(db, event.id);
-  if (file && (await storage.hasFile(file.name))) {
-    await setClipRecheckTime(context, event.id, null);
-  }
-  return true;
 }

@@ -11,7 +11,7 @@ export const MAX_URL_LIFETIME_MS = 2 * URL_WINDOW_MS;
 
 export interface MediaViewer {
   kind: 'user' | 'agent';
-  /** A user's session, or an agent's grant. */
+  /** The id of the user's or the agent's session. */
   id: string;
 }
 

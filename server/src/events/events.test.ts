@@ -1,0 +1,329 @@
+import { randomUUID } from 'node:crypto';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@lintel/domain';
+import sql from 'sql-template-tag';
+import { describe, expect, test } from 'vitest';
+import {
+  buildDetections,
+  connectPhone,
+  createArmedHousehold,
+  getEvent,
+  listEventIds,
+  reportEvent,
+} from '../../../test/support/events';
+import { addMember, setMode } from '../../../test/support/household';
+import { connectScriptedHub } from '../../../test/support/scriptedHub';
+import { connectApp } from '../../../test/support/testSocket';
+import { useTestServer } from '../../../test/support/useTestServer';
+import { revokePlan } from '../plans/planService';
+
+const server = await useTestServer();
+
+describe('reports', () => {
+  test('an event sent three times across a restart makes one row and one push', async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId: id } = await reportEvent(home);
+    await reportEvent(home, { id });
+    await server.restart();
+    const hub = await connectScriptedHub(server.url, home.hubToken);
+    await reportEvent({ ...home, hub }, { id });
+
+    const phone = await connectPhone(home.owner);
+    expect(await listEventIds(home.owner)).toEqual([id]);
+    expect(await phone.listPushes()).toHaveLength(1);
+  });
+
+  test('an older revision does not overwrite a newer one', async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId: id } = await reportEvent(home, {
+      revision: 3,
+      durationSec: 10,
+    });
+    await reportEvent(home, { id, revision: 2, durationSec: 5 });
+    expect((await getEvent(home.owner, id)).durationSec).toBe(10);
+  });
+
+  test("the start and the expiry come from the server's clock and the event's age", async () => {
+    const home = await createArmedHousehold(server);
+    const earliestMs = server.clock.now().getTime() - HOUR_MS;
+    const { eventId } = await reportEvent(home, { ageMs: HOUR_MS });
+    const latestMs = server.clock.now().getTime() - HOUR_MS;
+
+    const { startedAt, expiresAt } = await getEvent(home.owner, eventId);
+    expect(Date.parse(startedAt)).toBeGreaterThanOrEqual(earliestMs);
+    expect(Date.parse(startedAt)).toBeLessThanOrEqual(latestMs);
+    expect(Date.parse(expiresAt) - Date.parse(startedAt)).toBe(30 * DAY_MS);
+  });
+
+  test.each([31 * DAY_MS, Number.MAX_SAFE_INTEGER])(
+    'an event that is %i ms old is discarded',
+    async ageMs => {
+      const home = await createArmedHousehold(server);
+      expect((await reportEvent(home, { ageMs })).discard).toBe(true);
+    },
+  );
+
+  test("a report for another hub's device is discarded", async () => {
+    const home = await createArmedHousehold(server);
+    const other = await createArmedHousehold(server);
+    const ack = await reportEvent(other, { deviceId: home.deviceId });
+    expect(ack.discard).toBe(true);
+    expect(await listEventIds(home.owner)).toEqual([]);
+  });
+
+  test("a report with the id of another household's event is discarded", async () => {
+    const home = await createArmedHousehold(server);
+    const other = await createArmedHousehold(server);
+    const { eventId: id } = await reportEvent(home);
+    const ack = await reportEvent(other, { id, revision: 2, durationSec: 99 });
+    expect(ack.discard).toBe(true);
+    expect((await getEvent(home.owner, id)).durationSec).toBe(0);
+  });
+
+  test('a late event is judged by the mode at its start', async () => {
+    const home = await createArmedHousehold(server);
+    server.clock.advance(2 * MINUTE_MS);
+    await setMode(home.owner, home.location, 'disarmed');
+    const { eventId } = await reportEvent(home, { ageMs: MINUTE_MS });
+    expect((await getEvent(home.owner, eventId)).notification).toMatchObject({
+      reason: 'sounded',
+      modeName: 'Armed Away',
+    });
+  });
+
+  test('without a plan a person is plain motion, with no clip', async () => {
+    const home = await createArmedHousehold(server);
+    await revokePlan(server.context, home.owner.user.id);
+    const { eventId } = await reportEvent(home);
+    expect(await getEvent(home.owner, eventId)).toMatchObject({
+      labels: ['motion'],
+      clipState: 'none',
+      clipKey: null,
+    });
+  });
+
+  test('a clip that the hub withdraws is no longer shown as uploading', async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId: id } = await reportEvent(home);
+    await reportEvent(home, { id, revision: 2, hasClip: false });
+    expect((await getEvent(home.owner, id)).clipState).toBe('none');
+  });
+});
+
+describe('the Feed', async () => {
+  const home = await createArmedHousehold(server, {
+    devices: [{}, { name: 'Garage' }],
+  });
+  const cabin = await createArmedHousehold(server);
+  await addMember(cabin.owner, cabin.location, home.owner);
+  const cameras = [home, { ...home, deviceId: home.devices[1]!.id }, cabin];
+  const labels = ['person', 'animal'] as const;
+
+  /** Newest first, each with the filter values that it matches. */
+  const events: { id: string; [filter: string]: unknown }[] = [];
+  for (let index = 0; index < 24; index++) {
+    const camera = cameras[index % cameras.length]!;
+    const label = labels[index % labels.length]!;
+    const { eventId } = await reportEvent(camera, {
+      ageMs: index * HOUR_MS,
+      detections: buildDetections(label),
+    });
+    const missed = index % 5 !== 0;
+    if (!missed) {
+      await home.owner.call('setEventReviewed', {
+        params: { eventId },
+        body: { reviewed: true },
+      });
+    }
+    events.push({
+      id: eventId,
+      location: camera.locationId,
+      device: camera.deviceId,
+      label,
+      missed,
+    });
+  }
+
+  const filters = [
+    {},
+    { location: home.locationId },
+    { device: home.deviceId },
+    { location: cabin.locationId, device: home.deviceId },
+  ]
+    .flatMap(filter => [filter, { ...filter, label: 'animal' as const }])
+    .flatMap(filter => [filter, { ...filter, missed: true }]);
+
+  async function listAllPages(client: typeof home.owner, filter: object) {
+    const ids: string[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await client.call('listEvents', {
+        query: { ...filter, cursor, limit: 3 },
+      });
+      ids.push(...page.items.map(event => event.id));
+      cursor = page.nextCursor;
+    } while (cursor);
+    return ids;
+  }
+
+  test.each(filters.map(filter => [Object.keys(filter), filter]))(
+    'pages through the matches of filters %j',
+    async (_names, filter) => {
+      const expected = events.filter(event =>
+        Object.entries(filter).every(([name, value]) => event[name] === value),
+      );
+      expect(await listAllPages(home.owner, filter)).toEqual(
+        expected.map(event => event.id),
+      );
+    },
+  );
+
+  test('lists events that share a start time once each', async () => {
+    const other = await createArmedHousehold(server);
+    const acks = await Promise.all(
+      Array.from({ length: 7 }, () => reportEvent(other)),
+    );
+    await server.context.db.query(
+      sql`UPDATE events SET started_at = ${server.clock.now()} WHERE device_id = ${other.deviceId}`,
+    );
+    expect((await listAllPages(other.owner, {})).sort()).toEqual(
+      acks.map(ack => ack.eventId).sort(),
+    );
+  });
+
+  test('is empty for a location that is not shared with the user', async () => {
+    expect(
+      await listEventIds(cabin.owner, { location: home.locationId }),
+    ).toEqual([]);
+  });
+
+  test('refuses a malformed cursor', async () => {
+    const response = await home.owner.send('listEvents', {
+      query: { cursor: `soon_${randomUUID()}` },
+    });
+    expect(await response.json()).toMatchObject({
+      error: { reason: 'validation', field: 'cursor' },
+    });
+  });
+
+  test('the Dashboard has the three latest events of each location', async () => {
+    const { latestEvents } = await home.owner.call('getDashboard');
+    expect(latestEvents.map(event => event.id)).toEqual(
+      [0, 1, 2, 3, 5, 8].map(index => events[index]!.id),
+    );
+  });
+
+  test('the Dashboard counts the missed events', async () => {
+    const { missedCount } = await home.owner.call('getDashboard');
+    expect(missedCount).toBe(events.filter(event => event.missed).length);
+  });
+});
+
+describe('missed and reviewed', () => {
+  async function createSharedHome() {
+    const home = await createArmedHousehold(server);
+    const member = await server.signIn();
+    await addMember(home.owner, home.location, member);
+    return { ...home, member };
+  }
+
+  test('an event is missed only by those whose app is not open', async () => {
+    const home = await createSharedHome();
+    const app = await connectApp(home.owner);
+    app.send({
+      type: 'presence',
+      foreground: true,
+      watchedLocationIds: [home.locationId],
+    });
+    await home.hub.waitForMessage('requestSnapshots');
+    const { eventId } = await reportEvent(home);
+    expect((await getEvent(home.owner, eventId)).missed).toBe(false);
+    expect((await getEvent(home.member, eventId)).missed).toBe(true);
+  });
+
+  test('a reviewed event stays reviewed through later reports', async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId } = await reportEvent(home);
+    await home.owner.call('setEventReviewed', {
+      params: { eventId },
+      body: { reviewed: true },
+    });
+    await reportEvent(home, { id: eventId, revision: 2 });
+    expect(await getEvent(home.owner, eventId)).toMatchObject({
+      reviewed: true,
+      missed: false,
+    });
+  });
+
+  test('reviewing all missed events affects only that user', async () => {
+    const home = await createSharedHome();
+    const { eventId } = await reportEvent(home);
+    await home.owner.call('reviewMissedEvents');
+    expect(await listEventIds(home.owner, { missed: true })).toEqual([]);
+    expect(await listEventIds(home.member, { missed: true })).toEqual([
+      eventId,
+    ]);
+  });
+
+  test('someone who joined after an event can review it', async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId } = await reportEvent(home);
+    const member = await server.signIn();
+    await addMember(home.owner, home.location, member);
+    expect(
+      await member.call('setEventReviewed', {
+        params: { eventId },
+        body: { reviewed: true },
+      }),
+    ).toMatchObject({ reviewed: true, missed: false, notification: null });
+  });
+});
+
+describe('deletion and expiry', () => {
+  async function createDeletedEvent() {
+    const home = await createArmedHousehold(server);
+    const { eventId } = await reportEvent(home);
+    await home.owner.call('deleteEvent', { params: { eventId } });
+    return { home, eventId };
+  }
+
+  test('a resend does not restore a deleted event', async () => {
+    const { home, eventId } = await createDeletedEvent();
+    await server.runSweeps();
+    const ack = await reportEvent(home, { id: eventId, revision: 2 });
+    expect(ack.discard).toBe(true);
+    expect(await listEventIds(home.owner)).toEqual([]);
+  });
+
+  test('a deletion is written to the history', async () => {
+    const { home } = await createDeletedEvent();
+    const { items } = await home.owner.call('listHistory', {
+      params: { locationId: home.locationId },
+      query: {},
+    });
+    expect(items[0]?.text).toMatch(
+      /^Deleted the person event at Front Door from /,
+    );
+  });
+
+  test('an event leaves the Feed when it is 30 days old', async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId } = await reportEvent(home, {
+      ageMs: 30 * DAY_MS - 50 * SECOND_MS,
+    });
+    expect(await listEventIds(home.owner)).toEqual([eventId]);
+    server.clock.advance(50 * SECOND_MS);
+    expect(await listEventIds(home.owner)).toEqual([]);
+  });
+
+  test("a removed device's events are invisible at once", async () => {
+    const home = await createArmedHousehold(server);
+    const { eventId } = await reportEvent(home);
+    await home.owner.call('deleteDevice', {
+      params: { deviceId: home.deviceId },
+    });
+    expect(await listEventIds(home.owner)).toEqual([]);
+    expect(
+      (await home.owner.send('getEvent', { params: { eventId } })).status,
+    ).toBe(404);
+  });
+});
