@@ -1,3 +1,4 @@
+import type { ObjectLabel } from '@lintel/domain';
 import {
   getArea,
   getBounds,
@@ -9,16 +10,9 @@ import {
   MOVING_LABELS,
   type Detector,
 } from '../../hub/src/detection/inference/detector';
-import type { ObjectLabel } from '@lintel/domain';
+import { ACTOR_COLORS } from '../cameras/scenes/actorColors';
 
 type Palette = Record<ObjectLabel, readonly string[]>;
-
-const ACTOR_COLORS: Palette = {
-  person: ['#20304c', '#2d4468', '#b8432f', '#c9782a', '#2b1d15'],
-  vehicle: [],
-  animal: [],
-  package: [],
-};
 
 const COLOR_TOLERANCE = 10;
 const PATCH_SIDE_PX = 4;

@@ -11,7 +11,7 @@ import type { Observation } from './observation';
 
 /** An object counts as active for this long after it last moved. */
 const ACTIVE_DURATION_MS = SECOND_MS;
-/** How long the model may try to name travelling movement before it is plain motion. */
+/** How long the model may try to name salient movement before it is plain motion. */
 const RECOGNITION_TIMEOUT_MS = 2 * SECOND_MS;
 /** Smaller blobs are insects, snowflakes and leaves, unless the model says otherwise. */
 const MIN_PLAIN_MOTION_CELL_COUNT = 20;
@@ -62,7 +62,12 @@ export class SceneAnalyzer {
       this.objectTracker.tracks,
     );
     if (inspection) {
-      const sightings = await runInspection(detector, frame, inspection);
+      const sightings = await runInspection(
+        detector,
+        frame,
+        inspection,
+        this.objectTracker.wasAnimalSeenRecently(frame.timeMs),
+      );
       this.objectTracker.recordInspection(inspection.region, sightings, field);
     }
     return this.objectTracker.tracks.flatMap(track => {
@@ -80,10 +85,10 @@ export class SceneAnalyzer {
 
   private listPlainMotion(
     motions: MotionTrack[],
-    travellingByMs: number,
+    salientByMs: number,
   ): Observation[] {
     return motions
-      .filter(({ travel }) => travel && travel.sinceMs <= travellingByMs)
+      .filter(({ salience }) => salience && salience.sinceMs <= salientByMs)
       .filter(({ cellCount }) => cellCount >= MIN_PLAIN_MOTION_CELL_COUNT)
       .filter(motion => !this.explainedMotions.has(motion))
       .map(({ id, box }) => ({ trackId: id, label: 'motion', box, score: 0 }));

@@ -13,6 +13,8 @@ export interface RgbImage extends Size {
 }
 
 const JPEG_QUALITY = 80;
+const CHROMA_SAMPLE_STEP = 37;
+const MAX_MONOCHROME_SATURATION = 1.5;
 
 /** Converts `region`, which has integer coordinates inside the frame, by BT.601. */
 export function cropToRgb(frame: Frame, region: Box): RgbImage {
@@ -36,6 +38,19 @@ export function cropToRgb(frame: Frame, region: Box): RgbImage {
     }
   }
   return { width, height, data };
+}
+
+/** True for a picture without colour, as cameras send under infrared light. */
+export function isMonochrome({ data, width, height }: Frame): boolean {
+  const chroma = data.subarray(width * height);
+  let saturationSum = 0;
+  for (let index = 0; index < chroma.length; index += CHROMA_SAMPLE_STEP) {
+    saturationSum += Math.abs(chroma[index]! - 128);
+  }
+  return (
+    saturationSum / (chroma.length / CHROMA_SAMPLE_STEP) <
+    MAX_MONOCHROME_SATURATION
+  );
 }
 
 export function openImage({ data, width, height }: RgbImage): Sharp {

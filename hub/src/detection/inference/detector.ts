@@ -13,9 +13,14 @@ export interface Detection {
   scores: LabelScores;
 }
 
+/**
+ * `contrast` removes colour and stretches contrast, which helps with dim and distant objects.
+ * `negative` also inverts, so that a subject lit by infrared is dark on light, as by day.
+ */
+export type Enhancement = 'contrast' | 'negative';
+
 export interface DetectOptions {
-  /** Removes colour and stretches contrast, which helps with dim and distant objects. */
-  enhanced?: boolean;
+  enhancement?: Enhancement;
 }
 
 /** Requests are answered in the order of their arrival. */

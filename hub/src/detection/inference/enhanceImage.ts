@@ -1,4 +1,5 @@
 import type { RgbImage } from '../frames/frame';
+import type { Enhancement } from './detector';
 
 /** The share of pixels that may saturate at each end. */
 const CLIPPED_RATIO = 0.01;
@@ -11,7 +12,10 @@ function findPercentile(histogram: Uint32Array, pixelCount: number): number {
 }
 
 /** A grey copy of `image` with its contrast stretched. */
-export function enhanceImage({ data, width, height }: RgbImage): RgbImage {
+export function enhanceImage(
+  { data, width, height }: RgbImage,
+  enhancement: Enhancement,
+): RgbImage {
   const luma = new Uint8Array(width * height);
   const histogram = new Uint32Array(256);
   for (let index = 0; index < luma.length; index++) {
@@ -29,10 +33,11 @@ export function enhanceImage({ data, width, height }: RgbImage): RgbImage {
   const output = new Uint8ClampedArray(data.length);
   for (let index = 0; index < luma.length; index++) {
     const offset = index * 3;
+    const value = (luma[index]! - black) * gain;
     output[offset] =
       output[offset + 1] =
       output[offset + 2] =
-        (luma[index]! - black) * gain;
+        enhancement === 'negative' ? 255 - value : value;
   }
   return { data: output, width, height };
 }

@@ -108,10 +108,10 @@ function suppressNonMaxima(candidates: Detection[]): Detection[] {
 export async function runYolox(
   model: OnnxModel,
   image: RgbImage,
-  { enhanced }: DetectOptions = {},
+  { enhancement }: DetectOptions = {},
 ): Promise<Detection[]> {
   const output = await model(
-    await createInput(enhanced ? enhanceImage(image) : image),
+    await createInput(enhancement ? enhanceImage(image, enhancement) : image),
   );
   const scale = Math.max(image.width, image.height) / INPUT_SIDE_PX;
   const candidates = decodeOutput(output)

@@ -12,6 +12,8 @@ const MAX_SEARCH_RADIUS_CELLS = 64;
 const COARSE_STEPS_PER_RADIUS = 8;
 /** A shift is accepted when it leaves at most this share of the difference between two frames. */
 const MAX_RESIDUAL_RATIO = 0.7;
+/** In luma levels per cell of shift. */
+const SHIFT_PENALTY = 16;
 
 /** What moved in one frame. */
 export interface MotionField {
@@ -117,7 +119,7 @@ export function estimateShift(field: MotionField, box: Box): Point {
         const shift = { x: center.x + column * step, y: center.y + row * step };
         // Of equally good shifts, as along a straight edge, prefer the shortest.
         const lengthPenalty =
-          (samples.length * (Math.abs(shift.x) + Math.abs(shift.y))) / 4;
+          SHIFT_PENALTY * (Math.abs(shift.x) + Math.abs(shift.y));
         const cost = sumDifferences(field, samples, shift) + lengthPenalty;
         if (cost < bestCost) {
           best = shift;

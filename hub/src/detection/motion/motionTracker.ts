@@ -2,8 +2,9 @@ import { SECOND_MS } from '@lintel/domain';
 import { getIou, getLongSide, padBox } from '../box';
 import { createTrackId } from '../observation';
 import { findBlobs, type Blob } from './blobs';
+import { correlateGrids } from './lumaGrid';
 import { estimateShift, type MotionField } from './motionField';
-import { hasTravelled, type Step } from './travel';
+import { isSalient, type Step } from './salience';
 
 const TRACK_TIMEOUT_MS = SECOND_MS;
 const PATH_WINDOW_MS = 6 * SECOND_MS;
@@ -13,8 +14,8 @@ export interface MotionTrack extends Blob {
   readonly id: number;
   /** The latest steps, oldest first. Never empty. */
   path: Step[];
-  /** The period in which the blob has been found to travel, or null when it does not. */
-  travel: { sinceMs: number; untilMs: number } | null;
+  /** The period in which the blob has moved like a body, or null when it does not. */
+  salience: { sinceMs: number; untilMs: number } | null;
 }
 
 function findMatch(
@@ -35,8 +36,8 @@ function findMatch(
 }
 
 function createTrack(blob: Blob, timeMs: number): MotionTrack {
-  const path = [{ ...blob, timeMs, shift: { x: 0, y: 0 } }];
-  return { ...blob, id: createTrackId(), path, travel: null };
+  const path = [{ ...blob, timeMs, shift: { x: 0, y: 0 }, pastCorrelation: 1 }];
+  return { ...blob, id: createTrackId(), path, salience: null };
 }
 
 function extendTrack(track: MotionTrack, blob: Blob, field: MotionField): void {
@@ -44,15 +45,23 @@ function extendTrack(track: MotionTrack, blob: Blob, field: MotionField): void {
   Object.assign(track, blob);
   track.path = [
     ...track.path.filter(step => timeMs - step.timeMs < PATH_WINDOW_MS),
-    { ...blob, timeMs, shift: estimateShift(field, blob.box) },
+    {
+      ...blob,
+      timeMs,
+      shift: estimateShift(field, blob.box),
+      pastCorrelation: correlateGrids(field.pastGrid, field.grid, blob.box),
+    },
   ];
-  if (hasTravelled(track.path, Math.max(width, height))) {
-    track.travel = {
-      sinceMs: track.travel?.sinceMs ?? timeMs,
+  if (isSalient(track.path, Math.max(width, height))) {
+    track.salience = {
+      sinceMs: track.salience?.sinceMs ?? timeMs,
       untilMs: timeMs,
     };
-  } else if (track.travel && timeMs - track.travel.untilMs > PATH_WINDOW_MS) {
-    track.travel = null;
+  } else if (
+    track.salience &&
+    timeMs - track.salience.untilMs > PATH_WINDOW_MS
+  ) {
+    track.salience = null;
   }
 }
 

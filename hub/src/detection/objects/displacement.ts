@@ -5,35 +5,39 @@ const MIN_SHIFT_RATIO = 0.1;
 const MIN_SHIFT_PX = 2;
 const BORDER_RATIO = 0.01;
 
+/**
+ * `whole`: opposite edges moved, so the object did. `partial`: one edge moved, as when a body
+ * changes its posture, but also when something hides part of a stationary object.
+ */
+export type Displacement = 'none' | 'partial' | 'whole';
+
 type Interval = readonly [start: number, end: number];
 
-/** Both ends must move, since something that hides part of an object moves only one. */
-function isIntervalDisplaced(
+function compareIntervals(
   [fromStart, fromEnd]: Interval,
   [toStart, toEnd]: Interval,
   frameLength: number,
-): boolean {
+): Displacement {
   const minShift = Math.max(MIN_SHIFT_PX, MIN_SHIFT_RATIO * (toEnd - toStart));
   const startMoved = Math.abs(toStart - fromStart) >= minShift;
   const endMoved = Math.abs(toEnd - fromEnd) >= minShift;
   // An end on the frame's border cannot be seen to move.
   const startHidden = Math.min(fromStart, toStart) < BORDER_RATIO * frameLength;
   const endHidden = Math.max(fromEnd, toEnd) > (1 - BORDER_RATIO) * frameLength;
-  return (startMoved && (endMoved || endHidden)) || (endMoved && startHidden);
+  if ((startMoved && (endMoved || endHidden)) || (endMoved && startHidden)) {
+    return 'whole';
+  }
+  return startMoved || endMoved ? 'partial' : 'none';
 }
 
-/** True when an object has moved across, toward or away from the camera. */
-export function isDisplaced(from: Box, to: Box, frameSize: Size): boolean {
-  return (
-    isIntervalDisplaced(
-      [from.left, from.right],
-      [to.left, to.right],
-      frameSize.width,
-    ) ||
-    isIntervalDisplaced(
-      [from.top, from.bottom],
-      [to.top, to.bottom],
-      frameSize.height,
-    )
-  );
+/** The horizontal and the vertical displacement between two sightings. */
+export function listDisplacements(
+  from: Box,
+  to: Box,
+  { width, height }: Size,
+): Displacement[] {
+  return [
+    compareIntervals([from.left, from.right], [to.left, to.right], width),
+    compareIntervals([from.top, from.bottom], [to.top, to.bottom], height),
+  ];
 }

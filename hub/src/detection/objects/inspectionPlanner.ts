@@ -3,7 +3,7 @@ import { getCoverage, getMeanSide, padBox, uniteBoxes, type Box } from '../box';
 import type { Frame } from '../frames/frame';
 import { getTopLabel, getTopScore } from '../inference/detector';
 import type { MotionTrack } from '../motion/motionTracker';
-import { countSteadySteps } from '../motion/travel';
+import { listSteadySteps } from '../motion/salience';
 import {
   createInspection,
   isVisibleInRegion,
@@ -46,8 +46,8 @@ interface MotionHistory {
   inspectedAtMs: number;
 }
 
-function movesSteadily({ travel, path }: MotionTrack): boolean {
-  return travel !== null || countSteadySteps(path.slice(-3)) === 2;
+function movesSteadily({ salience, path }: MotionTrack): boolean {
+  return salience !== null || listSteadySteps(path.slice(-3)).length === 2;
 }
 
 function getPriority({ kind, merit, waitMs }: Candidate): number {
@@ -66,14 +66,14 @@ function createObjectCandidate(
       getCoverage(box, object.box) > 0.3 && getCoverage(object.box, box) > 0.5,
   );
   const evidence = getTopScore(object.evidence.totals);
+  const isViewConvincing =
+    getTopScore(lastSighting.evidence) >= 0.25 &&
+    object.evidence.getRivalTotal() < 0.2;
   const candidate = {
     track: object,
     box: motion ? uniteBoxes(object.box, motion.box) : object.box,
     waitMs: timeMs - object.inspectedAtMs,
-    viewIndex:
-      lastSighting.viewIndex +
-      missCount +
-      (getTopScore(lastSighting.scores) < 0.5 ? 1 : 0),
+    viewIndex: lastSighting.viewIndex + missCount + (isViewConvincing ? 0 : 1),
   };
   if (label === getTopLabel(lastSighting.scores)) {
     return {

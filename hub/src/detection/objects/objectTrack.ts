@@ -11,7 +11,7 @@ import {
   type MotionField,
 } from '../motion/motionField';
 import { createTrackId } from '../observation';
-import { isDisplaced } from './displacement';
+import { listDisplacements, type Displacement } from './displacement';
 import type { Sighting } from './inspection';
 import { LabelEvidence } from './labelEvidence';
 
@@ -20,6 +20,7 @@ const MIN_MOTION_SPREAD = { person: 0.3, vehicle: 0.6, animal: 0.3 };
 /** Above this, the same thing was in the box seconds ago. */
 const MAX_PAST_CORRELATION = 0.9;
 const MIN_VIEW_WEIGHT = 0.25;
+const CERTAIN_EVIDENCE = 2;
 
 /** One object. It gets a label only when it has moved and several sightings agree. */
 export class ObjectTrack {
@@ -36,7 +37,7 @@ export class ObjectTrack {
   sightedAtMs = 0;
   movedAtMs = -Infinity;
   private firstWholeBox: Box | null = null;
-  private displaced = false;
+  private readonly displacements = new Set<Displacement>();
   private maxSidePx = 0;
 
   constructor(sighting: Sighting, field: MotionField) {
@@ -87,7 +88,7 @@ export class ObjectTrack {
     this.inspectionCount++;
     this.missCount++;
     this.inspectedAtMs = timeMs;
-    this.evidence.decay(this.getViewWeight());
+    this.evidence.applyDecay(this.getViewWeight());
   }
 
   private isMoving(field: MotionField): boolean {
@@ -102,17 +103,28 @@ export class ObjectTrack {
     return clamp(getMeanSide(this.box) / this.maxSidePx, MIN_VIEW_WEIGHT, 1);
   }
 
-  private addEvidence({ box, scores }: Sighting, field: MotionField): void {
+  private hasMoved(): boolean {
+    const { person, animal } = this.evidence.totals;
+    const isCertainBody = Math.max(person, animal) >= CERTAIN_EVIDENCE;
+    return (
+      this.displacements.has('whole') ||
+      (isCertainBody && this.displacements.has('partial'))
+    );
+  }
+
+  private addEvidence({ box, evidence }: Sighting, field: MotionField): void {
     if (
       !this.firstWholeBox ||
       correlateGrids(field.pastGrid, field.grid, box) > MAX_PAST_CORRELATION
     ) {
       return;
     }
-    this.displaced ||= isDisplaced(this.firstWholeBox, box, field.frame);
+    listDisplacements(this.firstWholeBox, box, field.frame).forEach(
+      displacement => this.displacements.add(displacement),
+    );
     this.maxSidePx = Math.max(this.maxSidePx, getMeanSide(box));
-    this.evidence.addScores(scores, this.getViewWeight());
-    if (this.displaced) {
+    this.evidence.addEvidence(evidence, this.getViewWeight());
+    if (this.hasMoved()) {
       this.label = this.evidence.getConclusiveLabel() ?? this.label;
     }
   }

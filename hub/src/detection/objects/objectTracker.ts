@@ -1,10 +1,10 @@
 import { MINUTE_MS, SECOND_MS } from '@lintel/domain';
 import {
   getBounds,
+  getCenterDistance,
   getCoverage,
   getIou,
   getLongSide,
-  getMeanSide,
   intersectBoxes,
   padBox,
   type Box,
@@ -20,6 +20,9 @@ const STATIONARY_TIMEOUT_MS = MINUTE_MS;
 const MIN_VISIBLE_RATIO = 0.1;
 const MIN_SAME_LABEL_IOU = 0.2;
 const MIN_OTHER_LABEL_IOU = 0.45;
+const MAX_DISTANCE_RATIO = 0.7;
+const ANIMAL_MEMORY_MS = 30 * SECOND_MS;
+const LIKELY_ANIMAL_EVIDENCE = 0.2;
 
 /** Positive when `sighting` may be the object of `track`; higher is likelier. */
 function measureMatch(
@@ -35,12 +38,18 @@ function measureMatch(
   if (iou > minIou) {
     return 1 + iou - minIou;
   }
-  // A body changes its outline as it turns, so a moving one may match loosely.
+  // A body changes its outline as it turns, so a moving one may match by distance alone.
   const isMovingBody =
-    !labels.includes('vehicle') && timeMs - track.movedAtMs < SECOND_MS;
-  const isNear =
-    getCoverage(box, padBox(track.box, getMeanSide(track.box) / 2)) > 0.6;
-  return isMovingBody && isNear ? 0.01 + iou : 0;
+    !labels.includes('vehicle') && timeMs - track.movedAtMs < LOST_TIMEOUT_MS;
+  const distanceRatio =
+    Math.min(
+      getCenterDistance(track.box, box),
+      getCenterDistance(track.lastSighting.box, box),
+    ) / getLongSide(track.box);
+  const isPlausibleSize = getLongSide(box) < 2 * getLongSide(track.box);
+  return isMovingBody && isPlausibleSize
+    ? MAX_DISTANCE_RATIO - distanceRatio
+    : 0;
 }
 
 function isExpired(track: ObjectTrack, { frame }: MotionField): boolean {
@@ -55,6 +64,12 @@ function isExpired(track: ObjectTrack, { frame }: MotionField): boolean {
 /** Keeps the identity of objects between inspections. */
 export class ObjectTracker {
   tracks: ObjectTrack[] = [];
+  private animalSeenAtMs = -Infinity;
+
+  /** Counts likely animals too, not only confirmed ones. */
+  wasAnimalSeenRecently(timeMs: number): boolean {
+    return timeMs - this.animalSeenAtMs < ANIMAL_MEMORY_MS;
+  }
 
   followMotion(field: MotionField): void {
     this.tracks.forEach(track => track.followMotion(field));
@@ -84,6 +99,12 @@ export class ObjectTracker {
         unmatchedTracks.delete(track);
         unmatchedSightings.delete(sighting);
         track.recordSighting(sighting, field);
+        if (
+          track.label !== 'person' &&
+          track.evidence.totals.animal >= LIKELY_ANIMAL_EVIDENCE
+        ) {
+          this.animalSeenAtMs = frame.timeMs;
+        }
       }
     }
     for (const track of unmatchedTracks) {
