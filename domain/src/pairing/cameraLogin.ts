@@ -6,7 +6,6 @@ const ADDRESS_HINT =
 // Parsed with patterns because Hermes's URL constructor accepts any string.
 const SCHEME_PATTERN = /^[a-z][a-z0-9+.-]*:\/\//i;
 const ALLOWED_SCHEME_PATTERN = /^(rtsps?|https?):\/\//;
-const USER_INFO_PATTERN = /^\w+:\/\/[^/]*@/;
 const ADDRESS_PATTERN =
   /^\w+:\/\/([a-z0-9]([\w.-]*[a-z0-9])?|\[[0-9a-f:]+\])(:\d{1,5})?([/?][!-~]*)?$/i;
 
@@ -28,7 +27,7 @@ export const cameraAddressSchema = z
     error: 'Lintel takes only rtsp://, rtsps:// and ONVIF addresses.',
     abort: true,
   })
-  .refine(address => !USER_INFO_PATTERN.test(address), {
+  .refine(address => !address.includes('@'), {
     error:
       'Take the user name and password out of the address, and enter them below.',
     abort: true,

@@ -1,16 +1,14 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { bytesToUtf8, managedNonce } from '@noble/ciphers/utils.js';
+import { managedNonce } from '@noble/ciphers/utils.js';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes, utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64, hex } from '@scure/base';
+import { base64, hex, utf8 } from '@scure/base';
 import { z } from 'zod';
 import { type CameraLogin, cameraLoginSchema } from './cameraLogin';
 import { derivePairingKey } from './pairingKeys';
 import { type WifiCredentials, wifiCredentialsSchema } from './wifiCredentials';
-
-// The phone seals and the hub unseals. Only unsealing needs TextDecoder, which Hermes lacks.
 
 const PUBLIC_KEY_BYTES = 32;
 
@@ -23,7 +21,7 @@ function encryptJson(key: Uint8Array, value: unknown): Uint8Array {
 
 function decryptJson(key: Uint8Array, ciphertext: Uint8Array): unknown {
   const cipher = managedNonce(xchacha20poly1305)(key);
-  return JSON.parse(bytesToUtf8(cipher.decrypt(ciphertext)));
+  return JSON.parse(utf8.encode(cipher.decrypt(ciphertext)));
 }
 
 export function sealWifiCredentials(

@@ -4,7 +4,7 @@ import type { CameraListener, CameraSubscription } from './cameraDriver';
 
 const RECONNECT_BACKOFF = { initialDelayMs: 250, maxDelayMs: 10_000 };
 /** A watcher that ran this long was connected, so its failure starts a new backoff. */
-const STABLE_RUN_MS = 30_000;
+const STABLE_RUN_MS = 5000;
 
 /** Reports a camera's events until `signal` aborts or the connection is lost. */
 export type EventWatcher = (

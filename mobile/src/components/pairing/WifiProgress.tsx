@@ -19,12 +19,12 @@ export function WifiProgress({
       <Card>
         <DetailRow
           label="Hub’s Wi-Fi"
-          value={<Text variant="section">{hotspot.ssid}</Text>}
+          value={<Text variant="bodyStrong">{hotspot.ssid}</Text>}
         />
         <DetailRow
           label="Password"
           value={
-            <Text selectable variant="section">
+            <Text selectable variant="bodyStrong">
               {hotspot.password}
             </Text>
           }

@@ -51,7 +51,7 @@ export function HubWifiScreen({
   return (
     <SetupStep
       step="hub"
-      heading="Connect the hub to Wi-Fi"
+      heading="Connect to Wi-Fi"
       message="Your hub isn’t online yet. Enter the network that your cameras use."
       footer={
         <SubmitButton
