@@ -102,6 +102,11 @@ export const CASE_OUTCOME_NAMES: Record<CloseCaseInput['outcome'], string> = {
   practiceCompleted: 'Practice completed',
 };
 
+/** No help is needed, so closing with this outcome also cancels the case at the alarm centre. */
+export function isAllClearOutcome(outcome: CloseCaseInput['outcome']): boolean {
+  return outcome === 'falseAlarm' || outcome === 'householdSafe';
+}
+
 export const caseClipSchema = z.object({
   thumbUrl: z.string(),
   /** Null when the event has no video, or none has been uploaded yet. */

@@ -15,9 +15,9 @@ export const CONSOLE_OUTPUT_DIRECTORY = path.join(
 
 /** A static export cannot carry nonces, so the policy lists the hashes of the page's inline scripts. */
 function buildContentSecurityPolicy(html: string, publicUrl: string): string {
-  const scriptHashes = [...html.matchAll(/<script>(.*?)<\/script>/gs)].map(
-    ([, script = '']) => `'sha256-${hash('sha256', script, 'base64')}'`,
-  );
+  const scriptHashes = [
+    ...html.matchAll(/<script(?![^>]* src=)[^>]*>(.*?)<\/script>/gs),
+  ].map(([, script = '']) => `'sha256-${hash('sha256', script, 'base64')}'`);
   const sources = `'self' ${new URL(publicUrl).origin}`;
   return [
     "default-src 'none'",

@@ -1,0 +1,1 @@
+export { OperatorGate as default } from '../../components/layout/OperatorGate';

@@ -1,0 +1,3 @@
+export { PlansPage as default } from '../../../components/plans/PlansPage';
+
+export const metadata = { title: 'Plans' };

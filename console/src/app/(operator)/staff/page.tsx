@@ -1,0 +1,3 @@
+export { StaffPage as default } from '../../../components/staff/StaffPage';
+
+export const metadata = { title: 'Staff' };

@@ -1,0 +1,3 @@
+export { CasePage as default } from '../../components/case/CasePage';
+
+export const metadata = { title: 'Case' };

@@ -1,0 +1,49 @@
+'use client';
+
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { ThemeProvider } from 'next-themes';
+import {
+  type CSSProperties,
+  type PropsWithChildren,
+  type ReactNode,
+  useState,
+} from 'react';
+import { Toaster } from 'sonner';
+import { useSessionToken } from '../../lib/sessionToken';
+import { SignInPage } from '../auth/SignInPage';
+import { Workspace } from './Workspace';
+
+const TOAST_COLORS = {
+  '--normal-bg': 'var(--color-card)',
+  '--normal-text': 'var(--color-foreground)',
+  '--normal-border': 'var(--color-border)',
+} as CSSProperties;
+
+function createQueryClient(): QueryClient {
+  // With the default network mode, a change made offline would be sent silently on reconnect.
+  const options = { networkMode: 'always', retry: false } as const;
+  return new QueryClient({
+    defaultOptions: { queries: options, mutations: options },
+  });
+}
+
+function QueryProvider({ children }: PropsWithChildren): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+  );
+}
+
+export function ConsoleRoot({ children }: PropsWithChildren): ReactNode {
+  const token = useSessionToken();
+  return (
+    <ThemeProvider storageKey="lintel.consoleTheme.v1">
+      {/* The key discards everything that the previous session loaded. */}
+      <QueryProvider key={token}>
+        {token === null && <SignInPage />}
+        {token && <Workspace>{children}</Workspace>}
+      </QueryProvider>
+      <Toaster position="top-right" style={TOAST_COLORS} />
+    </ThemeProvider>
+  );
+}
