@@ -9,13 +9,14 @@ import {
   dispatchCase,
   releaseCase,
 } from './agentService';
-import { startAgentLiveSession } from './agentVideoService';
+import { openCaseClip, startAgentLiveSession } from './agentVideoService';
 import { endQueuePolls, getAgentCase, watchQueue } from './queueService';
 
 export function registerAgentCases(host: FeatureHost): void {
   const { context, handleRoute } = host;
+  let isClosing = false;
   handleRoute(routes.watchQueue, ({ caller, query }) =>
-    watchQueue(context, caller, query.revision),
+    watchQueue(context, caller, isClosing ? undefined : query.revision),
   );
   handleRoute(routes.getAgentCase, ({ caller, params }) =>
     getAgentCase(context, caller, params.caseId),
@@ -41,8 +42,14 @@ export function registerAgentCases(host: FeatureHost): void {
   handleRoute(routes.closeCase, ({ caller, params, body }) =>
     closeCase(context, caller, params.caseId, body),
   );
+  handleRoute(routes.openCaseClip, ({ caller, params }) =>
+    openCaseClip(context, caller, params),
+  );
   handleRoute(routes.startAgentLiveSession, ({ caller, params, body }) =>
     startAgentLiveSession(host, caller, params, body),
   );
-  host.onClose(() => endQueuePolls(context));
+  host.onClose(() => {
+    isClosing = true;
+    endQueuePolls(context);
+  });
 }

@@ -2,6 +2,7 @@ import {
   CASE_OUTCOME_NAMES,
   type CloseCaseInput,
   type DispatchInput,
+  isAllClearOutcome,
   isCaseOpen,
   MINUTE_MS,
 } from '@lintel/domain';
@@ -190,7 +191,7 @@ export function closeCase(
       { kind: 'closed', actor: caller, text },
       now,
     );
-    if (outcome === 'falseAlarm' || outcome === 'householdSafe') {
+    if (isAllClearOutcome(outcome)) {
       await cancelHandOff(tx, row, now);
     } else if (outcome === 'respondersAttended') {
       await withdrawSignals(tx, row.id);

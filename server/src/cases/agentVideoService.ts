@@ -1,20 +1,26 @@
 import {
   addMilliseconds,
+  type CaseClip,
   type LiveOptions,
   type LiveSession,
   MINUTE_MS,
 } from '@lintel/domain';
 import type { StaffCaller } from '../access/callers';
+import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
-import { ApiError } from '../core/errors';
+import { ApiError, createNotFoundError } from '../core/errors';
 import { recordHistory } from '../history/historyService';
 import { issueLiveSession, type LiveHost } from '../live/liveService';
+import { buildClipKey, buildThumbnailKey } from '../media/mediaKeys';
+import type { MediaViewer } from '../media/mediaUrls';
+import { issueMediaUrl } from '../media/mediaUrlService';
 import { requireOwnOpenCase } from './agentService';
 import type { CaseRow } from './caseQueries';
 import { runCaseTransaction } from './caseStepService';
 import {
   findArmedCamera,
   findLiveGrant,
+  findViewableEvent,
   insertLiveGrant,
 } from './videoAccessQueries';
 
@@ -84,4 +90,58 @@ export async function startAgentLiveSession(
     options,
     new Date(grant.expiresAt),
   );
+}
+
+/** Null when there is no clip yet, or none at all. The picture is still worth showing then. */
+async function findClipUrl(
+  context: Context,
+  eventId: string,
+  viewer: MediaViewer,
+): Promise<string | null> {
+  try {
+    return (await issueMediaUrl(context, buildClipKey(eventId), viewer)).url;
+  } catch (error) {
+    if (error instanceof ApiError) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+export async function openCaseClip(
+  context: Context,
+  caller: StaffCaller,
+  { caseId, eventId }: { caseId: string; eventId: string },
+): Promise<CaseClip> {
+  const { thumbnailVersion, clipState } = await runCaseTransaction(
+    context,
+    caseId,
+    async (tx, row, now) => {
+      requireOwnOpenCase(row, caller);
+      const event = await findViewableEvent(tx, caller.sessionId, eventId, now);
+      if (event?.caseId !== caseId) {
+        throw createNotFoundError('event');
+      }
+      await recordVideoAccess(
+        tx,
+        caller,
+        row,
+        `Viewed a clip from ${event.deviceName}`,
+        now,
+      );
+      return event;
+    },
+  );
+  const viewer: MediaViewer = { kind: 'agent', id: caller.sessionId };
+  const thumbnail = await issueMediaUrl(
+    context,
+    buildThumbnailKey(eventId, thumbnailVersion),
+    viewer,
+  );
+  return {
+    thumbUrl: thumbnail.url,
+    clipUrl:
+      clipState === 'none' ? null : await findClipUrl(context, eventId, viewer),
+    uploading: clipState === 'uploading',
+  };
 }

@@ -35,6 +35,10 @@ function findDueDeadline(
   ) {
     return null;
   }
+  // Help is on its way, so a change of agent is no reason to alarm the household. New activity is.
+  if (row.status === 'dispatched' && row.waitingSince !== row.alertedAt) {
+    return null;
+  }
   if (!row.unanswered) {
     return 'unanswered';
   }

@@ -20,7 +20,7 @@ const BATCH_SIZE = 16;
 const MAX_SEQUENCE_NUMBER = 9999;
 const RETRY_DELAY_MS = 5 * SECOND_MS;
 /** After this, a signal would send responders to a situation that is long over. */
-const RETRY_PERIOD_MS = HOUR_MS;
+const MAX_SIGNAL_AGE_MS = HOUR_MS;
 /** An attempt is at most four exchanges: two receivers, each with a resend after a NAK. */
 const LEASE_DURATION_MS = 5 * EXCHANGE_TIMEOUT_MS;
 
@@ -34,6 +34,15 @@ async function sendSignal(
   context: Context,
   signal: Signal,
 ): Promise<{ error: string | null; isRetryable: boolean }> {
+  if (
+    context.clock.now().getTime() - Date.parse(signal.createdAt) >
+    MAX_SIGNAL_AGE_MS
+  ) {
+    return {
+      error: 'No receiver acknowledged it within an hour.',
+      isRetryable: false,
+    };
+  }
   const links = await selectLinks(context.db, context.config);
   links.sort(
     (a, b) => Number(a.reachable === false) - Number(b.reachable === false),
@@ -62,12 +71,10 @@ async function deliverSignal(context: Context, signal: Signal): Promise<void> {
   const { error, isRetryable } = await sendSignal(context, signal);
   const state = error === null ? 'received' : 'failed';
   const retryAt = addMilliseconds(context.clock.now(), RETRY_DELAY_MS);
-  const isInRetryPeriod =
-    retryAt.getTime() - Date.parse(signal.createdAt) <= RETRY_PERIOD_MS;
   const result = {
     state,
     error,
-    retryAt: isRetryable && isInRetryPeriod ? retryAt : null,
+    retryAt: isRetryable ? retryAt : null,
   } as const;
 
   if (signal.caseId === null || signal.state === state) {
