@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { UpsellDialog } from '../components/common/UpsellDialog';
@@ -38,7 +38,7 @@ export function RootNavigator(): ReactElement | null {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Stack.Navigator
           screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
         >
@@ -56,7 +56,7 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="SignIn" component={SignInScreen} />
           )}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </PortalProvider>
       <UpsellDialog />
       {isSignedIn && isReady && <SessionEffects />}
     </NavigationContainer>

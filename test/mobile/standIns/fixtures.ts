@@ -1,11 +1,12 @@
 import {
   type ActivityZone,
-  type CaseSummary,
   DAY_MS,
+  type EmergencyCase,
   type HistoryEntry,
   HOUR_MS,
   type Invitation,
   LABELS,
+  type Monitoring,
   type Passkey,
   type ScheduleRule,
   type Session,
@@ -143,7 +144,19 @@ export const INITIAL_STATE = {
   events: [PERSON_EVENT, VEHICLE_EVENT, MOTION_EVENT],
   history: [] as (HistoryEntry & { locationId: string })[],
   snoozes: [] as Snooze[],
-  openCases: [] as CaseSummary[],
+  cases: [] as EmergencyCase[],
+  /** Shared by all locations. */
+  monitoring: {
+    enabled: false,
+    state: 'off',
+    problem: null,
+    exitDelaySec: 0,
+    zonesOnly: false,
+    excludedDeviceIds: [],
+    contacts: [],
+    entryNotes: '',
+    hasSafeWord: false,
+  } as Monitoring,
 };
 
 export type BackendState = typeof INITIAL_STATE;

@@ -1,17 +1,20 @@
-import {
+import BottomSheet, {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+const EXIT_ANIMATION = FadeOut.duration(150);
 
 interface SheetProps {
   title: string;
@@ -47,10 +50,7 @@ function Handle(): ReactElement {
 export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sheetRef = useRef<BottomSheetModal>(null);
   const navigation = useNavigation();
-
-  useEffect(() => sheetRef.current?.present(), []);
 
   // The sheet is drawn above the navigator, so it would cover the next screen.
   useEffect(
@@ -72,48 +72,49 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     return () => subscription.remove();
   }, [onClose]);
 
-  function handleDismiss(): void {
-    // After unmounting, the closing animation must not close a newly opened sheet.
-    if (sheetRef.current) {
-      onClose();
-    }
-  }
-
+  // Not BottomSheetModal: it outlives its owner, and can stay open if it is resized while closing.
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      topInset={insets.top + spacing.xl}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={handleDismiss}
-    >
-      <BottomSheetScrollView>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={title}
-          onAccessibilityEscape={onClose}
-          style={{ paddingBottom: insets.bottom + spacing.lg }}
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        exiting={EXIT_ANIMATION}
+        style={StyleSheet.absoluteFill}
+      >
+        <BottomSheet
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          enablePanDownToClose
+          topInset={insets.top + spacing.xl}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
+          onClose={onClose}
         >
-          <View style={styles.header}>
-            <Text role="heading" variant="section" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="textMuted"
-              accessibilityLabel="Close"
-              onPress={onClose}
-            />
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
-    </BottomSheetModal>
+          <BottomSheetScrollView
+            contentContainerStyle={{
+              paddingBottom: insets.bottom + spacing.lg,
+            }}
+          >
+            <View style={styles.header}>
+              <Text role="heading" variant="section" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                color="textMuted"
+                accessibilityLabel="Close"
+                onPress={onClose}
+              />
+            </View>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </Animated.View>
+    </Portal>
   );
 }
 

@@ -1,4 +1,4 @@
-import { DASHBOARD_EVENT_COUNT } from '@lintel/domain';
+import { DASHBOARD_EVENT_COUNT, isCaseOpen } from '@lintel/domain';
 import { buildLocation, createId } from '../fixtureBuilders';
 import { type BackendState, OTHER_USER } from '../fixtures';
 import {
@@ -27,7 +27,7 @@ export const locationHandlers: RouteHandlers = {
         DASHBOARD_EVENT_COUNT,
     ),
     missedCount: state.events.filter(event => event.missed).length,
-    openCases: state.openCases,
+    openCases: state.cases.filter(isCaseOpen),
     snoozes: state.snoozes,
     invitations: state.invitations,
   }),

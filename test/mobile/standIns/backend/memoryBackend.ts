@@ -7,6 +7,7 @@ import {
 } from '@lintel/domain';
 import { type BackendState, INITIAL_STATE, SESSION } from '../fixtures';
 import { accountHandlers } from './accountHandlers';
+import { caseHandlers } from './caseHandlers';
 import { eventHandlers } from './eventHandlers';
 import { type BackendCall, createHttpAdapter } from './httpAdapter';
 import { locationHandlers } from './locationHandlers';
@@ -32,6 +33,7 @@ export class MemoryBackend {
   }[] = [];
   private readonly handlers: RouteHandlers = {
     ...accountHandlers,
+    ...caseHandlers,
     ...eventHandlers,
     ...locationHandlers,
     ...routineHandlers,

@@ -1,0 +1,145 @@
+import { CLOSE_CODE, SECOND_MS } from '@lintel/domain';
+import { screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  enterText,
+  flushUpdates,
+  FRONT_DOOR,
+  LAKE_CABIN,
+  pressButton,
+  renderApp,
+  restartApp,
+  SESSION,
+  SIGN_IN_CODE,
+  USER,
+} from './standIns';
+
+async function requestCode(email = USER.email) {
+  await enterText('Email', email);
+  await pressButton('Email me a code');
+}
+
+describe('Sign in', () => {
+  test('signs in when a pasted code is complete', async () => {
+    await renderApp({ signedIn: false });
+    await requestCode();
+    await enterText(
+      'Code',
+      ` ${SIGN_IN_CODE.slice(0, 4)} ${SIGN_IN_CODE.slice(4)}`,
+    );
+    expect(screen.getByLabelText('Location: Maple Street')).toBeOnTheScreen();
+  });
+
+  test('stores the token in the session store only', async () => {
+    const { services } = await renderApp({ signedIn: false });
+    await pressButton('Use a passkey');
+    expect(await services.sessionStore.loadSession()).toEqual(SESSION);
+    expect([...services.storage.items.values()].join()).not.toContain(
+      SESSION.token,
+    );
+  });
+
+  test('names an invalid address without calling the server', async () => {
+    const { backend } = await renderApp({ signedIn: false });
+    await requestCode('alex@');
+    expect(screen.getByText(/like name@example.com/)).toBeOnTheScreen();
+    expect(backend.getCalls('requestSignInCode')).toEqual([]);
+  });
+
+  test('keeps the address when the request times out', async () => {
+    const { backend } = await renderApp({ signedIn: false });
+    backend.failRoute('requestSignInCode', 'timeout');
+    await requestCode();
+    expect(
+      screen.getByText('The server took too long to answer.'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(USER.email);
+  });
+
+  test('shows the error of a wrong code', async () => {
+    await renderApp({ signedIn: false });
+    await requestCode();
+    await enterText('Code', '00000000');
+    expect(
+      screen.getByText('That code is wrong or has expired.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('asks for a server when the build names none', async () => {
+    const { backend } = await renderApp({
+      signedIn: false,
+      setUp: ({ services }) => (services.defaultServerUrl = null),
+    });
+    await enterText('Server address', ' Home.Example.org/ ');
+    await pressButton('Use this server');
+    await requestCode();
+    expect(backend.getCalls('requestSignInCode')).toMatchObject([
+      { serverUrl: 'https://home.example.org' },
+    ]);
+  });
+});
+
+describe('the end of a session', () => {
+  async function renderRevokedApp() {
+    const app = await renderApp();
+    await app.backend.findSocket()!.emitClose(CLOSE_CODE.unauthenticated);
+    await flushUpdates();
+    return app;
+  }
+
+  test('returns to Sign in, also after a restart', async () => {
+    await restartApp(await renderRevokedApp());
+    expect(screen.getByText('Sign in or sign up')).toBeOnTheScreen();
+  });
+
+  test('clears the cached Dashboard and its pictures', async () => {
+    const { services } = await renderRevokedApp();
+    expect([...services.storage.items.values()].join()).not.toContain(
+      'Maple Street',
+    );
+    expect(await services.mediaFiles.findCachedImage(FRONT_DOOR.id)).toBeNull();
+  });
+
+  test('stops push delivery', async () => {
+    const { services } = await renderRevokedApp();
+    expect(services.push.unregister).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('push', () => {
+  test('registers again when the token changes', async () => {
+    const { backend, services } = await renderApp();
+    await services.push.changeToken('rotated-token');
+    await flushUpdates();
+    expect(
+      backend.getCalls('registerPushToken').map(call => call.body.token),
+    ).toEqual(['push-token', 'rotated-token']);
+  });
+
+  test('retries a failed registration until it succeeds', async () => {
+    const { backend } = await renderApp({
+      setUp: app => app.backend.failRoute('registerPushToken', 'unreachable'),
+    });
+    backend.clearFailures();
+    await advanceTime(12 * SECOND_MS);
+    expect(backend.getCalls('registerPushToken')).toHaveLength(2);
+  });
+
+  test.each([
+    [{ type: 'location', locationId: LAKE_CABIN.id }, 'Location: Lake Cabin'],
+    [
+      { type: 'feed', locationId: LAKE_CABIN.id },
+      'Location filter: Lake Cabin',
+    ],
+    [{ type: 'device', deviceId: FRONT_DOOR.id }, /^Remove device/],
+    [{ type: 'settings' }, /^Sign out/],
+    [{ type: 'plan' }, /upgrade/i],
+  ] as const)('opens the target %j', async (target, expectedButton) => {
+    const { services } = await renderApp();
+    await services.push.openMessage({ target });
+    await flushUpdates();
+    expect(
+      screen.getByRole('button', { name: expectedButton }),
+    ).toBeOnTheScreen();
+  });
+});
