@@ -14,7 +14,7 @@ function getPhoneName(): string {
 }
 
 export function getPhoneInfo(): PhoneInfo {
-  // Getters, because the Android process outlives journeys and changes of system settings.
+  // Getters, because the Android process keeps running while the time zone or system settings change.
   return {
     name: getPhoneName(),
     get timeZone() {

@@ -13,6 +13,7 @@ const REVIEWED_PACKAGES = [
   '@noble/ciphers',
   '@scure/base',
   '@sentry/core',
+  '@vvo/tzdb',
   'react-hook-form',
   'react-native',
 ];
@@ -35,11 +36,12 @@ function findUnsupportedCall(
 
 /** hermesc checks only syntax, and both Jest and Chromium provide APIs that Hermes lacks. */
 export function assertHermesProvidesApis({ sources }: ReleaseBundle): void {
-  for (const [sourcePath, text] of sources) {
+  const violations = [...sources].flatMap(([sourcePath, text]) => {
     const apiName = findUnsupportedCall(sourcePath, text);
-    assert(
-      !apiName,
-      `${sourcePath} calls ${apiName}, which does not work on Hermes.`,
-    );
-  }
+    return apiName ? `${sourcePath} calls ${apiName}` : [];
+  });
+  assert(
+    violations.length === 0,
+    `These calls do not work on Hermes. If a library guards its call, add it to REVIEWED_PACKAGES.\n${violations.join('\n')}`,
+  );
 }

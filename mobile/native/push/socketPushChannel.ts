@@ -25,7 +25,7 @@ interface SocketPushDependencies {
   onStatusChange?(status: PushStatus): void;
 }
 
-export interface SocketPushChannel extends PushChannel {
+interface SocketPushChannel extends PushChannel {
   reconnect(): void;
 }
 
