@@ -1,46 +1,75 @@
-import { drawLimb } from './svg';
-
 export const DOG_PATCH_COLOR = '#7d3f12';
-const COAT_COLOR = '#e6d3b0';
-const FAR_LEG_COLOR = '#b59a70';
+/** From the lit back to the shaded belly. */
+const COAT_TONES = ['#6a6c72', '#404146', '#28282c', '#18181a', '#08080a'];
+const HAIRS_PER_SQUARE_UNIT = 0.22;
+const GOLDEN_ANGLE = 2.39996;
 
-/** Shades the underside and roughens the outline. Without it, the model takes a flat dog for a person. */
-const FUR_FILTER = `<filter id="fur" color-interpolation-filters="sRGB">
-  <feGaussianBlur in="SourceAlpha" stdDeviation="5"/><feOffset dx="-2" dy="-7"/>
-  <feComposite in="SourceAlpha" operator="out"/>
-  <feComponentTransfer><feFuncA type="linear" slope=".6"/></feComponentTransfer>
-  <feComposite in2="SourceGraphic" operator="atop" result="shaded"/>
-  <feTurbulence type="fractalNoise" baseFrequency=".35 .12" numOctaves="2"/>
-  <feDisplacementMap in="shaded" scale="6" xChannelSelector="R" yChannelSelector="G"/>
-</filter>`;
+type Point = [x: number, y: number];
 
-function drawLeg(x: number, phase: number, color: string): string {
+function movePoint([x, y]: Point, length: number, angle: number): Point {
+  return [x - length * Math.sin(angle), y + length * Math.cos(angle)];
+}
+
+/** A capsule covered in hairs. Without that texture, the model takes the dog for a person. */
+function drawFurryPart(
+  start: Point,
+  end: Point,
+  radius: number,
+  darkness = 0,
+): string {
+  const [deltaX, deltaY] = [end[0] - start[0], end[1] - start[1]];
+  const area = 2 * radius * (Math.hypot(deltaX, deltaY) + 2 * radius);
+  const hairsByTone = COAT_TONES.map(() => '');
+  for (let index = 0; index < area * HAIRS_PER_SQUARE_UNIT; index++) {
+    // Irrational steps spread the hairs evenly, and equally in every frame.
+    const progress = (index * Math.SQRT2) % 1;
+    const distance = radius * Math.sqrt((index * Math.LN2) % 1);
+    const center: Point = [
+      start[0] + deltaX * progress,
+      start[1] + deltaY * progress,
+    ];
+    const [x, y] = movePoint(center, distance, index * GOLDEN_ANGLE);
+    const shade =
+      1 + darkness + (1.8 * (y - center[1])) / radius + (index % 3) * 0.7;
+    const toneIndex = Math.min(
+      COAT_TONES.length - 1,
+      Math.max(0, Math.round(shade)),
+    );
+    hairsByTone[toneIndex] +=
+      `M${x.toFixed(1)} ${y.toFixed(1)}l${-1 - (index % 4)} ${Math.min(5, radius / 2)}`;
+  }
+  const hairs = hairsByTone.map(
+    (path, index) =>
+      `<path d="${path}" stroke="${COAT_TONES[index]}" stroke-width="1.2"/>`,
+  );
+  return `<path d="M${start}L${end}" stroke="${COAT_TONES[2 + darkness]}" stroke-width="${1.8 * radius}" stroke-linecap="round"/>${hairs.join('')}`;
+}
+
+function drawLeg(x: number, phase: number, darkness: number): string {
   const isHindLeg = x < 0;
-  return drawLimb(
-    { x, y: -56 },
-    {
-      color,
-      width: isHindLeg ? 13 : 11,
-      segmentLength: 27,
-      upperAngle: 20 * Math.sin(phase) + (isHindLeg ? 20 : 0),
-      jointAngle: (isHindLeg ? -24 : 4) + 22 * Math.max(0, -Math.cos(phase)),
-      extremity: '<ellipse cx="3" cy="1" rx="7" ry="4" fill="#f1e9dc"/>',
-    },
+  const upperAngle = 0.3 * Math.sin(phase) + (isHindLeg ? 0.35 : 0);
+  const jointAngle =
+    (isHindLeg ? -0.4 : 0) + 0.4 * Math.max(0, -Math.cos(phase));
+  const hip: Point = [x, -50];
+  const joint = movePoint(hip, 24, upperAngle);
+  const paw = movePoint(joint, 23, upperAngle + jointAngle);
+  return (
+    drawFurryPart(joint, paw, 4.5, darkness) +
+    drawFurryPart(hip, joint, isHindLeg ? 9 : 6.5, darkness)
   );
 }
 
 /** A trotting dog that faces right, with the origin between its paws. */
 export function drawDog(phase: number): string {
-  return `<ellipse rx="58" ry="5" opacity=".25"/>${FUR_FILTER}<g filter="url(#fur)">
-    ${drawLeg(-36, phase, FAR_LEG_COLOR)}${drawLeg(32, phase + Math.PI, FAR_LEG_COLOR)}
-    <path d="M-46 -76q-22 -4 -28 -30" fill="none" stroke="${DOG_PATCH_COLOR}" stroke-width="7" stroke-linecap="round"/>
-    ${drawLeg(-36, phase + Math.PI, COAT_COLOR)}${drawLeg(30, phase, COAT_COLOR)}
-    <path d="M-50 -70q2 -15 20 -15q30 3 52 -2l18 -18l22 12q-8 14 -14 30q-4 20 -24 19q-26 -1 -46 -10q-6 14 -18 12q-12 -10 -10 -28z" fill="${COAT_COLOR}"/>
-    <path d="M-40 -83q30 0 62 -4q-2 20 -26 22q-26 0 -36 -18z" fill="${DOG_PATCH_COLOR}"/>
-    <path d="M58 -88q-6 12 -10 25q-3 12 -10 15q-2 -24 10 -42z" fill="#f1e9dc"/>
-    <ellipse cx="54" cy="-101" rx="17" ry="14" fill="${COAT_COLOR}"/>
-    <path d="M64 -106l19 6q3 9 -5 12l-18 -1z" fill="#f1e9dc"/>
-    <path d="M70 -91q6 10 9 0z" fill="#d9707e"/><path d="M66 -93l15 1" stroke="#222"/>
-    <circle cx="83" cy="-99" r="3.6" fill="#111"/><circle cx="62" cy="-105" r="2.2" fill="#111"/>
-    <path d="M50 -113q-14 0 -13 26q12 6 17 -14z" fill="${DOG_PATCH_COLOR}"/></g>`;
+  return `<ellipse rx="58" ry="5" opacity=".25"/>
+    ${drawLeg(-34, phase, 2)}${drawLeg(30, phase + Math.PI, 2)}
+    ${drawFurryPart([-46, -72], [-74, -86 + 4 * Math.sin(phase)], 6)}
+    ${drawLeg(-34, phase + Math.PI, 1)}${drawLeg(28, phase, 1)}
+    ${drawFurryPart([-32, -64], [24, -62], 20)}
+    <path d="M-36 -82q22 -3 44 0q0 17 -20 19q-20 0 -24 -19z" fill="${DOG_PATCH_COLOR}"/>
+    ${drawFurryPart([32, -68], [46, -88], 15)}
+    ${drawFurryPart([52, -95], [56, -95], 14)}${drawFurryPart([64, -90], [77, -88], 6.5)}
+    <path d="M68 -84q5 12 8 0z" fill="#d9707e"/><path d="M63 -86l17 2" stroke="#222" stroke-width="1.6"/>
+    <circle cx="82" cy="-90" r="3.8" fill="#111"/><circle cx="62" cy="-98" r="2.3" fill="#111"/>
+    <path d="M50 -107q-14 0 -13 25q12 6 17 -13z" fill="${DOG_PATCH_COLOR}"/>`;
 }

@@ -4,7 +4,8 @@ import { baseApi, defineMutation, defineQuery } from '../baseApi';
 export const pairingService = baseApi.injectEndpoints({
   endpoints: build => ({
     listHubs: defineQuery(build, 'listHubs', ['hubs']),
-    claimHub: defineMutation(build, 'claimHub', ['hubs']),
+    // Wi-Fi setup polls this route, so it relies on the server's `changed` message.
+    claimHub: defineMutation(build, 'claimHub', []),
     deleteHub: defineMutation(build, 'deleteHub', [
       'hubs',
       'devices',

@@ -30,7 +30,9 @@ export function HubWifiScreen({
   const { form, stage, cancel } = useWifiSetup(pairingCode, hub =>
     navigation.replace('FindCamera', { setup, hub }),
   );
-  useUnsavedChangesGuard(form.hasUnsavedChanges || stage === 'failed');
+  useUnsavedChangesGuard(
+    form.hasUnsavedChanges || (stage === 'failed' && !form.isSubmitting),
+  );
 
   if (stage === 'hotspot' || stage === 'joining') {
     return (
