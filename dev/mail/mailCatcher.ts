@@ -3,13 +3,7 @@ import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
-
-export interface CaughtMail {
-  to: string;
-  subject: string;
-  text: string;
-  receivedAt: string;
-}
+import { type CaughtMail, findSignInCode } from './caughtMail';
 
 export interface MailCatcher {
   smtpUrl: string;
@@ -59,7 +53,7 @@ export async function startMailCatcher(): Promise<MailCatcher> {
     getSignInCode(email) {
       const codes = catcher.mails
         .filter(mail => mail.to === email)
-        .map(mail => /\b\d{8}\b/.exec(mail.text)?.[0]);
+        .map(findSignInCode);
       const code = codes.findLast(Boolean);
       if (!code) {
         throw new Error(`No sign-in code was mailed to ${email}`);

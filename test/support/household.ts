@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Location, LocationInput, ModeKind, Role } from '@lintel/domain';
+import type { Location, LocationInput } from '@lintel/domain';
 import sql from 'sql-template-tag';
 import type { UserClient } from '../../dev/api/apiClient';
 import { generateToken, hashToken } from '../../server/src/core/tokens';
@@ -8,6 +8,8 @@ import { createDevice } from '../../server/src/devices/deviceService';
 import { connectScriptedHub } from './scriptedHub';
 import type { TestServer } from './testServer';
 import { waitUntil } from './waitUntil';
+
+export { addMember, getModeId, setMode } from '../../dev/api/householdCalls';
 
 export const LOCATION_INPUT: LocationInput = {
   name: 'Maple Street',
@@ -25,42 +27,10 @@ export function createLocation(
   });
 }
 
-export function getModeId(location: Location, kind: ModeKind) {
-  return location.modes.find(mode => mode.kind === kind)!.id;
-}
-
-export function setMode(
-  client: UserClient,
-  location: Location,
-  kind: ModeKind,
-) {
-  return client.call('setLocationMode', {
-    params: { locationId: location.id },
-    body: { modeId: getModeId(location, kind) },
-  });
-}
-
 export async function listDevices(client: UserClient, location: Location) {
   return (
     await client.call('listDevices', { params: { locationId: location.id } })
   ).items;
-}
-
-/** Invites `invitee` and accepts the invitation. Returns the membership. */
-export async function addMember(
-  owner: UserClient,
-  location: Location,
-  invitee: UserClient,
-  role: Role = 'member',
-) {
-  const membership = await owner.call('inviteMember', {
-    params: { locationId: location.id },
-    body: { email: invitee.user.email, role },
-  });
-  await invitee.call('acceptInvitation', {
-    params: { invitationId: membership.id },
-  });
-  return membership;
 }
 
 /** Stores a claimed hub and its devices directly, without pairing. */
