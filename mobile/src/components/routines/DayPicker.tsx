@@ -28,15 +28,17 @@ export function DayPicker({ days, onChange }: DayPickerProps): ReactElement {
               aria-label={name}
               aria-checked={isSelected}
               onPress={() => onChange(toggleDay(days, day))}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={styles.touchTarget}
             >
-              <Text
-                variant="secondaryStrong"
-                color={isSelected ? 'onFill' : 'text'}
-                maxFontSizeMultiplier={1.3}
-              >
-                {shortName}
-              </Text>
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <Text
+                  variant="secondaryStrong"
+                  color={isSelected ? 'onFill' : 'text'}
+                  maxFontSizeMultiplier={1.2}
+                >
+                  {shortName}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -59,11 +61,15 @@ export function DayPicker({ days, onChange }: DayPickerProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  days: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+  // On a narrow phone the seven touch targets extend evenly into the screen's margins.
+  days: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginHorizontal: -2,
+  },
+  touchTarget: { flex: 1, minWidth: sizes.touchTarget },
   day: {
-    flexGrow: 1,
-    flexBasis: sizes.touchTarget,
-    maxWidth: '16%',
+    marginHorizontal: 2,
     minHeight: 48,
     alignItems: 'center',
     justifyContent: 'center',

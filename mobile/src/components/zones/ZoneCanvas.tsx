@@ -20,7 +20,7 @@ import { HandleMarker } from './HandleMarker';
 import { ZoneShapes } from './ZoneShapes';
 
 /** Keeps handles on the frame's edge whole, and clear of the area of Android's back gesture. */
-const FRAME_MARGIN_PT = spacing.xl;
+export const FRAME_MARGIN_PT = spacing.xl;
 const MAX_SCREEN_HEIGHT_FRACTION = 0.4;
 /** A touch that moves less than this selects without dragging. */
 const DRAG_THRESHOLD_PT = 4;

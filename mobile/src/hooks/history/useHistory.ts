@@ -28,7 +28,10 @@ function groupByDay(entries: HistoryEntry[]): HistoryDay[] {
 }
 
 export function useHistory(locationId: string): History {
-  const query = historyService.useListHistoryInfiniteQuery({ locationId });
+  const query = historyService.useListHistoryInfiniteQuery({
+    params: { locationId },
+    query: {},
+  });
   const entries = query.data?.pages.flatMap(page => page.items);
   return { ...query, data: entries && groupByDay(entries) };
 }

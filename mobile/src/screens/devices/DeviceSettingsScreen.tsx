@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   DetailRow,
+  Row,
   Screen,
   Section,
   Touchable,
@@ -75,6 +76,16 @@ function DeviceSettings({ device, location }: DeviceProps): ReactElement {
             />
           )}
           <SnoozeRow locationId={location.id} deviceId={deviceId} />
+          {canEdit && (
+            <Row
+              icon="sync"
+              title="Reconnect camera"
+              subtitle="If its address or password changed"
+              onPress={() =>
+                navigation.navigate('ReconnectCamera', { deviceId })
+              }
+            />
+          )}
         </Card>
       </Section>
       <Section title="About">

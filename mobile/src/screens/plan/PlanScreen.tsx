@@ -26,6 +26,7 @@ function PlanDetails({
   return (
     <>
       <PlanSummary subscription={subscription} />
+      <PlanControls subscription={subscription} />
       <Section
         title={entitled ? 'Included' : 'A plan adds'}
         footnote="Your plan covers every location you created, for everyone there. A location shared with you uses its creator’s plan."
@@ -42,10 +43,7 @@ function PlanDetails({
 export function PlanScreen(): ReactElement {
   const query = useSubscription();
   return (
-    <Screen
-      title="Plan"
-      footer={query.data && <PlanControls subscription={query.data} />}
-    >
+    <Screen title="Plan">
       <QueryContent query={query} skeletonHeights={[88, 200, 140]}>
         {subscription => <PlanDetails subscription={subscription} />}
       </QueryContent>

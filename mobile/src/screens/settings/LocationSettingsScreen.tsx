@@ -23,25 +23,25 @@ function LocationSettings({ location }: { location: Location }): ReactElement {
           {location.role === 'owner' && (
             <>
               <Row
-                icon="group"
-                title="Members"
-                subtitle="Who has access"
-                onPress={() => navigation.navigate('Members', params)}
-              />
-              <Row
-                icon="support-agent"
-                title="Monitoring"
-                subtitle="Agents, contacts and past cases"
-                onPress={() => navigation.navigate('Monitoring', params)}
-              />
-              <Row
                 icon="edit-location-alt"
                 title="Edit location"
                 subtitle="Name, address and time zone"
                 onPress={() => navigation.navigate('EditLocation', params)}
               />
+              <Row
+                icon="group"
+                title="Members"
+                subtitle="Who has access"
+                onPress={() => navigation.navigate('Members', params)}
+              />
             </>
           )}
+          <Row
+            icon="support-agent"
+            title="Monitoring"
+            subtitle="Agents, contacts and past cases"
+            onPress={() => navigation.navigate('Monitoring', params)}
+          />
           <Row
             icon="history"
             title="History"
