@@ -4,8 +4,11 @@ import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import getPort from 'get-port';
+import { probeTracks } from '../../hub/src/capture/captureArguments';
 import { startProcess } from './childProcess';
 import { waitUntil } from './waitUntil';
+
+const PROBE_TIMEOUT_MS = 10_000;
 
 export function findFreePort() {
   return getPort({ host: '127.0.0.1' });
@@ -55,16 +58,20 @@ export async function startMediamtx(settings: Record<string, unknown> = {}) {
   };
 }
 
-/** `args` are FFmpeg's inputs and codecs. */
-export function publishStream(url: string, args: string[]) {
-  return startProcess('ffmpeg', [
-    '-v',
-    'fatal',
-    ...args,
-    '-f',
-    'rtsp',
-    '-rtsp_transport',
-    'tcp',
-    url,
+/** `args` are FFmpeg's inputs and codecs. Resolves once the stream can be read. */
+export async function publishStream(
+  url: string,
+  args: string[],
+  readUrl = url,
+) {
+  const publisher = await startProcess('ffmpeg', [
+    ...['-v', 'fatal', ...args],
+    ...['-f', 'rtsp', '-rtsp_transport', 'tcp', url],
   ]);
+  await waitUntil('the stream is published', () =>
+    probeTracks(readUrl, AbortSignal.timeout(PROBE_TIMEOUT_MS)).catch(
+      () => null,
+    ),
+  );
+  return publisher;
 }

@@ -35,6 +35,8 @@ const livePartSchema = z.object({
   segmentNumber: z.uint32(),
   durationSec: z.number().positive().max(60),
   isIndependent: z.boolean(),
+  /** Set when a keyframe cut the part short. Otherwise the next part's `segmentNumber` tells. */
+  endsSegment: z.boolean(),
 });
 export type LivePart = z.infer<typeof livePartSchema>;
 

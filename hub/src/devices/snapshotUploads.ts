@@ -1,9 +1,12 @@
 import { HOUR_MS } from '@lintel/domain';
+import { waitBeforeRetry } from '../backoff';
 import type { MediaClient } from '../uplink/mediaClient';
 import type { Uplink } from '../uplink/uplink';
 import type { DeviceManager } from './deviceManager';
+import type { DeviceWorker } from './deviceWorker';
 
 const IDLE_SNAPSHOT_INTERVAL_MS = HOUR_MS;
+const UPLOAD_BACKOFF = { initialDelayMs: 100, maxDelayMs: 60_000 };
 
 /** Uploads a snapshot when a camera comes online, when the server asks, and hourly. */
 export function startSnapshotUploads(
@@ -15,19 +18,37 @@ export function startSnapshotUploads(
   const onlineDeviceIds = new Set<string>();
   const uploadingDeviceIds = new Set<string>();
 
-  async function uploadSnapshot(deviceId: string): Promise<void> {
-    const worker = devices.findWorker(deviceId);
-    if (!worker || uploadingDeviceIds.has(deviceId)) {
-      return;
-    }
-    uploadingDeviceIds.add(deviceId);
+  async function attemptUpload(worker: DeviceWorker): Promise<boolean> {
     try {
       const jpeg = await worker.encodeSnapshot();
       if (jpeg) {
-        await mediaClient.uploadSnapshot(deviceId, jpeg);
+        await mediaClient.uploadSnapshot(worker.deviceId, jpeg);
       }
+      return jpeg !== null;
     } catch (error) {
-      worker.logger.warn({ err: error }, 'Snapshot upload failed');
+      worker.logger.debug({ err: error }, 'Snapshot upload failed');
+      return false;
+    }
+  }
+
+  /** Retries, because a camera comes online just before its first frame has been read. */
+  async function uploadSnapshot(deviceId: string): Promise<void> {
+    const worker = devices.findWorker(deviceId);
+    if (
+      !worker ||
+      !onlineDeviceIds.has(deviceId) ||
+      uploadingDeviceIds.has(deviceId)
+    ) {
+      return;
+    }
+    uploadingDeviceIds.add(deviceId);
+    let failureCount = 0;
+    while (
+      onlineDeviceIds.has(deviceId) &&
+      !worker.signal.aborted &&
+      !(await attemptUpload(worker))
+    ) {
+      await waitBeforeRetry(failureCount++, UPLOAD_BACKOFF, worker.signal);
     }
     uploadingDeviceIds.delete(deviceId);
   }

@@ -7,7 +7,7 @@ import {
 } from '@lintel/domain';
 import type { WebSocket } from 'ws';
 import { captureStream } from '../capture/captureStream';
-import { FrameBuffer, getDurationSec } from '../capture/frameBuffer';
+import { FrameBuffer } from '../capture/frameBuffer';
 import type { Frame } from '../capture/mp4/types';
 import type { DeviceWorker } from '../devices/deviceWorker';
 import {
@@ -18,9 +18,6 @@ import { monitorCongestion } from './congestionMonitor';
 import { RelayPublisher } from './relayPublisher';
 import { Segmenter } from './segmenter';
 import { decodeLatestFrame } from './snapshot';
-
-/** Enough for a player's hold-back and for an estimate of the frame rate. */
-const MIN_HISTORY_SEC = 0.9;
 
 /** `sub` is always H.264 at a low bitrate. */
 export type StreamVariant = 'main' | 'sub';
@@ -57,7 +54,8 @@ export class LiveStream {
       const frames =
         variant === 'main' ? worker.frames : this.captureSubStream();
       await once(this.socket, 'open', { signal });
-      while (getDurationSec(frames.getLatestFrames()) < MIN_HISTORY_SEC) {
+      // hls.js cannot start on a playlist that has parts but no complete segment.
+      while (!new Segmenter(frames.getLatestFrames()).hasCompleteSegment()) {
         await once(frames, 'frame', { signal });
       }
       await this.publishFrames(frames);

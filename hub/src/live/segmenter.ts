@@ -7,8 +7,7 @@ import {
 import { writeFragment } from '../capture/mp4/fragmentWriter';
 import { VIDEO_TIMESCALE, type Frame } from '../capture/mp4/types';
 
-const PREFERRED_PART_DURATION =
-  Number(process.env.PART ?? 0.2) * VIDEO_TIMESCALE;
+const PREFERRED_PART_DURATION = 0.2 * VIDEO_TIMESCALE;
 const MIN_SEGMENT_DURATION = 0.9 * VIDEO_TIMESCALE;
 const MIN_PART_DURATION = VIDEO_TIMESCALE / 1000;
 const MAX_DRIFT = 2 * VIDEO_TIMESCALE;
@@ -25,6 +24,13 @@ function getMedianFrameDuration(frames: Frame[]): number {
     .map(({ video }) => video.duration)
     .sort((a, b) => a - b);
   return durations[Math.floor(durations.length / 2)] ?? PREFERRED_PART_DURATION;
+}
+
+function startsNewSegment({ video }: Frame, segmentStartTime: number): boolean {
+  return (
+    video.isKeyframe &&
+    video.decodeTime - segmentStartTime >= MIN_SEGMENT_DURATION
+  );
 }
 
 /**
@@ -58,6 +64,13 @@ export class Segmenter {
     history.forEach(frame => this.addFrame(frame));
   }
 
+  hasCompleteSegment(): boolean {
+    return this.parts.some(
+      ({ index }) =>
+        index.endsSegment || index.segmentNumber > LIVE_SEGMENT_COUNT,
+    );
+  }
+
   /** False once the frame rate is too low for the part target, or keyframes have stopped. */
   canAccept({ video }: Frame): boolean {
     return (
@@ -68,20 +81,17 @@ export class Segmenter {
 
   /** Returns the parts that `frame` completes. */
   addFrame(frame: Frame): BufferedPart[] {
-    const { decodeTime, duration, isKeyframe } = frame.video;
+    const { decodeTime, duration } = frame.video;
     const completedParts: BufferedPart[] = [];
 
-    if (
-      isKeyframe &&
-      decodeTime - this.segmentStartTime >= MIN_SEGMENT_DURATION
-    ) {
+    if (startsNewSegment(frame, this.segmentStartTime)) {
       if (this.pendingFrames.length > 0) {
         const remainder = Math.max(
           decodeTime - this.declaredEndTime,
           MIN_PART_DURATION,
         );
         completedParts.push(
-          this.closePart(Math.min(remainder, this.partDuration)),
+          this.closePart(Math.min(remainder, this.partDuration), true),
         );
       }
       this.startSegment(decodeTime);
@@ -90,7 +100,7 @@ export class Segmenter {
     this.pendingFrames.push(frame);
     const gridTime = this.declaredEndTime + this.partDuration;
     if (decodeTime + duration >= gridTime - this.frameDuration / 2) {
-      completedParts.push(this.closePart(this.partDuration));
+      completedParts.push(this.closePart(this.partDuration, false));
     }
     return completedParts;
   }
@@ -108,13 +118,14 @@ export class Segmenter {
     );
   }
 
-  private closePart(duration: number): BufferedPart {
+  private closePart(duration: number, endsSegment: boolean): BufferedPart {
     const frames = this.pendingFrames;
     const index = {
       id: this.nextPartId++,
       segmentNumber: this.segmentNumber,
       durationSec: duration / VIDEO_TIMESCALE,
       isIndependent: frames[0]?.video.isKeyframe ?? false,
+      endsSegment,
     };
     this.pendingFrames = [];
     this.declaredEndTime += duration;

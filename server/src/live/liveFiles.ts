@@ -23,7 +23,7 @@ interface FileRequest {
 export function createPlaylistFile(playlist: string): LiveFile {
   return {
     contentType: HLS_CONTENT_TYPE,
-    chunks: [Buffer.from(`${playlist}\n`)],
+    chunks: [Buffer.from(playlist)],
   };
 }
 
@@ -42,13 +42,12 @@ async function readMediaPlaylist(
 ): Promise<string> {
   const { index } = relay;
   if (!supportsLowLatency(headers)) {
-    await relay.waitForIndex(() => index.listCompleteSegments().length > 0);
     return buildPlainPlaylist(index);
   }
 
   const { _HLS_msn: segmentNumber, _HLS_part: partIndex } = query;
   if (segmentNumber !== undefined) {
-    if (!index.hasReached(segmentNumber - MAX_SEGMENTS_AHEAD, 0)) {
+    if (segmentNumber > index.currentSegment.number + MAX_SEGMENTS_AHEAD) {
       throw new ApiError(
         'validation',
         `_HLS_msn is more than ${MAX_SEGMENTS_AHEAD} segments ahead.`,
@@ -72,9 +71,9 @@ async function readMediaChunks(
   if (kind === 'part') {
     return [await relay.readPart(Number(number))];
   }
-  const segment = relay.index
-    .listCompleteSegments()
-    .find(candidate => candidate.number === Number(number));
+  const segment = relay.index.completeSegments.find(
+    candidate => candidate.number === Number(number),
+  );
   return Promise.all(
     requireFound(segment, 'segment').parts.map(({ id }) => relay.readPart(id)),
   );

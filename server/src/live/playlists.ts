@@ -1,22 +1,23 @@
 import {
-  addMilliseconds,
   HOLD_BACK_PART_COUNT,
   LIVE_SEGMENT_COUNT,
-  SECOND_MS,
+  type LivePart,
   type StreamDescription,
 } from '@lintel/domain';
-import { stringify, types } from 'hls-parser';
 import type { LiveSegment, SegmentIndex } from './segmentIndex';
 
-const HLS_VERSION = 9;
-const PART_WINDOW_TARGET_DURATIONS = 3;
+const HEADER = ['#EXTM3U', '#EXT-X-VERSION:9'];
+/** With the segment in progress, parts cover at most three target durations. */
+const COMPLETE_SEGMENTS_WITH_PARTS = 2;
 /** Keeps PART-HOLD-BACK at or above three parts after a player's floating-point arithmetic. */
 const HOLD_BACK_MARGIN_SEC = 0.001;
 
-const INIT_SEGMENT = new types.MediaInitializationSection({ uri: 'init.mp4' });
+function formatDuration(durationSec: number): string {
+  return durationSec.toFixed(5);
+}
 
-function roundDuration(durationSec: number): number {
-  return Number(durationSec.toFixed(5));
+function joinLines(lines: string[]): string {
+  return `${lines.join('\n')}\n`;
 }
 
 export function buildMultivariantPlaylist({
@@ -26,112 +27,82 @@ export function buildMultivariantPlaylist({
   height,
   peakBitsPerSec,
 }: StreamDescription): string {
-  const variant = new types.Variant({
-    uri: `${streamId}/media.m3u8`,
-    bandwidth: peakBitsPerSec,
-    codecs,
-    resolution: { width, height },
-  });
-  return stringify(
-    new types.MasterPlaylist({
-      version: HLS_VERSION,
-      independentSegments: true,
-      variants: [variant],
-    }),
-  );
+  return joinLines([
+    ...HEADER,
+    '#EXT-X-INDEPENDENT-SEGMENTS',
+    `#EXT-X-STREAM-INF:BANDWIDTH=${peakBitsPerSec},CODECS="${codecs}",RESOLUTION=${width}x${height}`,
+    `${streamId}/media.m3u8`,
+  ]);
 }
 
-function buildSegment(
+function formatPart({ id, durationSec, isIndependent }: LivePart): string {
+  const tag = `#EXT-X-PART:DURATION=${formatDuration(durationSec)},URI="part-${id}.mp4"`;
+  return isIndependent ? `${tag},INDEPENDENT=YES` : tag;
+}
+
+function formatSegmentStart(
   segment: LiveSegment,
   listsParts: boolean,
-): types.Segment {
-  return new types.Segment({
-    uri: `segment-${segment.number}.mp4`,
-    duration: roundDuration(segment.durationSec),
-    programDateTime: segment.startedAt,
-    map: INIT_SEGMENT,
-    gap: segment.parts.length === 0,
-    parts: (listsParts ? segment.parts : []).map(
-      part =>
-        new types.PartialSegment({
-          hint: false,
-          uri: `part-${part.id}.mp4`,
-          duration: roundDuration(part.durationSec),
-          independent: part.isIndependent,
-        }),
-    ),
-  });
+): string[] {
+  return [
+    `#EXT-X-PROGRAM-DATE-TIME:${segment.startedAt.toISOString()}`,
+    ...(listsParts ? segment.parts.map(formatPart) : []),
+  ];
 }
 
-/** Six complete segments and the one in progress. Gaps pad a stream that has just started. */
-function listPlaylistSegments({
-  segments,
-  targetDurationSec,
-}: SegmentIndex): LiveSegment[] {
-  const window = segments.slice(-LIVE_SEGMENT_COUNT - 1);
-  while (window[0] && window.length <= LIVE_SEGMENT_COUNT) {
-    window.unshift({
-      number: window[0].number - 1,
-      startedAt: addMilliseconds(
-        window[0].startedAt,
-        -targetDurationSec * SECOND_MS,
-      ),
-      durationSec: targetDurationSec,
-      parts: [],
-    });
-  }
-  return window;
+function formatSegmentEnd(number: number, durationSec: number): string[] {
+  return [`#EXTINF:${formatDuration(durationSec)},`, `segment-${number}.mp4`];
 }
 
-function buildMediaPlaylist(
+/** Always six segments: gaps pad a stream that has just started. */
+function formatCompleteSegments(
   index: SegmentIndex,
-  segments: types.Segment[],
-  lowLatencyTags: Partial<types.MediaPlaylist> = {},
-): string {
-  return stringify(
-    new types.MediaPlaylist({
-      version: HLS_VERSION,
-      targetDuration: index.targetDurationSec,
-      mediaSequenceBase: listPlaylistSegments(index)[0]?.number,
-      segments,
-      ...lowLatencyTags,
-    }),
+  segmentsWithParts: number,
+): string[] {
+  const segments = index.completeSegments.slice(-LIVE_SEGMENT_COUNT);
+  const firstNumber = index.currentSegment.number - LIVE_SEGMENT_COUNT;
+  const gaps = Array.from(
+    { length: LIVE_SEGMENT_COUNT - segments.length },
+    (_value, offset) => [
+      '#EXT-X-GAP',
+      ...formatSegmentEnd(firstNumber + offset, index.targetDurationSec),
+    ],
   );
+  return [
+    `#EXT-X-MEDIA-SEQUENCE:${firstNumber}`,
+    '#EXT-X-MAP:URI="init.mp4"',
+    ...gaps.flat(),
+    ...segments.flatMap((segment, offset) => [
+      ...formatSegmentStart(
+        segment,
+        offset >= segments.length - segmentsWithParts,
+      ),
+      ...formatSegmentEnd(segment.number, segment.durationSec),
+    ]),
+  ];
 }
 
 export function buildPlainPlaylist(index: SegmentIndex): string {
-  const segments = listPlaylistSegments(index).slice(0, -1);
-  return buildMediaPlaylist(
-    index,
-    segments.map(segment => buildSegment(segment, false)),
-  );
+  return joinLines([
+    ...HEADER,
+    `#EXT-X-TARGETDURATION:${index.targetDurationSec}`,
+    ...formatCompleteSegments(index, 0),
+  ]);
 }
 
 export function buildLowLatencyPlaylist(
   index: SegmentIndex,
   partTargetSec: number,
 ): string {
-  const partWindowSec = PART_WINDOW_TARGET_DURATIONS * index.targetDurationSec;
-  const segments: types.Segment[] = [];
-  let ageSec = 0;
-  for (const segment of listPlaylistSegments(index).reverse()) {
-    segments.unshift(buildSegment(segment, ageSec < partWindowSec));
-    ageSec += segment.durationSec;
-  }
-  segments.at(-1)?.parts.push(
-    new types.PartialSegment({
-      hint: true,
-      uri: `part-${index.lastPartId + 1}.mp4`,
-    }),
-  );
-
-  return buildMediaPlaylist(index, segments, {
-    partTargetDuration: roundDuration(partTargetSec),
-    lowLatencyCompatibility: {
-      canBlockReload: true,
-      partHoldBack: roundDuration(
-        HOLD_BACK_PART_COUNT * partTargetSec + HOLD_BACK_MARGIN_SEC,
-      ),
-    } as types.MediaPlaylist['lowLatencyCompatibility'],
-  });
+  const holdBackSec =
+    HOLD_BACK_PART_COUNT * partTargetSec + HOLD_BACK_MARGIN_SEC;
+  return joinLines([
+    ...HEADER,
+    `#EXT-X-TARGETDURATION:${index.targetDurationSec}`,
+    `#EXT-X-SERVER-CONTROL:CAN-BLOCK-RELOAD=YES,PART-HOLD-BACK=${formatDuration(holdBackSec)}`,
+    `#EXT-X-PART-INF:PART-TARGET=${formatDuration(partTargetSec)}`,
+    ...formatCompleteSegments(index, COMPLETE_SEGMENTS_WITH_PARTS),
+    ...formatSegmentStart(index.currentSegment, true),
+    `#EXT-X-PRELOAD-HINT:TYPE=PART,URI="part-${index.lastPartId + 1}.mp4"`,
+  ]);
 }

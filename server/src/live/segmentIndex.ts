@@ -5,9 +5,6 @@ import {
   type LivePart,
 } from '@lintel/domain';
 
-/** Declared when no GOP has completed yet; it covers the defaults of common cameras. */
-const ASSUMED_TARGET_DURATION_SEC = 4;
-
 export interface LiveSegment {
   number: number;
   startedAt: Date;
@@ -15,11 +12,12 @@ export interface LiveSegment {
   parts: LivePart[];
 }
 
-/** The segments of one live stream. The last one is still in progress. */
+/** The segments of one live stream, without their bytes. */
 export class SegmentIndex {
-  readonly segments: LiveSegment[] = [];
+  completeSegments: LiveSegment[] = [];
+  currentSegment: LiveSegment;
   targetDurationSec = 1;
-  lastPartId = 0;
+  lastPartId: number;
   private endTimeMs: number;
 
   /** `history` ends at `now`. */
@@ -29,74 +27,69 @@ export class SegmentIndex {
       0,
     );
     this.endTimeMs = now.getTime() - historySec * SECOND_MS;
+    this.lastPartId = (history[0]?.id ?? 0) - 1;
+    this.currentSegment = this.createSegment(history[0]?.segmentNumber ?? 0);
     history.forEach(part => this.addPart(part));
-    if (this.segments.length === 1) {
-      this.targetDurationSec = Math.max(
-        this.targetDurationSec,
-        ASSUMED_TARGET_DURATION_SEC,
-      );
-    }
   }
 
   get firstPartId(): number {
-    return this.segments[0]?.parts[0]?.id ?? 0;
+    return (
+      (this.completeSegments[0] ?? this.currentSegment).parts[0]?.id ??
+      this.lastPartId
+    );
   }
 
   /** Throws when `part` does not follow the previous one, or exceeds the part limit. */
   addPart(part: LivePart): void {
-    const segment = this.selectSegment(part);
-    segment.parts.push(part);
-    segment.durationSec += part.durationSec;
+    if (part.segmentNumber === this.currentSegment.number + 1) {
+      this.completeSegment();
+    }
+    if (
+      part.id !== this.lastPartId + 1 ||
+      part.id > this.firstPartId + MAX_RETAINED_PART_COUNT ||
+      part.segmentNumber !== this.currentSegment.number
+    ) {
+      throw new Error(
+        `Part ${part.id} of segment ${part.segmentNumber} cannot follow part ${this.lastPartId}.`,
+      );
+    }
+
+    this.currentSegment.parts.push(part);
+    this.currentSegment.durationSec += part.durationSec;
     this.endTimeMs += part.durationSec * SECOND_MS;
     this.lastPartId = part.id;
     this.targetDurationSec = Math.max(
       this.targetDurationSec,
-      Math.round(segment.durationSec),
+      Math.round(this.currentSegment.durationSec),
     );
-    if (this.segments.length > RETAINED_SEGMENT_COUNT + 1) {
-      this.segments.shift();
+    if (part.endsSegment) {
+      this.completeSegment();
     }
-  }
-
-  listCompleteSegments(): LiveSegment[] {
-    return this.segments.slice(0, -1);
   }
 
   /** Whether a blocking playlist reload can be answered. Without `partIndex` the segment must be complete. */
   hasReached(segmentNumber: number, partIndex = Infinity): boolean {
-    const current = this.segments.at(-1);
+    const { number, parts } = this.currentSegment;
     return (
-      current !== undefined &&
-      (current.number > segmentNumber ||
-        (current.number === segmentNumber && current.parts.length > partIndex))
+      number > segmentNumber ||
+      (number === segmentNumber && parts.length > partIndex)
     );
   }
 
-  private selectSegment(part: LivePart): LiveSegment {
-    const current = this.segments.at(-1);
-    if (current) {
-      const isConsecutive =
-        part.id === this.lastPartId + 1 &&
-        [current.number, current.number + 1].includes(part.segmentNumber);
-      if (
-        !isConsecutive ||
-        part.id - this.firstPartId > MAX_RETAINED_PART_COUNT
-      ) {
-        throw new Error(
-          `Part ${part.id} of segment ${part.segmentNumber} cannot follow part ${this.lastPartId}.`,
-        );
-      }
-      if (current.number === part.segmentNumber) {
-        return current;
-      }
-    }
-    const segment = {
-      number: part.segmentNumber,
+  private completeSegment(): void {
+    this.completeSegments = [
+      ...this.completeSegments,
+      this.currentSegment,
+    ].slice(-RETAINED_SEGMENT_COUNT);
+    this.currentSegment = this.createSegment(this.currentSegment.number + 1);
+  }
+
+  private createSegment(number: number): LiveSegment {
+    return {
+      number,
       startedAt: new Date(this.endTimeMs),
       durationSec: 0,
       parts: [],
     };
-    this.segments.push(segment);
-    return segment;
   }
 }

@@ -1,0 +1,74 @@
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, test } from 'vitest';
+import { openTestSpool } from '../../../test/support/testSpool';
+
+const MEBIBYTE = 1024 * 1024;
+
+test('ends an event that a crash interrupted, and keeps its media', async () => {
+  const { directory, recordEvent } = await openTestSpool();
+  const { report } = await recordEvent({
+    chunks: [Buffer.from('first'), Buffer.from('second')],
+    ended: false,
+  });
+
+  const [restored] = (await openTestSpool({ directory })).spool.listEvents();
+  await restored!.flushWrites();
+
+  expect(restored!.report).toEqual({
+    ...report,
+    ended: true,
+    revision: report.revision + 1,
+  });
+  expect(String(await restored!.readChunk(1))).toBe('second');
+});
+
+test('evicts the oldest clips first, and keeps their events', async () => {
+  const { spool, recordEvent } = await openTestSpool({
+    maxBytes: 2.5 * MEBIBYTE,
+  });
+  for (let index = 0; index < 4; index++) {
+    await recordEvent({ chunks: [Buffer.alloc(MEBIBYTE)] });
+    await spool.close();
+  }
+
+  expect(spool.listEvents().map(({ report }) => report.hasClip)).toEqual([
+    false,
+    false,
+    true,
+    true,
+  ]);
+});
+
+test('evicts the oldest events when no clip is left', async () => {
+  const { spool, directory, recordEvent } = await openTestSpool({
+    maxBytes: 100 * 1024,
+  });
+  await recordEvent({ chunks: [] });
+  const latest = await recordEvent({ chunks: [] });
+  await spool.close();
+
+  expect(await readdir(directory)).toEqual([latest.report.id]);
+});
+
+test('still publishes a report when the disk fails', async () => {
+  const { spool, directory, recordEvent } = await openTestSpool();
+  await rm(directory, { recursive: true });
+  await writeFile(directory, '');
+
+  const { report } = await recordEvent();
+
+  expect(report).toMatchObject({ revision: 2, ended: true, hasClip: false });
+  expect(spool.isWritable).toBe(false);
+});
+
+test('leaves an entry of an unknown format version on disk', async () => {
+  const { directory } = await openTestSpool();
+  await mkdir(path.join(directory, 'entry'));
+  await writeFile(path.join(directory, 'entry/event.json'), '{"version":2}');
+
+  const { spool } = await openTestSpool({ directory });
+
+  expect(spool.listEvents()).toEqual([]);
+  expect(await readdir(directory)).toEqual(['entry']);
+});
