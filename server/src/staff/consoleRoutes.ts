@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import express from 'express';
+import express, { type Response } from 'express';
+import { ApiError } from '../core/errors';
 import type { FeatureHost } from '../featureHost';
 
 const PACKAGE_PATH = createRequire(import.meta.url).resolve(
@@ -12,6 +13,7 @@ export const CONSOLE_OUTPUT_DIRECTORY = path.join(
   PACKAGE_PATH,
   '../../console/out',
 );
+const NOT_FOUND_PAGE_PATH = path.join(CONSOLE_OUTPUT_DIRECTORY, '404.html');
 
 /** A static export cannot carry nonces, so the policy lists the hashes of the page's inline scripts. */
 function buildContentSecurityPolicy(html: string, publicUrl: string): string {
@@ -35,6 +37,16 @@ function buildContentSecurityPolicy(html: string, publicUrl: string): string {
 }
 
 export function registerConsole({ context, router }: FeatureHost): void {
+  function setPagePolicy(response: Response, filePath: string): void {
+    if (filePath.endsWith('.html')) {
+      const html = readFileSync(filePath, 'utf8');
+      response.set(
+        'Content-Security-Policy',
+        buildContentSecurityPolicy(html, context.config.PUBLIC_URL),
+      );
+    }
+  }
+
   router.use(
     '/console/_next/static',
     express.static(path.join(CONSOLE_OUTPUT_DIRECTORY, '_next/static'), {
@@ -44,16 +56,16 @@ export function registerConsole({ context, router }: FeatureHost): void {
   );
   router.use(
     '/console',
-    express.static(CONSOLE_OUTPUT_DIRECTORY, {
-      setHeaders(response, filePath) {
-        if (filePath.endsWith('.html')) {
-          const html = readFileSync(filePath, 'utf8');
-          response.setHeader(
-            'Content-Security-Policy',
-            buildContentSecurityPolicy(html, context.config.PUBLIC_URL),
-          );
-        }
-      },
-    }),
+    express.static(CONSOLE_OUTPUT_DIRECTORY, { setHeaders: setPagePolicy }),
   );
+  router.get('/console{/*page}', (_request, response) => {
+    if (!existsSync(NOT_FOUND_PAGE_PATH)) {
+      throw new ApiError(
+        'unavailable',
+        'The console has not been built. Run npm run build.',
+      );
+    }
+    setPagePolicy(response, NOT_FOUND_PAGE_PATH);
+    response.status(404).send(readFileSync(NOT_FOUND_PAGE_PATH, 'utf8'));
+  });
 }

@@ -1,0 +1,158 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { buildConsoleIfChanged } from '../../dev/console/consoleBuild';
+import { createTestStaff, TEST_STAFF } from '../../dev/console/testStaff';
+import { expect, test as base } from '../support/browser/fixtures';
+import { getPlaybackPositionSec } from '../support/browser/playback';
+import { enableMonitoring, requestHelp } from '../support/cases';
+import { createLocation, LOCATION_INPUT, setMode } from '../support/household';
+import type { TestServer } from '../support/testServer';
+
+const BUILD_TIMEOUT_MS = 240_000;
+
+const test = base.extend<{ consolePage: Page }>({
+  async consolePage({ context }, use) {
+    const page = await context.newPage();
+    const errors: string[] = [];
+    page.on('pageerror', error => errors.push(error.message));
+    page.on('console', message => {
+      if (message.text().includes('Content Security Policy')) {
+        errors.push(message.text());
+      }
+    });
+    await page.setViewportSize({ width: 1280, height: 800 });
+    await use(page);
+    expect(errors).toEqual([]);
+  },
+});
+
+// One worker runs this file, so that the console is built once.
+test.describe.configure({ mode: 'default' });
+test.beforeAll(async () => {
+  test.setTimeout(BUILD_TIMEOUT_MS);
+  await buildConsoleIfChanged();
+});
+
+async function signInToConsole(page: Page, server: TestServer, email: string) {
+  await createTestStaff(server.context);
+  await page.goto(`${server.url}/console`);
+  await page.getByLabel('Work email').fill(email);
+  await page.getByRole('button', { name: 'Email me a code' }).click();
+  await expect(page.getByLabel('Code')).toBeVisible();
+  await page.getByLabel('Code').fill(server.mail.getSignInCode(email));
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expect(page.getByText('No open cases')).toBeVisible();
+}
+
+async function expectNoAxeViolations(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  expect(violations).toEqual([]);
+}
+
+test('a person walks in, an agent watches and dispatches, and the app shows each step', async ({
+  page,
+  consolePage,
+  server,
+  owner,
+  homes,
+  openApp,
+}) => {
+  const { location, locationId, camera } = await homes.startHome(owner);
+  await enableMonitoring({ owner, locationId });
+  await setMode(owner, location, 'away');
+  await openApp({ user: owner });
+  await signInToConsole(consolePage, server, TEST_STAFF.agent.email);
+  const cancelButton = page.getByRole('button', { name: 'Cancel alarm' });
+
+  await test.step('the case opens', async () => {
+    await camera.playAction('personLeft');
+    await page
+      .getByRole('button', { name: /Maple Street, Waiting for an agent$/ })
+      .click();
+    await expect(
+      page.getByRole('heading', { name: 'Waiting for an agent' }),
+    ).toBeVisible();
+  });
+
+  await test.step('the agent claims it', async () => {
+    await consolePage
+      .getByRole('button', { name: 'Claim Alarm at Maple Street' })
+      .click();
+    await expect(
+      consolePage.getByText(LOCATION_INPUT.dispatchAddress),
+    ).toBeVisible();
+    await expect(
+      page.getByRole('heading', { name: 'An agent is reviewing' }),
+    ).toBeVisible();
+    await expect(cancelButton).toBeVisible();
+    await expectNoAxeViolations(consolePage);
+  });
+
+  await test.step('the agent watches the clip and live video', async () => {
+    await consolePage
+      .getByRole('button', { name: 'Front Door Clip' })
+      .first()
+      .click();
+    await expect
+      .poll(() => getPlaybackPositionSec(consolePage))
+      .toBeGreaterThan(0.2);
+    await consolePage
+      .getByRole('button', { name: 'Front Door Watch live' })
+      .click();
+    await expect(consolePage.getByText('Live', { exact: true })).toBeVisible();
+  });
+
+  await test.step('the agent sends a note', async () => {
+    await consolePage
+      .getByLabel('Note to the household')
+      .fill('Someone is on your porch.');
+    await consolePage.getByRole('button', { name: 'Send note' }).click();
+    await expect(
+      page.getByText('Someone is on your porch.').first(),
+    ).toBeVisible();
+  });
+
+  await test.step('the agent dispatches', async () => {
+    await consolePage.getByRole('button', { name: 'Dispatch' }).click();
+    await consolePage.getByLabel('Agency').fill('Springfield Police');
+    await consolePage.getByLabel('Reference').fill('SP-2041');
+    await consolePage.getByRole('button', { name: 'Record dispatch' }).click();
+    await expect(
+      page.getByRole('heading', { name: 'Help has been dispatched' }),
+    ).toBeVisible();
+    await expect(cancelButton).toBeHidden();
+  });
+});
+
+test('the console reports a lost connection, and shows new cases once the server is back', async ({
+  consolePage,
+  server,
+  owner,
+}) => {
+  const { id: locationId } = await createLocation(owner);
+  await signInToConsole(consolePage, server, TEST_STAFF.agent.email);
+  const banner = consolePage.getByText('Connection lost');
+
+  await server.restart(() => expect(banner).toBeVisible());
+  await requestHelp({ owner, locationId }, { type: 'fire' });
+
+  await expect(
+    consolePage.getByRole('button', { name: 'Claim Fire request' }),
+  ).toBeVisible();
+  await expect(banner).toBeHidden();
+});
+
+test('an operator grants an upgrade request', async ({
+  consolePage,
+  server,
+  owner,
+}) => {
+  await owner.call('requestUpgrade');
+  await signInToConsole(consolePage, server, TEST_STAFF.operator.email);
+
+  await consolePage.getByRole('link', { name: 'Plans' }).click();
+  await consolePage.getByRole('button', { name: 'Grant plan' }).click();
+
+  await expect(consolePage.getByRole('cell', { name: 'Paid' })).toBeVisible();
+  expect((await owner.call('getSubscription')).tier).toBe('paid');
+});
