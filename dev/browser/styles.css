@@ -97,6 +97,12 @@ body,
     color: #d4d4d8;
   }
 
+  .dismiss {
+    margin: -12px;
+    padding: 12px;
+    font-size: 20px;
+  }
+
   img {
     width: 56px;
     height: 56px;

@@ -10,10 +10,12 @@ import { persistStore } from 'redux-persist';
 import { PersistGate } from 'redux-persist/integration/react';
 import { createHttpClient } from './api/client';
 import { ConfirmProvider } from './components/common/ConfirmProvider';
+import { CrashBoundary } from './components/common/CrashBoundary';
 import { ThemeProvider } from './components/common/ThemeProvider';
 import { ToastHost } from './components/common/ToastHost';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
+import { CrashScreen } from './screens/common/CrashScreen';
 import type { AppServices } from './services';
 import { networkChanged } from './store/slices/connectionSlice';
 import { sessionRestored } from './store/slices/sessionSlice';
@@ -57,7 +59,12 @@ export function App({ services, httpAdapter }: AppProps): ReactElement {
             <PersistGate persistor={persistor}>
               <ThemeProvider>
                 <ConfirmProvider>
-                  <RootNavigator />
+                  <CrashBoundary
+                    crashReporter={services.crashReporter}
+                    Fallback={CrashScreen}
+                  >
+                    <RootNavigator />
+                  </CrashBoundary>
                 </ConfirmProvider>
                 <ToastHost />
               </ThemeProvider>

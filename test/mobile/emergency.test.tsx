@@ -13,6 +13,7 @@ import {
   pressControl,
   renderApp,
 } from './standIns';
+import { caseHandlers } from './standIns/backend/caseHandlers';
 
 const getHoldButton = () => screen.getByLabelText(/^Hold to /);
 
@@ -65,6 +66,19 @@ describe('Emergency', () => {
     );
     await holdButton();
     expect(screen.getByText('Help is not confirmed')).toBeOnTheScreen();
+  });
+
+  test('going back while sending opens the case above the Dashboard', async () => {
+    const { backend } = await openEmergency();
+    backend.overrideRoute('createCase', async (request, state) => {
+      await new Promise(resolve => setTimeout(resolve, SECOND_MS));
+      return caseHandlers.createCase(request, state);
+    });
+    await holdButton();
+    await pressButton('Back');
+    await screen.findByText('Police request');
+    await pressButton('Back');
+    expect(screen.getByLabelText(/^Mode: /)).toBeOnTheScreen();
   });
 
   test('offline, the dialer replaces the hold button', async () => {

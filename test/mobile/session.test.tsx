@@ -125,6 +125,15 @@ describe('push', () => {
     expect(backend.getCalls('registerPushToken')).toHaveLength(2);
   });
 
+  test('shows an alert in the app when notifications are denied', async () => {
+    const { services } = await renderApp();
+    services.permissions.states.notifications = 'denied';
+    await services.push.deliverMessage();
+    expect(
+      await screen.findByText('Person detected at Front Door'),
+    ).toBeOnTheScreen();
+  });
+
   test.each([
     [{ type: 'location', locationId: LAKE_CABIN.id }, 'Location: Lake Cabin'],
     [
@@ -142,4 +151,19 @@ describe('push', () => {
       screen.getByRole('button', { name: expectedButton }),
     ).toBeOnTheScreen();
   });
+});
+
+test('the app starts again after a render error', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  const { services } = await renderApp();
+  services.VideoPlayer = () => {
+    throw new Error('Render failed');
+  };
+  await services.push.openMessage();
+  await pressButton('Start again');
+  consoleError.mockRestore();
+  expect(services.crashReporter.reportError).toHaveBeenCalledWith(
+    new Error('Render failed'),
+  );
+  expect(screen.getByLabelText('Location: Maple Street')).toBeOnTheScreen();
 });

@@ -23,6 +23,15 @@ function createBanner({ title, body, imageUrl }: PushMessage): HTMLElement {
     image.onerror = () => image.remove();
     banner.append(image);
   }
+  // Takes the place of a phone's swipe.
+  const dismissMark = createTextElement('span', '×');
+  dismissMark.className = 'dismiss';
+  dismissMark.ariaHidden = 'true';
+  dismissMark.onclick = event => {
+    event.stopPropagation();
+    banner.remove();
+  };
+  banner.append(dismissMark);
   return banner;
 }
 

@@ -20,6 +20,8 @@ import { type ApiRequest, baseQuery } from './baseQuery';
 export const baseApi = createApi({
   baseQuery,
   tagTypes: changeTopicSchema.options,
+  // The default waits for all requests, so one slow call would hold back every update.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -4,6 +4,7 @@ const sharedColors = {
   dangerFill: '#B91C1C',
   successFill: '#047857',
   neutralFill: '#334155',
+  disabledFill: '#64748B',
   onFill: '#FFFFFF',
   onFillSubtle: 'rgba(255, 255, 255, 0.18)',
   onFillTrack: 'rgba(255, 255, 255, 0.4)',

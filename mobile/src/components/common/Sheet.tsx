@@ -7,7 +7,13 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -51,6 +57,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+
+  useEffect(() => Keyboard.dismiss(), []);
 
   // The sheet is drawn above the navigator, so it would cover the next screen.
   useEffect(

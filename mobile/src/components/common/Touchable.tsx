@@ -23,9 +23,9 @@ export function Touchable({
       role="button"
       onPress={() => onPress?.()}
       style={({ pressed }) => [
+        props.disabled && styles.disabled,
         style,
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
       ]}
       {...props}
     />

@@ -2,6 +2,7 @@ import { type Device, LOW_BATTERY_PCT } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Icon, Pill, Text, Touchable } from '../common';
 import { DeviceSnapshot } from './DeviceSnapshot';
@@ -26,6 +27,7 @@ export const DeviceTile = memo(function DeviceTileContent({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isAppOffline = useIsOffline();
   const { id: deviceId, name, online, batteryPct } = device;
   const isRecordingFailed = online && device.reported?.recordingFailed;
   const accessibilityLabel = [
@@ -53,7 +55,12 @@ export const DeviceTile = memo(function DeviceTileContent({
         )}
       </DeviceSnapshot>
       <View style={styles.caption}>
-        <View style={[styles.statusDot, online && styles.onlineDot]} />
+        <View
+          style={[
+            styles.statusDot,
+            online && !isAppOffline && styles.onlineDot,
+          ]}
+        />
         <Text variant="secondaryStrong" numberOfLines={2} style={styles.name}>
           {name}
         </Text>

@@ -28,7 +28,7 @@ const WARNINGS = {
   },
   noResponder: {
     title: 'No agent is on duty',
-    message: 'Nobody may answer a request right now. Call emergency services.',
+    message: 'A request may go unanswered. Call emergency services.',
   },
 };
 
@@ -55,7 +55,9 @@ export function EmergencyRequest({
         type,
         practice,
       });
-      navigation.dispatch(StackActions.replace('CaseStatus', { caseId }));
+      // If the user has gone back meanwhile, `replace` would remove the tabs.
+      const action = navigation.isFocused() ? 'replace' : 'push';
+      navigation.dispatch(StackActions[action]('CaseStatus', { caseId }));
     } catch (error) {
       setHasFailed(true);
       throw error;

@@ -88,7 +88,7 @@ export function HoldButton({
         <View
           style={[
             styles.face,
-            { backgroundColor: colors[disabled ? 'neutralAccent' : fill] },
+            { backgroundColor: colors[disabled ? 'disabledFill' : fill] },
           ]}
         >
           {isSending ? (

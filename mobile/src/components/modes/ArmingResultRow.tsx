@@ -1,8 +1,9 @@
 import type { Location } from '@lintel/domain';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ArmingAttempt } from '../../hooks/modes/useArming';
+import type { Arming, ArmingAttempt } from '../../hooks/modes/useArming';
 import { sizes, spacing } from '../../theme';
+import { isRetryable } from '../../utils/modes/armingOutcome';
 import { Button, Icon, Spinner, Text } from '../common';
 import { ScheduleNotice } from './ScheduleNotice';
 
@@ -17,16 +18,14 @@ const STATUS_ICONS: Record<ArmingAttempt['status'], ReactElement> = {
 interface ArmingResultRowProps {
   location: Location;
   attempt: ArmingAttempt;
-  onRetry(): void;
+  onRetry: Arming['applyMode'];
 }
 
-export function ArmingResultRow({
+export const ArmingResultRow = memo(function ArmingResultRowContent({
   location,
   attempt,
   onRetry,
 }: ArmingResultRowProps): ReactElement {
-  const canRetry =
-    attempt.status === 'failed' || attempt.status === 'unconfirmed';
   return (
     <View role="listitem" style={styles.row}>
       <View style={styles.icon}>{STATUS_ICONS[attempt.status]}</View>
@@ -38,12 +37,12 @@ export function ArmingResultRow({
               {attempt.message}
             </Text>
           </View>
-          {canRetry && (
+          {isRetryable(attempt) && (
             <Button
               label="Retry"
               accessibilityLabel={`Retry ${location.name}`}
               compact
-              onPress={onRetry}
+              onPress={() => onRetry(location, attempt.mode)}
             />
           )}
         </View>
@@ -51,7 +50,7 @@ export function ArmingResultRow({
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

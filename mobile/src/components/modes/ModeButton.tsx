@@ -54,7 +54,11 @@ export function ModeButton({
       accessibilityHint="Opens the mode picker"
       disabled={isOffline}
       onPress={onPress}
-      style={[styles.button, choice?.kind === 'disarmed' && styles.disarmed]}
+      style={[
+        styles.button,
+        choice?.kind === 'disarmed' && styles.disarmed,
+        isOffline && styles.offline,
+      ]}
     >
       <View style={styles.summary}>
         <View style={styles.icon}>
@@ -72,7 +76,7 @@ export function ModeButton({
             {confirmationText}
           </Text>
         </View>
-        <Icon name="unfold-more" color="onFill" />
+        {!isOffline && <Icon name="unfold-more" color="onFill" />}
       </View>
       {nextChange && (
         <View style={styles.schedule}>
@@ -94,6 +98,8 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primaryFill,
   },
   disarmed: { backgroundColor: colors.neutralFill },
+  // Not faded like other disabled controls: the last known mode must stay legible.
+  offline: { backgroundColor: colors.disabledFill, opacity: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   icon: {
     padding: spacing.sm,

@@ -1,9 +1,7 @@
 import type { Device, Location } from '@lintel/domain';
-import { type ReactElement, useEffect, useRef } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { type ArmingAttempt, useArming } from '../../hooks/modes/useArming';
+import { type ReactElement, useEffect } from 'react';
+import { useArming } from '../../hooks/modes/useArming';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { createThemedStyles, radii, spacing } from '../../theme';
 import { describeMode } from '../../utils/modes/describeMode';
 import {
   findCurrentChoice,
@@ -11,9 +9,8 @@ import {
   type ModeChoice,
 } from '../../utils/modes/modeChoices';
 import { joinDetails } from '../../utils/text';
-import { showToast } from '../../utils/toast';
 import { MODE_APPEARANCES, RadioRow, Sheet, Spinner } from '../common';
-import { ArmingResultRow } from './ArmingResultRow';
+import { ArmingResults } from './ArmingResults';
 
 interface ModePickerProps {
   locations: Location[];
@@ -26,53 +23,36 @@ export function ModePicker({
   devices,
   onClose,
 }: ModePickerProps): ReactElement {
-  const styles = useStyles();
   const isOffline = useIsOffline();
-  const { attemptByLocationId, applyMode } = useArming();
-  const isOpenRef = useRef(false);
-  useEffect(() => {
-    isOpenRef.current = true;
-    return () => {
-      isOpenRef.current = false;
-    };
-  }, []);
-
+  const { attempts, applyMode } = useArming();
   const onlyLocation = locations.length === 1 ? locations[0] : undefined;
   const currentChoiceId = findCurrentChoice(locations)?.id;
+  const pendingMode = attempts.find(({ status }) => status === 'pending')?.mode;
   const isMonitored = locations.every(
     ({ monitoringEnabled, entitled }) => monitoringEnabled && entitled,
   );
-  const attempts = Object.values(attemptByLocationId);
-  const pendingMode = attempts.find(
-    attempt => attempt?.status === 'pending',
-  )?.mode;
-  const hasResults = attempts.length > 0 && !(onlyLocation && pendingMode);
 
-  function reportAttempt({
-    mode,
-    status,
-    message,
-    isEndedBySchedule,
-  }: ArmingAttempt): void {
-    const { name = '' } =
-      locations.find(({ id }) => id === mode.locationId) ?? {};
-    if (!isOpenRef.current && status !== 'confirmed') {
-      showToast('warning', name, message);
-      return;
-    }
-    AccessibilityInfo.announceForAccessibility(`${name}. ${message}`);
-    if (
-      isOpenRef.current &&
-      onlyLocation &&
-      status === 'confirmed' &&
-      !isEndedBySchedule
-    ) {
+  // For one location, the mode button is enough to show a plain success.
+  const showsResults = attempts.some(
+    ({ status, isEndedBySchedule }) =>
+      !onlyLocation ||
+      isEndedBySchedule ||
+      (status !== 'pending' && status !== 'confirmed'),
+  );
+  const isFinished = attempts.length > 0 && !pendingMode && !showsResults;
+  useEffect(() => {
+    if (isFinished) {
       onClose();
     }
-  }
+  }, [isFinished, onClose]);
 
   function applyModes(modes: ModeChoice['modes']): void {
-    modes.forEach(mode => void applyMode(mode).then(reportAttempt));
+    for (const location of locations) {
+      const mode = modes.find(({ locationId }) => locationId === location.id);
+      if (mode) {
+        void applyMode(location, mode);
+      }
+    }
   }
 
   return (
@@ -96,40 +76,18 @@ export function ModePicker({
             kind === 'away' && isMonitored && 'monitored',
           )}
           selected={id === currentChoiceId}
+          // Overlapping requests could reach the server out of order.
           disabled={isOffline || pendingMode !== undefined}
           onPress={() => applyModes(modes)}
         />
       ))}
-      {hasResults && (
-        <View role="list" aria-label="Results" style={styles.results}>
-          {locations.map(location => {
-            const attempt = attemptByLocationId[location.id];
-            return (
-              attempt && (
-                <ArmingResultRow
-                  key={location.id}
-                  location={location}
-                  attempt={attempt}
-                  onRetry={() => applyModes([attempt.mode])}
-                />
-              )
-            );
-          })}
-        </View>
+      {showsResults && (
+        <ArmingResults
+          locations={locations}
+          attempts={attempts}
+          onRetry={applyMode}
+        />
       )}
     </Sheet>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  results: {
-    gap: spacing.md,
-    marginTop: spacing.sm,
-    marginHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.card,
-  },
-}));

@@ -72,13 +72,13 @@ export function AgentInformation({
         <Row
           icon="sticky-note-2"
           title="Entry notes"
-          subtitle={entryNotes || 'Gate code, pets, where to find a key'}
+          subtitle={entryNotes || 'Gate code, pets, spare key'}
           onPress={() => setDialog('entryNotes')}
         />
         <Row
           icon="password"
           title="Safe word"
-          subtitle="Proves to an agent that it is you"
+          subtitle="Proves who you are"
           value={hasSafeWord ? 'Set' : 'Not set'}
           onPress={() => setDialog('safeWord')}
         />

@@ -47,7 +47,7 @@ export function AlarmOptions({
         />
         <SwitchRow
           title="Only inside activity zones"
-          subtitle="A camera without zones uses its whole picture"
+          subtitle="For cameras that have zones"
           value={monitoring.zonesOnly}
           disabled={change.isPending}
           onValueChange={zonesOnly => change.run({ zonesOnly })}

@@ -27,7 +27,7 @@ export function ContactList({
   return (
     <Section
       title="Who agents call"
-      footnote="Agents call in this order to check whether an alarm is real."
+      footnote="Agents call in this order to verify an alarm."
     >
       <Card variant="rows">
         {contacts.map(({ name, phone }, index) => (

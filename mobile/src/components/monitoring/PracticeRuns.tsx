@@ -34,7 +34,7 @@ export function PracticeRuns({
         <Row
           icon="school"
           title="Practice an alarm"
-          subtitle="See what happens when a person is seen"
+          subtitle="See how a case unfolds"
           disabled={practiceAlarm.isPending}
           onPress={practiceAlarm.run}
         />

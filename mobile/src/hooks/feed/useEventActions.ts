@@ -60,7 +60,9 @@ export function useEventActions(event: CameraEvent): EventActions {
       async () => {
         await deleteEvent({ params });
         showToast('success', 'Event deleted');
-        navigation.goBack();
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
       },
     ),
   };

@@ -1,5 +1,6 @@
-import type { ArmingResult, Mode } from '@lintel/domain';
-import { useState } from 'react';
+import type { ArmingResult, Location, Mode } from '@lintel/domain';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { locationService } from '../../api/services/locationService';
 import {
   type ArmingOutcome,
@@ -7,6 +8,7 @@ import {
   describeArmingResult,
   PENDING_OUTCOME,
 } from '../../utils/modes/armingOutcome';
+import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
 
 export interface ArmingAttempt extends ArmingOutcome {
@@ -15,10 +17,11 @@ export interface ArmingAttempt extends ArmingOutcome {
   isEndedBySchedule?: boolean;
 }
 
-interface Arming {
-  attemptByLocationId: Partial<Record<string, ArmingAttempt>>;
-  /** Sends one request to the mode's location. It never rejects, and a failure is never queued. */
-  applyMode(mode: Mode): Promise<ArmingAttempt>;
+export interface Arming {
+  /** The latest attempt at each location. */
+  attempts: ArmingAttempt[];
+  /** Sends one request. It never rejects, and a failure is never queued. */
+  applyMode(location: Location, mode: Mode): Promise<void>;
 }
 
 function createAttempt(mode: Mode, result: ArmingResult): ArmingAttempt {
@@ -30,30 +33,48 @@ function createAttempt(mode: Mode, result: ArmingResult): ArmingAttempt {
   };
 }
 
+/** A problem that arrives after the caller has unmounted is shown as a toast. */
 export function useArming(): Arming {
   const setLocationMode = useApiCall(locationService.endpoints.setLocationMode);
-  const [attemptByLocationId, setAttemptByLocationId] = useState({});
+  const [attemptByLocationId, setAttemptByLocationId] = useState<
+    Record<string, ArmingAttempt>
+  >({});
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
-  function recordAttempt(attempt: ArmingAttempt): ArmingAttempt {
-    setAttemptByLocationId(attempts => ({
-      ...attempts,
-      [attempt.mode.locationId]: attempt,
-    }));
-    return attempt;
-  }
+  const applyMode = useCallback(
+    async ({ id: locationId, name }: Location, mode: Mode) => {
+      const recordAttempt = (attempt: ArmingAttempt): void =>
+        setAttemptByLocationId(attempts => ({
+          ...attempts,
+          [locationId]: attempt,
+        }));
 
-  async function applyMode(mode: Mode): Promise<ArmingAttempt> {
-    recordAttempt({ mode, ...PENDING_OUTCOME });
-    try {
-      const result = await setLocationMode({
-        params: { locationId: mode.locationId },
+      recordAttempt({ mode, ...PENDING_OUTCOME });
+      const attempt = await setLocationMode({
+        params: { locationId },
         body: { modeId: mode.id },
-      });
-      return recordAttempt(createAttempt(mode, result));
-    } catch (error) {
-      return recordAttempt({ mode, ...describeArmingFailure(error) });
-    }
-  }
+      }).then(
+        result => createAttempt(mode, result),
+        error => ({ mode, ...describeArmingFailure(error) }),
+      );
+      recordAttempt(attempt);
 
-  return { attemptByLocationId, applyMode };
+      if (isMountedRef.current || attempt.status === 'confirmed') {
+        AccessibilityInfo.announceForAccessibility(
+          `${name}. ${attempt.message}`,
+        );
+      } else {
+        showToast('warning', name, attempt.message);
+      }
+    },
+    [setLocationMode],
+  );
+
+  return { attempts: Object.values(attemptByLocationId), applyMode };
 }

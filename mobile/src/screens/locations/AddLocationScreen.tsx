@@ -8,9 +8,12 @@ import type { ScreenProps } from '../../navigation/types';
 export function AddLocationScreen({
   navigation,
 }: ScreenProps<'AddLocation'>): ReactElement {
-  const form = useNewLocationForm(location =>
-    navigation.replace('AddDevice', { locationId: location.id }),
-  );
+  const form = useNewLocationForm(location => {
+    // If the user has gone back meanwhile, `replace` would remove the tabs.
+    if (navigation.isFocused()) {
+      navigation.replace('AddDevice', { locationId: location.id });
+    }
+  });
   useUnsavedChangesGuard(form.hasUnsavedChanges);
   return (
     <Screen

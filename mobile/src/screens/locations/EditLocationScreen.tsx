@@ -16,7 +16,9 @@ function LocationEditor({ location }: { location: Location }): ReactElement {
   const navigation = useNavigation();
   const form = useEditLocationForm(location, () => {
     showToast('success', 'Location saved');
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
   const deletion = useDeleteLocation(location, () =>
     navigation.dispatch(StackActions.popToTop()),

@@ -33,7 +33,7 @@ const isLocationResponse = isAnyOf(
 export const dashboardSlice = createSlice({
   name: 'dashboard',
   initialState,
-  reducers: {},
+  reducers: { dashboardDiscarded: () => initialState },
   extraReducers: builder =>
     builder
       .addMatcher(getDashboard.matchFulfilled, (state, { payload, meta }) => ({
@@ -68,3 +68,5 @@ export const dashboardSlice = createSlice({
       )
       .addMatcher(isSessionChange, () => initialState),
 });
+
+export const { dashboardDiscarded } = dashboardSlice.actions;

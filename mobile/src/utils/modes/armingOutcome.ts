@@ -13,6 +13,10 @@ export const PENDING_OUTCOME: ArmingOutcome = {
   message: 'Waiting for an answer…',
 };
 
+export function isRetryable({ status }: ArmingOutcome): boolean {
+  return status === 'failed' || status === 'unconfirmed';
+}
+
 function listNames(devices: { name: string }[]): string {
   return formatList(devices.map(({ name }) => name));
 }
