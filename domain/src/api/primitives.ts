@@ -12,12 +12,14 @@ export const emailSchema = z
   .max(254, 'That email address is too long.')
   .pipe(z.email('Enter an email address like name@example.com.'));
 
-/** Composes accents and collapses whitespace and control characters to single spaces. */
+/**
+ * Composes accents and collapses whitespace to single spaces. Control characters
+ * and lone surrogates count as whitespace, because PostgreSQL rejects some of them.
+ */
 export function normalizeText(text: string): string {
-  // eslint-disable-next-line no-control-regex -- PostgreSQL rejects NUL, and mail headers reject line ends.
   return text
     .normalize('NFC')
-    .replace(/[\s\u0000-\u001f\u007f]+/g, ' ')
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
 }
 

@@ -1,19 +1,11 @@
-import { promisify } from 'node:util';
-import {
-  MAX_CLIP_CHUNK_BYTES,
-  MAX_IMAGE_BYTES,
-  type ParsedRouteRequest,
-  type Route,
-  type RouteResponse,
-} from '@lintel/domain';
-import express, { type IRouter, type Request, type Response } from 'express';
+import type { ParsedRouteRequest, Route, RouteResponse } from '@lintel/domain';
+import type { IRouter, Request, Response } from 'express';
 import type { z } from 'zod';
 import { authorizeRequest } from '../access/accessService';
 import type { CallerByAccess } from '../access/callers';
 import type { Context } from '../core/context';
 import { ApiError, createNotFoundError } from '../core/errors';
-
-const MAX_JSON_BYTES = 64 * 1024;
+import { readBinaryBody, readJsonBody } from './requestBody';
 
 export type ApiRequest<R extends Route> = ParsedRouteRequest<R> & {
   caller: CallerByAccess[R['access']];
@@ -27,42 +19,6 @@ export type HandleRoute = <R extends Route>(
   route: R,
   handler: (request: ApiRequest<R>) => Promise<RouteResponse<R>>,
 ) => void;
-
-const readJsonBody = promisify(
-  express.json({ limit: MAX_JSON_BYTES, inflate: false }),
-);
-
-async function readBinaryBody(
-  request: Request,
-  response: Response,
-  type: string,
-): Promise<Buffer> {
-  const limit = type.startsWith('image/')
-    ? MAX_IMAGE_BYTES
-    : MAX_CLIP_CHUNK_BYTES;
-  requireDeclaredSizeWithin(request, limit);
-  await promisify(express.raw({ type, limit, inflate: false }))(
-    request,
-    response,
-  );
-  if (!Buffer.isBuffer(request.body) || request.body.length === 0) {
-    throw new ApiError(
-      'validation',
-      `Expected a body with Content-Type ${type}.`,
-    );
-  }
-  return request.body;
-}
-
-/** The body parsers enforce the same limit, but only answer after draining the body. */
-function requireDeclaredSizeWithin(request: Request, maxBytes: number): void {
-  if (Number(request.headers['content-length']) > maxBytes) {
-    throw new ApiError(
-      'tooLarge',
-      `The request body exceeds ${maxBytes} bytes.`,
-    );
-  }
-}
 
 function parseInput(schema: z.ZodType, input: unknown): unknown {
   const result = schema.safeParse(input, {
@@ -100,8 +56,7 @@ export function createRouteBinder(
 
     router[method](path, async (request, response) => {
       if (route.body) {
-        requireDeclaredSizeWithin(request, MAX_JSON_BYTES);
-        await readJsonBody(request, response);
+        request.body = await readJsonBody(request);
       }
       const caller = await authorizeRequest(context, route, request);
       const result = await handler({
@@ -110,8 +65,7 @@ export function createRouteBinder(
         query: route.query && parseInput(route.query, request.query),
         body: route.body && parseInput(route.body, request.body),
         binaryBody:
-          route.binaryBody &&
-          (await readBinaryBody(request, response, route.binaryBody)),
+          route.binaryBody && (await readBinaryBody(request, route.binaryBody)),
         request,
         response,
       } as ApiRequest<R>);

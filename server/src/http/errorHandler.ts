@@ -8,7 +8,7 @@ export function getRouteTemplate(request: Request): string {
   return (request.route as { path: string } | undefined)?.path ?? 'other';
 }
 
-/** Express and its body parsers report bad requests through a `status` property. */
+/** Express and raw-body report bad requests through a `status` property. */
 function convertClientError(error: unknown): ApiError | null {
   if (error instanceof ApiError) {
     return error;
@@ -17,10 +17,10 @@ function convertClientError(error: unknown): ApiError | null {
   if (status === 413) {
     return new ApiError('tooLarge', `The request body exceeds ${limit} bytes.`);
   }
-  if (status === 400 || status === 415) {
+  if (status === 400) {
     return new ApiError(
       'validation',
-      'Expected a well-formed URL and uncompressed UTF-8 JSON.',
+      'The URL is malformed or the body is incomplete.',
     );
   }
   return null;

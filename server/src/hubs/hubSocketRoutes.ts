@@ -4,12 +4,12 @@ import {
   MAX_HUB_MESSAGE_BYTES,
   SECOND_MS,
 } from '@lintel/domain';
-import express from 'express';
 import { authenticateHub } from '../access/accessService';
 import { hubConfigChanged } from '../core/changes';
 import { busReconnected } from '../core/db/bus';
 import { readBearerToken } from '../core/tokens';
 import type { FeatureHost } from '../featureHost';
+import { readTextBody } from '../http/requestBody';
 import {
   FORWARDED_COMMAND_PATH,
   runForwardedCommand,
@@ -35,10 +35,14 @@ export function registerHubSocket({
   });
   router.post(
     FORWARDED_COMMAND_PATH,
-    express.text(),
+
     async (request, response) => {
       response.json({
-        result: await runForwardedCommand(context, hubs, String(request.body)),
+        result: await runForwardedCommand(
+          context,
+          hubs,
+          await readTextBody(request),
+        ),
       });
     },
   );
