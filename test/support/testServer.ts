@@ -61,7 +61,7 @@ export async function startTestServer({
   const instances = new Set<RunningServer>();
   async function startInstance(instancePort: number) {
     const config = parseConfig({ ...environment, PORT: String(instancePort) });
-    const logger = createLogger('info', { write: captureLogLine });
+    const logger = createLogger('debug', { write: captureLogLine });
     const instance = await startServer(
       wrapDependencies({ ...createDependencies(config), clock, logger }),
     );
