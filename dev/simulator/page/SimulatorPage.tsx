@@ -31,7 +31,7 @@ export function SimulatorPage(): ReactNode {
         className="phone"
         title="Lintel app"
         src={state.appUrl}
-        allow="camera; microphone; autoplay; fullscreen; web-share; publickey-credentials-get; publickey-credentials-create"
+        allow="camera; microphone; autoplay; fullscreen; publickey-credentials-get; publickey-credentials-create"
       />
       <div className="panels">
         <header>
