@@ -15,6 +15,7 @@ export interface CameraState {
   sirenOn: boolean;
   lightOn: boolean;
   eventSubscriptionCount: number;
+  subscriptionRenewalCount: number;
   talkChannelCount: number;
   /** 16-bit PCM at 8 kHz from the latest talk channel. */
   talkSamples: number[];

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import type { AddressInfo, Server, Socket } from 'node:net';
 import type { CameraState } from './cameraContext';
 
-export interface LoopbackListener {
+interface LoopbackListener {
   /** Host and port. */
   authority: string;
   dropConnections(): void;

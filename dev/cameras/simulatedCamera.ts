@@ -60,6 +60,7 @@ function createInitialState(): CameraState {
     sirenOn: false,
     lightOn: false,
     eventSubscriptionCount: 0,
+    subscriptionRenewalCount: 0,
     talkChannelCount: 0,
     talkSamples: [],
   };

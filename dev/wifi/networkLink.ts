@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { type AddressInfo, connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
 
-export interface NetworkLink {
+interface NetworkLink {
   /** Reaches the server only while the link is up. */
   serverUrl: string;
   close(): void;

@@ -141,6 +141,17 @@ describe('claiming', () => {
     );
   });
 
+  it('removes a device that the former owner still has on the hub', async () => {
+    const { hubProcess, hub, fetchDevice } = await startHubWithDevice();
+    await server.context.db.query(
+      sql`UPDATE hubs SET owner_id = NULL WHERE id = ${hub.id}`,
+    );
+
+    await claimHub(await server.signIn(), hubProcess.pairingCode);
+
+    expect(await fetchDevice()).toBeUndefined();
+  });
+
   it('accepts a second user after a reset on the box', async () => {
     const { hubProcess, dataDirectory } = await startClaimedHub();
 

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import type { SimulatedCamera } from '../simulatedCamera';
 import { buildEnvelope, parseEnvelope } from './soap';
 
-export interface DiscoveryResponder {
+interface DiscoveryResponder {
   /** Replaces the WS-Discovery multicast group. */
   address: { host: string; port: number };
   close(): Promise<void>;

@@ -94,10 +94,13 @@ export function createEventOperations(camera: CameraContext): SoapOperations {
       return `<tev:PullMessagesResponse>${buildLifetime(camera, 'tev')}${pullPoint.messages.splice(0).join('')}</tev:PullMessagesResponse>`;
     },
 
-    Renew: ({ path }) =>
-      pullPoints.has(path)
-        ? `<wsnt:RenewResponse>${buildLifetime(camera, 'wsnt')}</wsnt:RenewResponse>`
-        : UNKNOWN_SUBSCRIPTION,
+    Renew({ path }) {
+      if (!pullPoints.has(path)) {
+        return UNKNOWN_SUBSCRIPTION;
+      }
+      camera.state.subscriptionRenewalCount++;
+      return `<wsnt:RenewResponse>${buildLifetime(camera, 'wsnt')}</wsnt:RenewResponse>`;
+    },
 
     Unsubscribe({ path }) {
       deletePullPoint(path);

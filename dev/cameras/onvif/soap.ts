@@ -29,7 +29,7 @@ interface Envelope {
   Body: Record<string, Record<string, string>>;
 }
 
-export interface SoapRequest {
+interface SoapRequest {
   origin: string;
   path: string;
   parameters: Record<string, string>;

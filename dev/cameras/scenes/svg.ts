@@ -36,7 +36,7 @@ export function defineGradient(id: string, colors: string[]): string {
   return `<linearGradient id="${id}" x2="0" y2="1">${stops.join('')}</linearGradient>`;
 }
 
-export interface Limb {
+interface Limb {
   color: string;
   width: number;
   segmentLength: number;

@@ -39,7 +39,7 @@ async function* rasterizeFrames(
   }
 }
 
-export interface SceneClip {
+interface SceneClip {
   scene: SceneName;
   /** Without an action, the clip is one second of the still scene. */
   action?: ActionName;
@@ -87,7 +87,7 @@ export async function loadVideoFileClip(videoFile: string): Promise<Clip> {
   return readClip(directory);
 }
 
-export interface ActionMedia {
+interface ActionMedia {
   clipPath: string;
   thumbnailPath: string;
   durationSec: number;

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { inspect, promisify } from 'node:util';
-import { DAY_MS } from '@lintel/domain';
+import { DAY_MS, MINUTE_MS } from '@lintel/domain';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { startTestCamera } from '../../../test/support/cameras';
@@ -83,6 +83,18 @@ it('signs in to ONVIF on a camera whose clock is 180 days behind', async () => {
   const { onRing } = subscribe(await connectDriver(camera));
 
   await expectNextRing(camera, onRing);
+});
+
+it('renews an ONVIF subscription before it expires', async () => {
+  vi.useFakeTimers({ toFake: ['performance'] });
+  onTestFinished(() => void vi.useRealTimers());
+  const camera = await startTestCamera({ model: 'onvifDoorbell' });
+  await expectNextRing(camera, subscribe(await connectDriver(camera)).onRing);
+
+  vi.advanceTimersByTime(MINUTE_MS);
+  camera.pressDoorbell();
+
+  await expect.poll(() => camera.state.subscriptionRenewalCount).toBe(1);
 });
 
 it('reports the battery level', async () => {

@@ -60,6 +60,8 @@ export function claimHub(
           `An account can have at most ${MAX_HUBS_PER_OWNER} hubs.`,
         );
       }
+      // A device that was added during the release would keep the former owner's access.
+      await removeHubDevices(tx, hub.id, 'Lintel', now);
       await updateHubOwner(tx, hub.id, userId);
       publishOwnerChange(tx, hub.id, userId);
     } else if (hub.ownerId !== userId) {

@@ -30,7 +30,7 @@ const profileSchema = z.object({
     .catch(undefined),
   PTZConfiguration: z.unknown().optional(),
 });
-export type Profile = z.infer<typeof profileSchema>;
+type Profile = z.infer<typeof profileSchema>;
 
 export interface OnvifDevice {
   deviceUrl: string;

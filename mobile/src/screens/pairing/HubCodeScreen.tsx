@@ -95,7 +95,7 @@ export function HubCodeScreen({
           message="To scan the code instead, let Lintel use the camera."
           action={{
             label: 'Settings',
-            onPress: () => permissions.openSystemSettings(),
+            onPress: () => void permissions.openSystemSettings(),
           }}
         />
       )}
