@@ -44,15 +44,13 @@ export class DeviceWorker {
     this.logger = services.logger.child({ deviceId: this.deviceId });
     this.controls = new DeviceControls(driver, this.logger);
     this.health = new StreamHealth(onStatusChange);
-    this.recorder = new EventRecorder({
-      deviceId: this.deviceId,
+    this.recorder = new EventRecorder(config, {
       frames: this.frames,
       spool: services.spool,
       eventClock: services.eventClock,
       encodeThumbnail: () => this.encodeThumbnail(),
       splitActivity: () => this.pipeline.splitActivity(),
     });
-    this.recorder.setRecording(config.record);
     this.pipeline = services.detection.createPipeline(config, this.recorder);
     this.subscription = driver.subscribeToEvents({
       onRing: () => this.recorder.addRing(),
@@ -67,7 +65,7 @@ export class DeviceWorker {
   setConfig(config: DeviceConfig): void {
     this.config = config;
     this.pipeline.setConfig(config);
-    this.recorder.setRecording(config.record);
+    this.recorder.setConfig(config);
   }
 
   getStatus(): DeviceStatus {

@@ -6,6 +6,7 @@ import { FrameBuffer } from '../capture/frameBuffer';
 import type { Activity } from '../detection';
 import { EventRecorder } from './eventRecorder';
 
+const CONFIG = { deviceId: randomUUID(), version: 1, record: true };
 const PERSON: Activity = {
   detections: [{ label: 'person', zoneIds: [] }],
   packageRemoved: false,
@@ -22,24 +23,20 @@ async function startRecorder() {
   const { spool } = await openTestSpool();
   const frames = new FrameBuffer();
   buildFrames(1).forEach(frame => frames.push(frame));
-  const recorder: EventRecorder = new EventRecorder({
-    deviceId: randomUUID(),
+  const recorder: EventRecorder = new EventRecorder(CONFIG, {
     frames,
     spool,
     eventClock,
     encodeThumbnail: async () => Buffer.from('thumbnail'),
     splitActivity: () => recorder.onActivityEnd(),
   });
-  recorder.setRecording(true);
 
   async function listReports() {
     await spool.close();
-    return spool
-      .listEvents()
-      .map(({ report }) => ({
-        ...report,
-        labels: report.detections.map(({ label }) => label),
-      }));
+    return spool.listEvents().map(({ report }) => ({
+      ...report,
+      labels: report.detections.map(({ label }) => label),
+    }));
   }
   return { recorder, listReports };
 }
@@ -57,7 +54,7 @@ test('makes one event with a clip from one activity', async () => {
 
 test('reports a ring without a clip while recording is off', async () => {
   const { recorder, listReports } = await startRecorder();
-  recorder.setRecording(false);
+  recorder.setConfig({ ...CONFIG, version: 2, record: false });
   recorder.addRing();
 
   expect(await listReports()).toMatchObject([
@@ -112,7 +109,25 @@ test('splits activity at two minutes', async () => {
 test('ends the clip when recording is turned off', async () => {
   const { recorder, listReports } = await startRecorder();
   recorder.onActivityStart(PERSON);
-  recorder.setRecording(false);
+  recorder.setConfig({ ...CONFIG, version: 2, record: false });
 
   expect(await listReports()).toMatchObject([{ ended: true, hasClip: true }]);
 });
+
+test.each([
+  ['activity', (recorder: EventRecorder) => recorder.onActivityStart(PERSON)],
+  ['a ring', (recorder: EventRecorder) => recorder.addRing()],
+])(
+  'does not add a person to %s from before a change of mode',
+  async (_name, startEvent) => {
+    const { recorder, listReports } = await startRecorder();
+    startEvent(recorder);
+    recorder.setConfig({ ...CONFIG, version: 2 });
+    recorder.onActivityStart(PERSON);
+
+    expect(await listReports()).toMatchObject([
+      { ended: true },
+      { labels: ['person'], ended: false },
+    ]);
+  },
+);

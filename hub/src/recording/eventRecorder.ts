@@ -3,6 +3,7 @@ import {
   MAX_EVENT_DURATION_SEC,
   MAX_ZONES_PER_DEVICE,
   SECOND_MS,
+  type DeviceConfig,
   type EventDetection,
 } from '@lintel/domain';
 import type { FrameBuffer } from '../capture/frameBuffer';
@@ -22,8 +23,9 @@ const RING: Activity = {
   packageRemoved: false,
 };
 
+type RecordingConfig = Pick<DeviceConfig, 'deviceId' | 'version' | 'record'>;
+
 interface EventRecorderOptions {
-  deviceId: string;
   frames: FrameBuffer;
   spool: Spool;
   eventClock: EventClock;
@@ -33,6 +35,7 @@ interface EventRecorderOptions {
 
 interface RunningEvent {
   spooled: SpooledEvent;
+  configVersion: number;
   activity: Activity;
   durationTimer: NodeJS.Timeout;
   stopClip: (() => void) | null;
@@ -64,9 +67,11 @@ export class EventRecorder implements ActivityListener {
   private hasActivity = false;
   private ringTimer: NodeJS.Timeout | undefined;
   private lastRingMs = -Infinity;
-  private recordsClips = false;
 
-  constructor(private readonly options: EventRecorderOptions) {}
+  constructor(
+    private config: RecordingConfig,
+    private readonly options: EventRecorderOptions,
+  ) {}
 
   onActivityStart(activity: Activity): void {
     this.hasActivity = true;
@@ -105,9 +110,14 @@ export class EventRecorder implements ActivityListener {
     }, RING_RECORDING_MS);
   }
 
-  setRecording(recordsClips: boolean): void {
-    if (recordsClips !== this.recordsClips) {
-      this.recordsClips = recordsClips;
+  /** The server judges an event by the mode at its start, so activity under a new mode needs a new event. */
+  setConfig(config: RecordingConfig): void {
+    const { version, record } = this.config;
+    this.config = config;
+    if (
+      config.version !== version &&
+      (this.hasActivity || config.record !== record)
+    ) {
       this.splitEvent();
     }
   }
@@ -132,6 +142,10 @@ export class EventRecorder implements ActivityListener {
   }
 
   private addActivity(activity: Activity): void {
+    // A ring's recording outlasts a change of mode, but takes no new activity after it.
+    if (this.event?.configVersion !== this.config.version) {
+      this.endEvent();
+    }
     if (this.event) {
       this.event.activity = mergeActivities(this.event.activity, activity);
       this.event.spooled.updateReport(this.event.activity);
@@ -142,9 +156,10 @@ export class EventRecorder implements ActivityListener {
   }
 
   private startEvent(activity: Activity): RunningEvent {
-    const { deviceId, frames, spool, eventClock } = this.options;
+    const { deviceId, version, record } = this.config;
+    const { frames, spool, eventClock } = this.options;
     const spooled = spool.addEvent(
-      { id: randomUUID(), deviceId, hasClip: this.recordsClips, ...activity },
+      { id: randomUUID(), deviceId, hasClip: record, ...activity },
       eventClock.readTime(),
     );
     const durationTimer = setInterval(() => {
@@ -155,10 +170,16 @@ export class EventRecorder implements ActivityListener {
         spooled.updateReport({ durationSec });
       }
     }, DURATION_REPORT_INTERVAL_MS);
-    const stopClip = this.recordsClips
+    const stopClip = record
       ? recordClip(frames, chunk => spooled.appendChunk(chunk))
       : null;
-    return { spooled, activity, durationTimer, stopClip };
+    return {
+      spooled,
+      configVersion: version,
+      activity,
+      durationTimer,
+      stopClip,
+    };
   }
 
   private getDurationSec({ startTime }: SpooledEvent): number {
