@@ -10,6 +10,7 @@ import type {
 import type { UserClient } from '../../dev/api/apiClient';
 import { createHousehold, setMode } from './household';
 import type { ScriptedHub } from './scriptedHub';
+import type { TestServer } from './testServer';
 import { connectApp } from './testSocket';
 
 export function buildDetections(...labels: Label[]): EventDetection[] {
@@ -47,6 +48,13 @@ export async function reportEvent(
     'eventAck',
     ack => ack.eventId === event.id && !earlierAcks.has(ack),
   );
+}
+
+/** `api` calls the server as the household's hub. */
+export async function createHouseholdWithEvent(server: TestServer) {
+  const household = await createArmedHousehold(server);
+  const { eventId } = await reportEvent(household);
+  return { ...household, api: household.hub.api, eventId };
 }
 
 export function getEvent(client: UserClient, eventId: string) {

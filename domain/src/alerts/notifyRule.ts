@@ -38,7 +38,7 @@ export interface NotifyRuleResult {
 }
 
 /** A ring has no position, so zones never exclude it. */
-export function isWithinZones(
+function isWithinZones(
   { label, zoneIds }: EventDetection,
   hasZones: boolean,
 ): boolean {

@@ -14,6 +14,9 @@ import {
   type EventRow,
 } from './eventQueries';
 
+/** Every distinct limit is another prepared statement, so limits are rounded up to a multiple of this. */
+const PAGE_SIZE_STEP = 32;
+
 export interface FeedPosition {
   startedAt: Date;
   id: string;
@@ -59,13 +62,17 @@ function buildCandidatesSelect(
       ${device ? sql`AND s.device_id = ${device}` : empty}`;
 }
 
+/** Returns at least `minRowCount` rows if they exist, and up to PAGE_SIZE_STEP - 1 more. */
 export function selectFeedEvents(
   db: Queryable,
   userId: string,
   filter: FeedFilter,
-  limit: number,
+  minRowCount: number,
   now: Date,
 ): Promise<EventRow[]> {
+  const limit = toSqlConstant(
+    Math.ceil(minRowCount / PAGE_SIZE_STEP) * PAGE_SIZE_STEP,
+  );
   return db.query(
     buildEventsSelect(sql`
       ${buildCandidatesSelect(userId, filter, limit, now)}

@@ -71,7 +71,7 @@ export function ensureRemuxedClip(
     await storeFile(
       context,
       role,
-      new Uint8Array(result.clip),
+      new Uint8Array(result),
       async tx =>
         (await lockEventMedia(tx, eventId)) !== null &&
         (await selectFiles(tx, role)).length === 0,

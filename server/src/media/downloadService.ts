@@ -45,8 +45,9 @@ export async function downloadMedia(
   }
 
   const accessTimer = setInterval(() => {
+    // A reset also discards the bytes that the kernel has yet to send.
     requireMediaAccess(context, claims.viewer, subject).catch(() =>
-      response.destroy(),
+      response.socket?.resetAndDestroy(),
     );
   }, ACCESS_CHECK_INTERVAL_MS);
   try {

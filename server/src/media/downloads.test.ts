@@ -1,6 +1,7 @@
-import { MINUTE_MS } from '@lintel/domain';
+import { DAY_MS, MINUTE_MS } from '@lintel/domain';
 import { afterEach, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { UserClient } from '../../../dev/api/apiClient';
+import { createMonitoredHousehold } from '../../../test/support/cases';
 import {
   downloadBytes,
   encodeClipChunks,
@@ -10,7 +11,7 @@ import {
 } from '../../../test/support/clips';
 import {
   connectPhone,
-  createArmedHousehold,
+  createHouseholdWithEvent,
   getEvent,
   reportEvent,
 } from '../../../test/support/events';
@@ -30,17 +31,8 @@ const JPEG = Buffer.from('a picture');
 
 afterEach(() => vi.restoreAllMocks());
 
-async function createEvent() {
-  const home = await createArmedHousehold(server);
-  return {
-    ...home,
-    api: home.hub.api,
-    eventId: (await reportEvent(home)).eventId,
-  };
-}
-
 async function createClip() {
-  const event = await createEvent();
+  const event = await createHouseholdWithEvent(server);
   await uploadClip(event.api, event.eventId, chunks);
   return { ...event, url: await getClipUrl(event.owner, event.eventId) };
 }
@@ -101,7 +93,7 @@ describe('a complete clip', async () => {
 
 describe('an uploading clip', () => {
   test('plays what exists so far', async () => {
-    const { api, owner, eventId } = await createEvent();
+    const { api, owner, eventId } = await createHouseholdWithEvent(server);
     await uploadChunks(api, eventId, chunks.slice(0, 1));
     expect(await decodeMedia(await getClipUrl(owner, eventId))).toMatchObject({
       errors: '',
@@ -110,7 +102,7 @@ describe('an uploading clip', () => {
   });
 
   test('keeps the bytes of an earlier URL after it is completed', async () => {
-    const { api, owner, eventId } = await createEvent();
+    const { api, owner, eventId } = await createHouseholdWithEvent(server);
     await uploadChunks(api, eventId, chunks.slice(0, 2));
     const url = await getClipUrl(owner, eventId);
     const expected = await downloadBytes(url);
@@ -120,7 +112,7 @@ describe('an uploading clip', () => {
   });
 
   test('serves ranges across its chunks when there is no room for a remux', async () => {
-    const { api, owner, eventId } = await createEvent();
+    const { api, owner, eventId } = await createHouseholdWithEvent(server);
     await uploadChunks(api, eventId, chunks);
     vi.spyOn(storage, 'writeFile').mockRejectedValue(new StorageFullError());
     const expected = Buffer.concat(chunks).subarray(5, -5);
@@ -131,9 +123,19 @@ describe('an uploading clip', () => {
   });
 });
 
+test("an open case's clip outlives the plan and its own expiry", async () => {
+  const home = await createMonitoredHousehold(server);
+  const { eventId } = await reportEvent(home);
+  await uploadClip(home.hub.api, eventId, chunks);
+  await revokePlan(server.context, home.owner.user.id);
+  await server.advanceTime(31 * DAY_MS);
+  const clip = await decodeMedia(await getClipUrl(home.owner, eventId));
+  expect(clip.frameCount).toBe(30);
+});
+
 describe('pictures', () => {
   test("a push's picture can be requested before the thumbnail is uploaded", async () => {
-    const { api, owner, eventId } = await createEvent();
+    const { api, owner, eventId } = await createHouseholdWithEvent(server);
     const { imageUrl } = await (await connectPhone(owner)).waitForPush();
     const download = downloadBytes(imageUrl!);
     await api.call('uploadThumbnail', {
@@ -144,7 +146,8 @@ describe('pictures', () => {
   });
 
   test('a snapshot reaches an open app', async () => {
-    const { api, hub, owner, deviceId, locationId } = await createEvent();
+    const { api, hub, owner, deviceId, locationId } =
+      await createHouseholdWithEvent(server);
     const app = await connectApp(owner);
     app.send({
       type: 'presence',

@@ -41,6 +41,8 @@ export async function sendFiles(
   const { value: firstBytes } = await content.next();
 
   response.setTimeout(IDLE_TIMEOUT_MS);
+  // A truncated file then fails the download instead of stalling it.
+  response.strictContentLength = true;
   response.writeHead(range ? 206 : 200, {
     ...headers,
     'Accept-Ranges': 'bytes',

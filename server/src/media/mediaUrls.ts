@@ -1,10 +1,9 @@
-import {
-  buildRoutePath,
-  type MediaUrl,
-  MINUTE_MS,
-  routes,
-} from '@lintel/domain';
+import { timingSafeEqual } from 'node:crypto';
+import { type MediaUrl, MINUTE_MS, routes } from '@lintel/domain';
 import type { Context } from '../core/context';
+import type { Signer } from '../core/signer';
+
+const [DOWNLOAD_PATH_PREFIX] = routes.downloadMedia.path.split('{');
 
 const URL_WINDOW_MS = 5 * MINUTE_MS;
 export const MAX_URL_LIFETIME_MS = 2 * URL_WINDOW_MS;
@@ -21,7 +20,7 @@ export interface ClipVersion {
   chunkIndex: number;
 }
 
-export interface UrlClaims {
+interface UrlClaims {
   viewer: MediaViewer;
   clipVersion?: ClipVersion;
 }
@@ -34,17 +33,22 @@ function getUrlExpiry({ clock }: Context): Date {
   return new Date(nowMs - (nowMs % URL_WINDOW_MS) + MAX_URL_LIFETIME_MS);
 }
 
-function signUrl(
+/**
+ * A signature is the signed claims, then a MAC that ties them to one key.
+ * A response with many URLs thus signs its claims once and pays one MAC per key.
+ */
+function buildSignature(signer: Signer, token: string, key: string): string {
+  return `${token}~${signer.computeMac(`media ${key}`, token)}`;
+}
+
+function createUrlBuilder(
   { signer, config }: Context,
-  key: string,
   claims: UrlClaims,
   expiresAt: Date,
-): string {
-  const signature = signer.signClaims(`media ${key}`, claims, expiresAt);
-  return (
-    config.PUBLIC_URL +
-    buildRoutePath(routes.downloadMedia, { params: { signature, key } })
-  );
+): (key: string) => string {
+  const token = signer.signClaims('media', claims, expiresAt);
+  return key =>
+    `${config.PUBLIC_URL}${DOWNLOAD_PATH_PREFIX}${buildSignature(signer, token, key)}/${key}`;
 }
 
 export function createImageUrlBuilder(
@@ -52,9 +56,8 @@ export function createImageUrlBuilder(
   viewerId: string,
   viewerKind: MediaViewer['kind'] = 'user',
 ): ImageUrlBuilder {
-  const claims = { viewer: { kind: viewerKind, id: viewerId } };
-  const expiresAt = getUrlExpiry(context);
-  return key => signUrl(context, key, claims, expiresAt);
+  const viewer = { kind: viewerKind, id: viewerId };
+  return createUrlBuilder(context, { viewer }, getUrlExpiry(context));
 }
 
 export function createMediaUrl(
@@ -64,7 +67,7 @@ export function createMediaUrl(
 ): MediaUrl {
   const expiresAt = getUrlExpiry(context);
   return {
-    url: signUrl(context, key, claims, expiresAt),
+    url: createUrlBuilder(context, claims, expiresAt)(key),
     expiresAt: expiresAt.toISOString(),
   };
 }
@@ -75,5 +78,10 @@ export function verifyUrlSignature(
   key: string,
   signature: string,
 ): UrlClaims | null {
-  return signer.verifyClaims(`media ${key}`, signature, clock.now());
+  const [token = ''] = signature.split('~');
+  const expected = Buffer.from(buildSignature(signer, token, key));
+  const actual = Buffer.from(signature);
+  return actual.length === expected.length && timingSafeEqual(actual, expected)
+    ? signer.verifyClaims('media', token, clock.now())
+    : null;
 }

@@ -12,6 +12,7 @@ import {
 import {
   connectPhone,
   createArmedHousehold,
+  createHouseholdWithEvent,
   getEvent,
   listEventIds,
   reportEvent,
@@ -37,15 +38,13 @@ afterEach(() => vi.restoreAllMocks());
 
 async function createEvent() {
   const listNewFiles = await trackNewMediaFiles(server);
-  const home = await createArmedHousehold(server);
-  const { eventId } = await reportEvent(home);
-  const params = {
-    eventId,
-    deviceId: home.deviceId,
-    locationId: home.locationId,
-    index: 0,
+  const home = await createHouseholdWithEvent(server);
+  const { eventId, deviceId, locationId } = home;
+  return {
+    ...home,
+    listNewFiles,
+    params: { eventId, deviceId, locationId, index: 0 },
   };
-  return { ...home, api: home.hub.api, eventId, params, listNewFiles };
 }
 
 test('files that the database does not know are never deleted', async () => {

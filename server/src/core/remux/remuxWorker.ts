@@ -7,8 +7,9 @@ import {
   Mp4OutputFormat,
   Output,
 } from 'mediabunny';
+import { move } from 'piscina';
 
-export type RemuxResult = { clip: ArrayBuffer } | { failure: string };
+export type RemuxResult = ArrayBuffer | { failure: string };
 
 /** Copies the samples of a fragmented MP4 into one that starts with its index and duration. */
 export async function remuxClip(
@@ -36,6 +37,6 @@ export async function remuxClip(
     return { failure: (error as Error).message };
   }
   return target.buffer
-    ? { clip: target.buffer }
+    ? (move(target.buffer) as ArrayBuffer)
     : { failure: 'The output is empty' };
 }
