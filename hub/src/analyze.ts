@@ -25,7 +25,7 @@ function printLine(value: object): void {
 async function loadDetectorOrWarn(): Promise<Detector | null> {
   try {
     return await loadModelDetector({
-      modelDirectory: MODEL_DIR || join(DATA_DIR || '.data', 'models'),
+      modelDirectory: MODEL_DIR || join(DATA_DIR || '.cache', 'models'),
       modelBaseUrl: MODEL_BASE_URL || undefined,
     });
   } catch (error) {

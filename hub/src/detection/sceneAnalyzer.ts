@@ -8,6 +8,7 @@ import { runInspection } from './objects/inspection';
 import { InspectionPlanner } from './objects/inspectionPlanner';
 import { ObjectTracker } from './objects/objectTracker';
 import type { Observation } from './observation';
+import { PackageWatcher } from './packages/packageWatcher';
 
 /** An object counts as active for this long after it last moved. */
 const ACTIVE_DURATION_MS = SECOND_MS;
@@ -26,6 +27,7 @@ export class SceneAnalyzer {
   private readonly motionTracker = new MotionTracker();
   private readonly objectTracker = new ObjectTracker();
   private readonly planner = new InspectionPlanner();
+  private readonly packageWatcher = new PackageWatcher();
   /** Blobs that are, or were, a recognised object or its shadow. */
   private readonly explainedMotions = new WeakSet<MotionTrack>();
 
@@ -37,16 +39,25 @@ export class SceneAnalyzer {
     const field = this.motionDetector.detectMotion(frame);
     const motions = this.motionTracker.updateTracks(field);
     this.objectTracker.followMotion(field);
-    if (!detector) {
-      return this.listPlainMotion(motions, frame.timeMs);
-    }
-    const objects = await this.observeObjects(field, motions, detector);
+    const objects = detector
+      ? await this.observeObjects(field, motions, detector)
+      : [];
+    const people = this.objectTracker.tracks.filter(
+      track => track.label === 'person',
+    );
+    const packages = await this.packageWatcher.observePackages(
+      field,
+      people,
+      detector,
+    );
     motions
       .filter(motion => objects.some(object => isBeside(motion, object)))
       .forEach(motion => this.explainedMotions.add(motion));
+    const salientByMs = frame.timeMs - (detector ? RECOGNITION_TIMEOUT_MS : 0);
     return [
       ...objects,
-      ...this.listPlainMotion(motions, frame.timeMs - RECOGNITION_TIMEOUT_MS),
+      ...packages,
+      ...this.listPlainMotion(motions, salientByMs),
     ];
   }
 

@@ -1,0 +1,143 @@
+import { MINUTE_MS, SECOND_MS } from '@lintel/domain';
+import {
+  getArea,
+  getCoverage,
+  getIou,
+  getLongSide,
+  padBox,
+  type Box,
+} from '../box';
+import type { Detector } from '../inference/detector';
+import type { Blob } from '../motion/blobs';
+import type { ObjectTrack } from '../objects/objectTrack';
+import { createTrackId, type Observation } from '../observation';
+import { classifyChange } from './classifyChange';
+import {
+  findSettledChanges,
+  replaceRegion,
+  type Snapshot,
+} from './sceneChanges';
+
+const CHECK_INTERVAL_MS = SECOND_MS;
+/** The scene this many checks before a person is recognised is taken to be the scene without them. */
+const SNAPSHOT_COUNT = 4;
+const TRAIL_DURATION_MS = 10 * SECOND_MS;
+/** On a busy pavement a visit never ends, and its reference picture would go stale. */
+const MAX_VISIT_DURATION_MS = 5 * MINUTE_MS;
+const PERSON_REST_MS = 2 * SECOND_MS;
+const MAX_CANDIDATES_PER_CHECK = 2;
+
+const MIN_SIDE_PX = 20;
+const MIN_CELL_COUNT = 24;
+const MIN_FILL_RATIO = 0.35;
+const MIN_SAME_CHANGE_IOU = 0.8;
+
+/** A period in which people are in view. */
+interface Visit {
+  /** The scene before the visit, with the packages that have been reported since. */
+  reference: Snapshot;
+  /** Changes that are not packages. */
+  rejectedBoxes: Box[];
+}
+
+/** Reports packages that appear or disappear where a person has just been. */
+export class PackageWatcher {
+  private snapshots: Snapshot[] = [];
+  private trail: { box: Box; timeMs: number }[] = [];
+  private visit: Visit | null = null;
+
+  async observePackages(
+    current: Snapshot,
+    people: ObjectTrack[],
+    detector: Detector | null,
+  ): Promise<Observation[]> {
+    const { timeMs } = current.frame;
+    this.trail.push(...people.map(({ box }) => ({ box, timeMs })));
+    const previous = this.snapshots.at(-1);
+    if (previous && timeMs - previous.frame.timeMs < CHECK_INTERVAL_MS) {
+      return [];
+    }
+    this.trail = this.trail.filter(
+      step => timeMs - step.timeMs < TRAIL_DURATION_MS,
+    );
+    const visit = this.updateVisit(timeMs);
+    this.snapshots = [...this.snapshots, current].slice(-SNAPSHOT_COUNT);
+    if (!visit || !previous || !detector) {
+      return [];
+    }
+
+    const movingPeople = people.filter(
+      person => timeMs - person.movedAtMs < PERSON_REST_MS,
+    );
+    const candidates = findSettledChanges(
+      { reference: visit.reference, previous, current },
+      movingPeople.map(({ box }) => box),
+    )
+      .filter(change => this.isCandidate(change, current.grid.cellSizePx))
+      .filter(({ box }) =>
+        visit.rejectedBoxes.every(
+          rejected => getIou(rejected, box) < MIN_SAME_CHANGE_IOU,
+        ),
+      )
+      .slice(0, MAX_CANDIDATES_PER_CHECK);
+
+    const observations: Observation[] = [];
+    for (const { box } of candidates) {
+      const change = await classifyChange(
+        detector,
+        visit.reference,
+        current,
+        box,
+      );
+      if (change) {
+        visit.reference = replaceRegion(
+          visit.reference,
+          current,
+          padBox(box, getLongSide(box) / 8),
+        );
+        observations.push({
+          ...change,
+          trackId: createTrackId(),
+          label: 'package',
+          box,
+        });
+      } else {
+        visit.rejectedBoxes.push(box);
+      }
+    }
+    return observations;
+  }
+
+  private updateVisit(timeMs: number): Visit | null {
+    const [reference] = this.snapshots;
+    if (!reference || this.trail.length === 0) {
+      this.visit = null;
+    } else if (
+      !this.visit ||
+      timeMs - this.visit.reference.frame.timeMs > MAX_VISIT_DURATION_MS
+    ) {
+      this.visit = { reference, rejectedBoxes: [] };
+    }
+    return this.visit;
+  }
+
+  /** A solid shape, smaller than a person who has been within reach of it. */
+  private isCandidate({ box, cellCount }: Blob, cellSizePx: number): boolean {
+    const sidePx = getLongSide(box);
+    return (
+      sidePx >= MIN_SIDE_PX &&
+      cellCount >=
+        Math.max(
+          MIN_CELL_COUNT,
+          (MIN_FILL_RATIO * getArea(box)) / cellSizePx ** 2,
+        ) &&
+      this.trail.some(({ box: personBox }) => {
+        const personSidePx = getLongSide(personBox);
+        return (
+          sidePx < personSidePx &&
+          getCoverage(box, padBox(personBox, personSidePx / 2)) > 0
+        );
+      })
+    );
+  }
+}
