@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 
 /** What a tap on the notification opens. */
-export const pushTargetSchema = z.discriminatedUnion('type', [
+const pushTargetSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('event'), eventId: idSchema }),
   z.object({ type: z.literal('case'), caseId: idSchema }),
   z.object({ type: z.literal('device'), deviceId: idSchema }),

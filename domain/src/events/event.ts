@@ -33,7 +33,7 @@ export const cameraEventSchema = z.object({
 /** The data model's Event, named apart from the global `Event`. */
 export type CameraEvent = z.infer<typeof cameraEventSchema>;
 
-export const notificationDecisionSchema = z.object({
+const notificationDecisionSchema = z.object({
   /**
    * The first three notified: with sound, as a quiet update, or in a summary of late
    * events. The others name the rule that suppressed the notification.

@@ -8,7 +8,7 @@ export const CLIP_PRE_ROLL_SEC = 5;
 /** The hub splits longer activity into consecutive events. */
 export const MAX_EVENT_DURATION_SEC = 120;
 
-export const eventDetectionSchema = z.object({
+const eventDetectionSchema = z.object({
   label: labelSchema,
   /** The zones that any object with this label has entered. */
   zoneIds: z.array(idSchema).max(MAX_ZONES_PER_DEVICE),

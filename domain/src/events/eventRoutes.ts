@@ -9,7 +9,7 @@ import { defineRoute } from '../api/route';
 import { cameraEventSchema, eventDetailSchema } from './event';
 import { labelSchema } from './labels';
 
-export const feedQuerySchema = pageQuerySchema.extend({
+const feedQuerySchema = pageQuerySchema.extend({
   location: idSchema.optional(),
   device: idSchema.optional(),
   label: labelSchema.optional(),

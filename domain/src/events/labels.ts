@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-export const OBJECT_LABELS = [
-  'person',
-  'package',
-  'vehicle',
-  'animal',
-] as const;
+const OBJECT_LABELS = ['person', 'package', 'vehicle', 'animal'] as const;
 export type ObjectLabel = (typeof OBJECT_LABELS)[number];
 
 /** Highest priority first. */

@@ -8,13 +8,13 @@ import { defineRoute } from '../api/route';
 
 export const MAX_IMAGE_BYTES = 1024 * 1024;
 export const MAX_CLIP_CHUNK_BYTES = 16 * 1024 * 1024;
-export const MAX_CLIP_CHUNK_COUNT = 1000;
+const MAX_CLIP_CHUNK_COUNT = 1000;
 /** The longest event, with its pre-roll, at 20 Mbit/s. */
 export const MAX_CLIP_BYTES = 320 * 1024 * 1024;
 
 const mediaKeySchema = z.string().regex(/^[\w-]{1,100}\.(jpg|mp4)$/);
 
-export const mediaUrlSchema = z.object({
+const mediaUrlSchema = z.object({
   url: z.string(),
   expiresAt: timestampSchema,
 });
