@@ -32,6 +32,8 @@ async function runHub(): Promise<void> {
   await Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
   await hub.close();
   await detection.close();
+  // The ONVIF client cannot abort a pending long poll, which would keep the process alive.
+  process.exit(0);
 }
 
 runHub().catch((error: Error) => {
