@@ -43,8 +43,10 @@ function drawCarriedParcel(timeSec: number): string {
     1,
     Math.abs(timeSec - TURN_SEC) / PARCEL_LIFT_DURATION_SEC,
   );
-  const carryOffset = timeSec > TURN_SEC ? -40 : 40;
-  const x = getWalkerX(timeSec) + lift * carryOffset + (1 - lift) * 80;
+  const walkerX = getWalkerX(timeSec);
+  // The reach shrinks near the left edge, so that the first frame shows no parcel.
+  const reach = Math.min(40, walkerX + 40) * (timeSec > TURN_SEC ? -1 : 1);
+  const x = walkerX + lift * reach + (1 - lift) * 80;
   return drawAt(
     { x, y: GROUND_Y + 8 - lift * PARCEL_CARRY_HEIGHT },
     drawParcel(),
@@ -89,7 +91,7 @@ export const ACTIONS = {
     ...CROSSING,
     drawFrame: timeSec =>
       drawAt(
-        { x: getCrossingX(timeSec, 90), y: 320, scale: 0.9 },
+        { x: getCrossingX(timeSec, 100), y: 338, scale: 0.9 },
         drawDog(2 * Math.PI * 1.6 * timeSec),
       ),
   },

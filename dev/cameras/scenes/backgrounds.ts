@@ -35,7 +35,7 @@ function drawDriveway(): string {
   return `${drawStreet(['#d9e0cf', '#ead3c2'])}${defineGradient('paving', ['#b3b1ac', '#9c9a96'])}
     <path d="M240 207h160l170 153h-500z" fill="url(#paving)"/>
     <path d="M320 207v153M198 245h244M141 296h358" stroke="#8f8d89"/>
-    ${drawShrub({ x: 56, y: 262 }, '#f5e08a')}${drawShrub({ x: 590, y: 256 }, '#f5e08a')}`;
+    ${drawShrub({ x: 56, y: 230, scale: 0.7 }, '#f5e08a')}${drawShrub({ x: 590, y: 230, scale: 0.7 }, '#f5e08a')}`;
 }
 
 function drawLivingRoom(): string {

@@ -1,3 +1,5 @@
+import { drawAt } from './svg';
+
 export const DOG_PATCH_COLOR = '#7d3f12';
 /** From the lit back to the shaded belly. */
 const COAT_TONES = ['#6a6c72', '#404146', '#28282c', '#18181a', '#08080a'];
@@ -59,6 +61,13 @@ function drawLeg(x: number, phase: number, darkness: number): string {
   );
 }
 
+function drawHead(): string {
+  return `${drawFurryPart([0, 0], [4, 0], 14)}${drawFurryPart([12, 5], [25, 7], 6.5)}
+    <path d="M16 11q5 12 8 0z" fill="#d9707e"/>
+    <circle cx="30" cy="5" r="3.8"/><circle cx="10" cy="-3" r="2.3" stroke="#b9a58a"/>
+    <path d="M-2 -12q-14 0 -13 25q12 6 17 -13z" fill="#101012"/>`;
+}
+
 /** A trotting dog that faces right, with the origin between its paws. */
 export function drawDog(phase: number): string {
   return `<ellipse rx="58" ry="5" opacity=".25"/>
@@ -67,9 +76,5 @@ export function drawDog(phase: number): string {
     ${drawLeg(-34, phase + Math.PI, 1)}${drawLeg(28, phase, 1)}
     ${drawFurryPart([-32, -64], [24, -62], 20)}
     <path d="M-36 -82q22 -3 44 0q0 17 -20 19q-20 0 -24 -19z" fill="${DOG_PATCH_COLOR}"/>
-    ${drawFurryPart([32, -68], [46, -88], 15)}
-    ${drawFurryPart([52, -95], [56, -95], 14)}${drawFurryPart([64, -90], [77, -88], 6.5)}
-    <path d="M68 -84q5 12 8 0z" fill="#d9707e"/><path d="M63 -86l17 2" stroke="#222" stroke-width="1.6"/>
-    <circle cx="82" cy="-90" r="3.8" fill="#111"/><circle cx="62" cy="-98" r="2.3" fill="#111"/>
-    <path d="M50 -107q-14 0 -13 25q12 6 17 -13z" fill="${DOG_PATCH_COLOR}"/>`;
+    ${drawFurryPart([32, -66], [52, -74], 16)}${drawAt({ x: 62, y: -78 }, drawHead())}`;
 }
