@@ -1,19 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  isPointInPolygon,
-  LABELS,
-  SECOND_MS,
-  sortLabels,
-  ZONE_ENTRY_FRAME_COUNT,
-  type Label,
-  type Point,
-} from '@lintel/domain';
-import { clamp, getCenter, type Box, type Size } from './box';
+import { LABELS, SECOND_MS, sortLabels, type Label } from '@lintel/domain';
 import type { Frame } from './frames/frame';
 import type { Observation } from './observation';
 import type { Activity, ActivityListener, DetectionConfig } from './types';
+import { hasEnteredZone } from './zoneEntry';
 
-export const ACTIVITY_TIMEOUT_MS = 5 * SECOND_MS;
+const ACTIVITY_TIMEOUT_MS = 5 * SECOND_MS;
 
 interface OpenActivity {
   zoneIdsByLabel: Map<Label, Set<string>>;
@@ -24,13 +16,6 @@ interface OpenActivity {
   lastReport: Activity | null;
 }
 
-function getEventPoint(box: Box, { width, height }: Size): Point {
-  return {
-    x: clamp(getCenter(box).x / width, 0, 1),
-    y: clamp(box.bottom / height, 0, 1),
-  };
-}
-
 /** Orders by label priority, then by score. */
 function rankObservation({ label, score }: Observation): number {
   return LABELS.length - LABELS.indexOf(label) + score;
@@ -39,8 +24,6 @@ function rankObservation({ label, score }: Observation): number {
 /** Merges the observations of consecutive frames into periods of activity, and applies zones. */
 export class ActivityTracker {
   private activity: OpenActivity | null = null;
-  /** Consecutive frames that each track has spent in each zone, by `trackId:zoneId`. */
-  private zoneFrameCounts = new Map<string, number>();
 
   constructor(private readonly listener: ActivityListener) {}
 
@@ -49,26 +32,11 @@ export class ActivityTracker {
     observations: Observation[],
     zones: DetectionConfig['zones'],
   ): void {
-    const previousCounts = this.zoneFrameCounts;
-    this.zoneFrameCounts = new Map();
     for (const observation of observations) {
-      const point = getEventPoint(observation.box, frame);
-      const enteredZoneIds: string[] = [];
-      for (const zone of zones.filter(({ polygon }) =>
-        isPointInPolygon(point, polygon),
-      )) {
-        const key = `${observation.trackId}:${zone.id}`;
-        const frameCount = (previousCounts.get(key) ?? 0) + 1;
-        this.zoneFrameCounts.set(key, frameCount);
-        // A package is observed once, after it has lain still for longer than the entry count.
-        if (
-          frameCount >= ZONE_ENTRY_FRAME_COUNT ||
-          observation.label === 'package'
-        ) {
-          enteredZoneIds.push(zone.id);
-        }
-      }
-      this.recordObservation(frame, observation, enteredZoneIds);
+      const zoneIds = zones
+        .filter(({ polygon }) => hasEnteredZone(observation, polygon, frame))
+        .map(({ id }) => id);
+      this.recordObservation(frame, observation, zoneIds);
     }
 
     if (!this.activity) {

@@ -109,6 +109,11 @@ export function padBox(box: Box, margin: number): Box {
   };
 }
 
+/** The area in which an object's limbs, shadow and trail cause movement. */
+export function getSurroundings(box: Box): Box {
+  return padBox(box, getMeanSide(box) / 2);
+}
+
 /** Rounds to integer coordinates inside an image of `size`. */
 export function clipBox(box: Box, size: Size): Box {
   return {

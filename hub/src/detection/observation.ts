@@ -8,6 +8,8 @@ export interface Observation {
   label: Exclude<Label, 'ring'>;
   /** In pixels of the frame. */
   box: Box;
+  /** Its boxes in the analysed frames just before this one, oldest first. */
+  earlierBoxes: Box[];
   /** The model's score in this frame; 0 where no inference ran. */
   score: number;
   /** The package was taken, not delivered. */

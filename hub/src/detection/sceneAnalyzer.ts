@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@lintel/domain';
-import { getCoverage, getMeanSide, padBox } from './box';
+import { getCoverage, getSurroundings } from './box';
 import type { Frame } from './frames/frame';
 import type { Detector } from './inference/detector';
 import { MotionDetector, type MotionField } from './motion/motionField';
@@ -10,15 +10,13 @@ import { ObjectTracker } from './objects/objectTracker';
 import type { Observation } from './observation';
 import { PackageWatcher } from './packages/packageWatcher';
 
-/** An object counts as active for this long after it last moved. */
-const ACTIVE_DURATION_MS = SECOND_MS;
 /** How long the model may try to name salient movement before it is plain motion. */
 const RECOGNITION_TIMEOUT_MS = 2 * SECOND_MS;
 /** Smaller blobs are insects, snowflakes and leaves, unless the model says otherwise. */
 const MIN_PLAIN_MOTION_CELL_COUNT = 20;
 
 function isBeside(motion: MotionTrack, { box }: Observation): boolean {
-  return getCoverage(motion.box, padBox(box, getMeanSide(box) / 2)) > 0;
+  return getCoverage(motion.box, getSurroundings(box)) > 0;
 }
 
 /** The detection pipeline for one stream of frames: motion, inspection, tracking and packages. */
@@ -82,15 +80,15 @@ export class SceneAnalyzer {
       this.objectTracker.recordInspection(inspection.region, sightings, field);
     }
     return this.objectTracker.tracks.flatMap(track => {
-      const { id, label, box } = track;
-      if (!label || frame.timeMs - track.movedAtMs >= ACTIVE_DURATION_MS) {
+      const { id, label, box, earlierBoxes } = track;
+      if (!label || !track.isActive(frame.timeMs)) {
         return [];
       }
       const score =
         track.sightedAtMs === frame.timeMs
           ? track.lastSighting.scores[label]
           : 0;
-      return { trackId: id, label, box, score };
+      return { trackId: id, label, box, earlierBoxes, score };
     });
   }
 
@@ -102,6 +100,12 @@ export class SceneAnalyzer {
       .filter(({ salience }) => salience && salience.sinceMs <= salientByMs)
       .filter(({ cellCount }) => cellCount >= MIN_PLAIN_MOTION_CELL_COUNT)
       .filter(motion => !this.explainedMotions.has(motion))
-      .map(({ id, box }) => ({ trackId: id, label: 'motion', box, score: 0 }));
+      .map(({ id, box, path }) => ({
+        trackId: id,
+        label: 'motion',
+        box,
+        earlierBoxes: path.slice(0, -1).map(step => step.box),
+        score: 0,
+      }));
   }
 }

@@ -1,5 +1,12 @@
 import { SECOND_MS, type Point } from '@lintel/domain';
-import { clamp, getHeight, getLongSide, getWidth, type Box } from '../box';
+import {
+  clamp,
+  getHeight,
+  getLongSide,
+  getWidth,
+  padBox,
+  type Box,
+} from '../box';
 import type { Frame } from '../frames/frame';
 import { ChangeDetector } from './changeDetector';
 import { convertToCells, createLumaGrid, type LumaGrid } from './lumaGrid';
@@ -65,7 +72,11 @@ function listMovingCells({ grid, mask }: MotionField, cellBox: Box): Point[] {
  * moves, and low when something smaller passes in front of it.
  */
 export function measureMotionSpread(field: MotionField, box: Box): number {
-  const cellBox = convertToCells(box, field.grid);
+  // The margin takes in the ground that the trailing edge has uncovered.
+  const cellBox = convertToCells(
+    padBox(box, field.grid.cellSizePx),
+    field.grid,
+  );
   const columnCount = clamp(getWidth(cellBox), 1, TILES_PER_SIDE);
   const rowCount = clamp(getHeight(cellBox), 1, TILES_PER_SIDE);
   const movingTiles = new Set<number>();

@@ -1,5 +1,5 @@
 import type { Point } from '@lintel/domain';
-import { clamp, getCenter, getMeanSide } from '../box';
+import { clamp, getCenter, getLongSide, getMeanSide } from '../box';
 import type { Blob } from './blobs';
 
 const MAX_VELOCITY_CHANGE_RATIO = 0.6;
@@ -16,6 +16,8 @@ const MIN_ADVANCE_RATIO = 0.5;
 const MIN_OCCLUDING_STEP_COUNT = 4;
 const MIN_OCCLUDING_CELL_COUNT = 60;
 const MAX_OCCLUDING_CORRELATION = 0.45;
+/** A thinner blob is the edge of something that sways. */
+const MAX_OCCLUDING_ELONGATION = 2;
 
 /** A blob in one frame. */
 export interface Step extends Blob {
@@ -82,7 +84,8 @@ function isOccluding(path: Step[]): boolean {
   return (
     steps.length === MIN_OCCLUDING_STEP_COUNT &&
     steps.every(
-      ({ cellCount, pastCorrelation }) =>
+      ({ box, cellCount, pastCorrelation }) =>
+        getLongSide(box) <= MAX_OCCLUDING_ELONGATION * getMeanSide(box) &&
         cellCount >= MIN_OCCLUDING_CELL_COUNT &&
         pastCorrelation <= MAX_OCCLUDING_CORRELATION,
     )

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@lintel/domain';
 import { clamp, getMeanSide, padBox, translateBox, type Box } from '../box';
 import {
   getTopLabel,
@@ -11,22 +12,28 @@ import {
   type MotionField,
 } from '../motion/motionField';
 import { createTrackId } from '../observation';
-import { listDisplacements, type Displacement } from './displacement';
+import { listDisplacements } from './displacement';
 import type { Sighting } from './inspection';
 import { LabelEvidence } from './labelEvidence';
 
 /** A vehicle moves as a whole; people and animals can move one limb. */
-const MIN_MOTION_SPREAD = { person: 0.3, vehicle: 0.6, animal: 0.3 };
+const MIN_MOTION_SPREAD = { person: 0.25, vehicle: 0.5, animal: 0.25 };
 /** Above this, the same thing was in the box seconds ago. */
 const MAX_PAST_CORRELATION = 0.9;
 const MIN_VIEW_WEIGHT = 0.25;
+/** With this much evidence, a change of posture is movement enough. */
 const CERTAIN_EVIDENCE = 2;
+const MOVEMENT_TIMEOUT_MS = SECOND_MS;
+const SIGHTING_TIMEOUT_MS = 3 * SECOND_MS;
+const MAX_MISS_COUNT = 3;
+const MAX_EARLIER_BOX_COUNT = 15;
 
 /** One object. It gets a label only when it has moved and several sightings agree. */
 export class ObjectTrack {
   readonly id = createTrackId();
   readonly evidence = new LabelEvidence();
   box: Box;
+  earlierBoxes: Box[] = [];
   /** Null until confirmed. */
   label: MovingLabel | null = null;
   lastSighting: Sighting;
@@ -36,8 +43,10 @@ export class ObjectTrack {
   inspectedAtMs = 0;
   sightedAtMs = 0;
   movedAtMs = -Infinity;
-  private firstWholeBox: Box | null = null;
-  private readonly displacements = new Set<Displacement>();
+  /** The box from which the next displacement is measured. */
+  private anchorBox: Box | null = null;
+  private displacedAtMs = -Infinity;
+  private changedPosture = false;
   private maxSidePx = 0;
 
   constructor(sighting: Sighting, field: MotionField) {
@@ -54,8 +63,24 @@ export class ObjectTrack {
     );
   }
 
+  isLost(): boolean {
+    return this.missCount >= MAX_MISS_COUNT;
+  }
+
+  /** Movement in the box is not enough: the object may have left it, or be parked under a tree. */
+  isActive(timeMs: number): boolean {
+    return (
+      timeMs - this.movedAtMs < MOVEMENT_TIMEOUT_MS &&
+      timeMs - this.sightedAtMs < SIGHTING_TIMEOUT_MS &&
+      (this.label !== 'vehicle' || this.wasDisplacedRecently(timeMs))
+    );
+  }
+
   /** Moves the box with the picture, which needs no inference. */
   followMotion(field: MotionField): void {
+    this.earlierBoxes = [...this.earlierBoxes, this.box].slice(
+      -MAX_EARLIER_BOX_COUNT,
+    );
     if (this.isMoving(field)) {
       const searchBox = padBox(this.box, getMeanSide(this.box) / 4);
       this.box = translateBox(this.box, estimateShift(field, searchBox));
@@ -69,14 +94,14 @@ export class ObjectTrack {
     this.inspectionCount++;
     this.missCount = 0;
     this.sightedAtMs = timeMs;
-    if (truncated && this.firstWholeBox) {
+    if (truncated && this.anchorBox) {
       return;
     }
     this.inspectedAtMs = timeMs;
     this.lastSighting = sighting;
     this.box = box;
     if (!truncated) {
-      this.firstWholeBox ??= box;
+      this.anchorBox ??= box;
     }
     if (this.isMoving(field)) {
       this.movedAtMs = timeMs;
@@ -103,28 +128,33 @@ export class ObjectTrack {
     return clamp(getMeanSide(this.box) / this.maxSidePx, MIN_VIEW_WEIGHT, 1);
   }
 
-  private hasMoved(): boolean {
-    const { person, animal } = this.evidence.totals;
-    const isCertainBody = Math.max(person, animal) >= CERTAIN_EVIDENCE;
-    return (
-      this.displacements.has('whole') ||
-      (isCertainBody && this.displacements.has('partial'))
-    );
+  private wasDisplacedRecently(timeMs: number): boolean {
+    return timeMs - this.displacedAtMs < SIGHTING_TIMEOUT_MS;
   }
 
   private addEvidence({ box, evidence }: Sighting, field: MotionField): void {
     if (
-      !this.firstWholeBox ||
+      !this.anchorBox ||
       correlateGrids(field.pastGrid, field.grid, box) > MAX_PAST_CORRELATION
     ) {
       return;
     }
-    listDisplacements(this.firstWholeBox, box, field.frame).forEach(
-      displacement => this.displacements.add(displacement),
-    );
+    const { timeMs } = field.frame;
+    const displacements = listDisplacements(this.anchorBox, box, field.frame);
+    if (displacements.includes('whole')) {
+      this.anchorBox = box;
+      this.displacedAtMs = timeMs;
+    }
+    this.changedPosture ||= displacements.includes('partial');
     this.maxSidePx = Math.max(this.maxSidePx, getMeanSide(box));
     this.evidence.addEvidence(evidence, this.getViewWeight());
-    if (this.hasMoved()) {
+
+    const { person, animal } = this.evidence.totals;
+    const isCertainBody = Math.max(person, animal) >= CERTAIN_EVIDENCE;
+    if (
+      this.wasDisplacedRecently(timeMs) ||
+      (isCertainBody && this.changedPosture)
+    ) {
       this.label = this.evidence.getConclusiveLabel() ?? this.label;
     }
   }

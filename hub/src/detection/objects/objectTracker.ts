@@ -14,13 +14,14 @@ import type { MotionField } from '../motion/motionField';
 import { isVisibleInRegion, type Sighting } from './inspection';
 import { ObjectTrack } from './objectTrack';
 
-const MAX_MISS_COUNT = 3;
 const LOST_TIMEOUT_MS = 3 * SECOND_MS;
 const STATIONARY_TIMEOUT_MS = MINUTE_MS;
 const MIN_VISIBLE_RATIO = 0.1;
 const MIN_SAME_LABEL_IOU = 0.2;
 const MIN_OTHER_LABEL_IOU = 0.45;
 const MAX_DISTANCE_RATIO = 0.7;
+const MIN_DISTINCT_SCORE = 0.5;
+const MIN_PART_COVERAGE = 0.8;
 const ANIMAL_MEMORY_MS = 30 * SECOND_MS;
 const LIKELY_ANIMAL_EVIDENCE = 0.2;
 
@@ -53,8 +54,7 @@ function measureMatch(
 }
 
 function isExpired(track: ObjectTrack, { frame }: MotionField): boolean {
-  const timeoutMs =
-    track.missCount >= MAX_MISS_COUNT ? LOST_TIMEOUT_MS : STATIONARY_TIMEOUT_MS;
+  const timeoutMs = track.isLost() ? LOST_TIMEOUT_MS : STATIONARY_TIMEOUT_MS;
   return (
     frame.timeMs - track.sightedAtMs > timeoutMs ||
     getCoverage(track.box, getBounds(frame)) < MIN_VISIBLE_RATIO
@@ -127,13 +127,13 @@ export class ObjectTracker {
     timeMs: number,
   ): boolean {
     const label = getTopLabel(scores);
-    const isDistinct = !truncated && scores[label] >= 0.5;
+    const isDistinct = !truncated && scores[label] >= MIN_DISTINCT_SCORE;
     return (
       !isDistinct &&
       this.tracks.some(
         track =>
           timeMs - track.sightedAtMs <= SECOND_MS &&
-          getCoverage(box, track.box) > 0.8 &&
+          getCoverage(box, track.box) > MIN_PART_COVERAGE &&
           (track.getLikelyLabel() !== 'vehicle' || label === 'vehicle'),
       )
     );

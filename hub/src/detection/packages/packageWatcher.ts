@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@lintel/domain';
+import { MINUTE_MS, SECOND_MS, ZONE_ENTRY_FRAME_COUNT } from '@lintel/domain';
 import {
   getArea,
   getCoverage,
@@ -100,6 +100,8 @@ export class PackageWatcher {
           trackId: createTrackId(),
           label: 'package',
           box,
+          // It has lain still since the previous check.
+          earlierBoxes: Array<Box>(ZONE_ENTRY_FRAME_COUNT).fill(box),
         });
       } else {
         visit.rejectedBoxes.push(box);
