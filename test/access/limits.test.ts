@@ -21,7 +21,7 @@ import { WebSocket } from 'ws';
 import { signInByMail } from '../../dev/api/apiClient';
 import { getEvent } from '../support/events';
 import { LOCATION_INPUT } from '../support/household';
-import { findRestartablePort } from '../support/testServer';
+import { findRestartablePort } from '../support/serverEnvironment';
 import { useTestServer } from '../support/useTestServer';
 import { createScenario, SAFE_WORD } from './scenario';
 

@@ -1,5 +1,8 @@
-import { spawn, type SpawnOptions } from 'node:child_process';
+import { execFile, spawn, type SpawnOptions } from 'node:child_process';
 import { once } from 'node:events';
+import { promisify } from 'node:util';
+
+export const runCommand = promisify(execFile);
 
 export type BackgroundProcess = Awaited<ReturnType<typeof startProcess>>;
 
@@ -17,15 +20,24 @@ export async function startProcess(
     throw new Error(`Cannot start ${command}. Install it and put it on PATH.`);
   });
   const exited = once(child, 'exit');
-  const kill = () => child.kill();
-  process.setMaxListeners(process.getMaxListeners() + 1).on('exit', kill);
+  const killAtExit = () => child.kill();
+  process.setMaxListeners(process.getMaxListeners() + 1).on('exit', killAtExit);
+
+  /** Resolves to the exit code, which is null when a signal ended the process. */
+  async function kill(signal: NodeJS.Signals) {
+    process.off('exit', killAtExit);
+    child.kill(signal);
+    await exited;
+    return child.exitCode;
+  }
 
   return {
+    child,
     pid: child.pid!,
+    isRunning: () => child.exitCode === null && child.signalCode === null,
+    kill,
     async close() {
-      process.off('exit', kill);
-      kill();
-      await exited;
+      await kill('SIGTERM');
     },
   };
 }

@@ -73,7 +73,7 @@ export type Household = Awaited<ReturnType<typeof createHousehold>>;
 
 /** A new owner with one disarmed location and a connected scripted hub whose devices have confirmed. */
 export async function createHousehold(
-  server: TestServer,
+  server: Pick<TestServer, 'url' | 'context' | 'signIn'>,
   options: {
     location?: Partial<LocationInput>;
     devices?: Partial<NewDevice>[];
