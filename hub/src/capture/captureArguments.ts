@@ -13,6 +13,7 @@ const probeResultSchema = z.object({
       codec_name: z.string().optional(),
       profile: z.string().optional(),
       channels: z.int().optional(),
+      start_time: z.string().optional(),
     }),
   ),
 });
@@ -50,7 +51,7 @@ export async function probeTracks(
   signal: AbortSignal,
 ): Promise<SourceTracks> {
   const args = [
-    ...['-analyzeduration', '200000', '-fpsprobesize', '0'],
+    ...['-analyzeduration', '1000000', '-fpsprobesize', '0'],
     ...['-show_streams', '-of', 'json'],
     ...getRtspInputArguments(url),
   ];
@@ -59,7 +60,10 @@ export async function probeTracks(
   const tracks = streams.filter(track => track.codec_name);
   return {
     video: tracks.find(track => track.codec_type === 'video'),
-    audio: tracks.find(track => track.codec_type === 'audio'),
+    // A muted camera can announce a track and send nothing, which FFmpeg would wait 10 s for.
+    audio: tracks.find(
+      track => track.codec_type === 'audio' && track.start_time,
+    ),
   };
 }
 

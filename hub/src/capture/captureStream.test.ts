@@ -67,6 +67,7 @@ describe.concurrent('a clip is playable and of true length', () => {
     const clip = await recordThroughFaults(context, initialFaults, laterFaults);
 
     expect(clip.errors).toBe('');
+    expect(clip.audioCodec).toBe(initialFaults.dropsAudio ? null : 'aac');
     expect(clip.frameCount).toBeGreaterThanOrEqual(60);
     expect(Math.abs(clip.durationSec - clip.frameCount / 15)).toBeLessThan(1.5);
   });

@@ -1,15 +1,15 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
 
-const MIN_MAJOR_VERSION = 5;
+const MIN_VERSION = 5.1;
 
 /** Throws unless `ffmpeg` and `ffprobe` run. A development build has no version number and is accepted. */
 export async function checkFfmpeg(): Promise<void> {
   for (const program of ['ffmpeg', 'ffprobe']) {
     const isUsable = await promisify(execFile)(program, ['-version']).then(
       ({ stdout }) => {
-        const majorVersion = /version n?(\d+)\./.exec(stdout)?.[1];
-        return !majorVersion || Number(majorVersion) >= MIN_MAJOR_VERSION;
+        const version = /version n?(\d+\.\d+)/.exec(stdout)?.[1];
+        return !version || Number(version) >= MIN_VERSION;
       },
       () => false,
     );

@@ -72,3 +72,17 @@ test('leaves an entry of an unknown format version on disk', async () => {
   expect(spool.listEvents()).toEqual([]);
   expect(await readdir(directory)).toEqual(['entry']);
 });
+
+test('evicts while a delivered event is still being removed', async () => {
+  const { spool, recordEvent } = await openTestSpool({
+    maxBytes: MEBIBYTE + 100 * 1024,
+  });
+  const delivered = await recordEvent({ chunks: [Buffer.alloc(MEBIBYTE)] });
+
+  const [, latest] = await Promise.all([
+    spool.removeEvent(delivered),
+    recordEvent(),
+  ]);
+
+  expect(spool.listEvents()).toEqual([latest]);
+});

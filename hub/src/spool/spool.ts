@@ -139,6 +139,12 @@ export class Spool extends EventEmitter<{
   private async evictOldest(): Promise<void> {
     while (this.isOverLimit()) {
       const events = this.listEvents();
+      const removedEvent = events.find(({ isRemoved }) => isRemoved);
+      if (removedEvent) {
+        // Its space is about to be freed, which may be enough.
+        await this.removeEvent(removedEvent);
+        continue;
+      }
       const event =
         events.find(({ chunkCount }) => chunkCount > 0) ?? events[0];
       if (!event) {

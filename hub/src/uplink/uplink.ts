@@ -1,5 +1,6 @@
 import { addAbortListener, EventEmitter } from 'node:events';
 import {
+  CLOSE_CODE,
   HUB_SOCKET_PATH,
   parseSocketMessage,
   serverToHubMessageSchema,
@@ -13,6 +14,12 @@ import { CommandError, type CommandRegistry } from './commandRegistry';
 import { openServerSocket, type ServerCredentials } from './serverSocket';
 
 const RECONNECT_BACKOFF = { initialDelayMs: 500, maxDelayMs: 15_000 };
+/** An immediate reconnect would be refused again, as when two hubs share one identity. */
+const REFUSAL_CLOSE_CODES: number[] = [
+  CLOSE_CODE.replaced,
+  CLOSE_CODE.rateLimited,
+  CLOSE_CODE.invalidMessage,
+];
 /** How `ws` reports an upgrade that is answered with 401. */
 const UNAUTHENTICATED_ERROR = 'Unexpected server response: 401';
 
@@ -54,7 +61,9 @@ export class Uplink extends EventEmitter<{
         this.options.logger.info({ closeCode }, 'Disconnected from the server');
         this.isConnected = false;
         this.emit('disconnect');
-        failureCount = 0;
+        failureCount = REFUSAL_CLOSE_CODES.includes(closeCode)
+          ? failureCount
+          : 0;
       }
       await waitBeforeRetry(
         failureCount++,
