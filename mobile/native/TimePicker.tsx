@@ -8,9 +8,7 @@ import { Button } from '../src/components/common';
 import { useTimeFormat } from '../src/hooks/useTimeFormat';
 import type { TimePickerProps } from '../src/services';
 import { useTheme } from '../src/theme';
-
-// A fixed day without a clock change: today may lack the hour that the user picks.
-const REFERENCE_DATE = '2025-01-15';
+import { parseTimeOfDay } from '../src/utils/routines/timeOfDay';
 
 export function TimePicker({
   value,
@@ -21,7 +19,7 @@ export function TimePicker({
   const { formatTime } = useTimeFormat();
   const pickerProps = {
     mode: 'time',
-    value: new Date(`${REFERENCE_DATE}T${value}:00`),
+    value: parseTimeOfDay(value),
     onValueChange: (_event: unknown, date: Date) =>
       onChange(format(date, 'HH:mm')),
   } as const;

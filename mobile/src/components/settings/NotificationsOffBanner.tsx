@@ -20,7 +20,7 @@ export function NotificationsOffBanner(): ReactElement | null {
       icon="notifications-off"
       tint="orange"
       title="Notifications are off"
-      message="This phone can’t alert you. Alerts come later, by email."
+      message="This phone can’t alert you."
       action={{
         label: isDenied ? 'Open settings' : 'Turn on',
         onPress: () => void enabling.run(),

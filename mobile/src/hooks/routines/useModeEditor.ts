@@ -29,10 +29,12 @@ export function useModeEditor(locationId: string, mode?: Mode): ModeEditor {
 
   const form = useSchemaForm({
     schema: modeInputSchema,
-    defaultValues: mode ?? {
-      name: '',
-      deviceRules: devices.map(device =>
-        getDefaultDeviceRule('custom', device),
+    defaultValues: {
+      name: mode?.name ?? '',
+      deviceRules: devices.map(
+        device =>
+          mode?.deviceRules.find(rule => rule.deviceId === device.id) ??
+          getDefaultDeviceRule('custom', device),
       ),
     },
     async onSubmit({ name, deviceRules }) {

@@ -34,6 +34,8 @@ function HistoryList({ locationId }: { locationId: string }): ReactElement {
 
   return (
     <FlatList
+      // No row takes focus, so the list itself must, for scrolling with a keyboard.
+      tabIndex={0}
       data={history.data}
       keyExtractor={day => String(day.dayStartMs)}
       renderItem={({ item: day }) => <HistoryDayCard {...day} />}

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Screen } from '../../components/common';
 import { AccountSection } from '../../components/settings/AccountSection';
@@ -9,11 +9,11 @@ import { NotificationsOffBanner } from '../../components/settings/NotificationsO
 import { ProfileCard } from '../../components/settings/ProfileCard';
 
 export function SettingsScreen(): ReactElement {
-  // Mounting the banner checks the permission, which another tab may have requested.
-  const isFocused = useIsFocused();
+  // Remounting the banner checks the permission, which another tab may have requested.
+  const tabIndex = useNavigationState(state => state.index);
   return (
     <Screen title="Settings">
-      {isFocused && <NotificationsOffBanner />}
+      <NotificationsOffBanner key={tabIndex} />
       <ProfileCard />
       <LocationSection />
       <NotificationSection />
