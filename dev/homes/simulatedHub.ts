@@ -15,6 +15,7 @@ export interface SimulatedHubOptions extends HomeNetworkOptions {
   detection: DetectionEngine;
   logger: Logger;
   clock?: HubClock;
+  spoolMaxBytes?: number;
 }
 
 export interface SimulatedHub {
@@ -32,13 +33,14 @@ export async function startSimulatedHub({
   detection,
   logger,
   clock,
+  spoolMaxBytes = SPOOL_MAX_BYTES,
   ...networkOptions
 }: SimulatedHubOptions): Promise<SimulatedHub> {
   const network = await startHomeNetwork(networkOptions);
   const dependencies = {
     ...network.hubDependencies,
     dataDirectory,
-    spoolMaxBytes: SPOOL_MAX_BYTES,
+    spoolMaxBytes,
     clock: clock ?? (await createSystemClock()),
     detection,
     logger,
