@@ -2,10 +2,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from '../logger';
 import { type Bus, busReconnected, NOTIFY_CHANNEL } from './bus';
+import { buildConnectionConfig } from './pool';
 
 const RECONNECT_DELAY_MS = 500;
-const CONNECT_TIMEOUT_MS = 5000;
-const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** Feeds other servers' messages into `bus` until the returned function is called. */
 export async function startBusListener(
@@ -18,12 +17,7 @@ export async function startBusListener(
   let reconnecting = Promise.resolve();
 
   async function connect(): Promise<void> {
-    client = new pg.Client({
-      connectionString: databaseUrl,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    });
+    client = new pg.Client(buildConnectionConfig(databaseUrl));
     client.on('error', err => logger.warn({ err }, 'LISTEN connection failed'));
     client.on(
       'notification',

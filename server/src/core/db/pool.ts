@@ -2,6 +2,24 @@ import pg from 'pg';
 import type { Logger } from '../logger';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+const SESSION_OPTIONS = [
+  // JIT compilation takes longer than any of our queries.
+  '-c jit=off',
+  // A server that freezes or loses power would otherwise hold a location's lock for hours.
+  '-c idle_in_transaction_session_timeout=10s',
+];
+
+/** Without keep-alive probes, a connection to a database host that has vanished waits for hours. */
+export function buildConnectionConfig(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+  };
+}
 
 function createTypeParsers(): pg.CustomTypesConfig {
   const { INT8, TIMESTAMPTZ } = pg.types.builtins;
@@ -23,14 +41,11 @@ export function createPool(
   logger: Logger,
 ): pg.Pool {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...buildConnectionConfig(databaseUrl),
     max: size,
     // Idle connections keep their prepared statements.
     min: size,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    keepAlive: true,
-    // JIT compilation takes longer than any of our queries.
-    options: '-c jit=off',
+    options: SESSION_OPTIONS.join(' '),
     types: createTypeParsers(),
   });
   // Without both listeners, a PostgreSQL restart would raise an unhandled `error` event.
