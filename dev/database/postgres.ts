@@ -7,13 +7,13 @@ const DUPLICATE_DATABASE = '42P04';
 const UNKNOWN_DATABASE = '3D000';
 const INSUFFICIENT_PRIVILEGE = '42501';
 
-function withDatabaseName(databaseUrl: string, name: string): string {
+export function withDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;
 }
 
-async function runStatement(
+export async function runStatement(
   databaseUrl: string,
   statement: string,
 ): Promise<void> {

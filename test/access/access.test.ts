@@ -1,18 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import {
-  buildRoutePath,
-  type Route,
-  type RouteName,
-  routes,
-} from '@lintel/domain';
+import { buildRoutePath, type RouteName, routes } from '@lintel/domain';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { encodeClipChunks, uploadChunks } from '../support/clips';
 import { useTestServer } from '../support/useTestServer';
-import { EVERYONE, HOUSEHOLD, ROUTE_TABLE, STAFF } from './routeTable';
+import {
+  buildRouteRequest,
+  EVERYONE,
+  HOUSEHOLD,
+  ROUTE_TABLE,
+  STAFF,
+} from './routeTable';
 import {
   type ActorName,
   createScenario,
-  JPEG_BYTES,
   type ResourceIds,
   type Scenario,
 } from './scenario';
@@ -29,26 +28,8 @@ await uploadChunks(target.actors.hub, target.ids.eventId, [clipChunk!]);
 
 const routeNames = Object.keys(routes) as RouteName[];
 
-function buildRequest(routeName: RouteName, ids: ResourceIds) {
-  const { body, query } = ROUTE_TABLE[routeName];
-  const route: Route = routes[routeName];
-  return {
-    params: {
-      ...ids,
-      label: 'person',
-      index: 0,
-      signature: 'a.b',
-      token: 'a.b',
-      streamId: randomUUID(),
-      fileName: 'init.mp4',
-    },
-    query: query?.(ids),
-    body: body?.(ids),
-    binaryBody: { 'image/jpeg': JPEG_BYTES, 'video/mp4': clipChunk }[
-      route.binaryBody!
-    ],
-  };
-}
+const buildRequest = (routeName: RouteName, ids: ResourceIds) =>
+  buildRouteRequest(routeName, ids, clipChunk!);
 
 async function sendAs(
   scenario: Scenario,

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { RouteName } from '@lintel/domain';
+import { type Route, type RouteName, routes } from '@lintel/domain';
 import { DISPATCH_INPUT, MONITORING_SETTINGS } from '../support/cases';
 import { LOCATION_INPUT } from '../support/household';
 import {
   type ActorName,
   createHexKey,
+  JPEG_BYTES,
   type ResourceIds,
   SAFE_WORD,
 } from './scenario';
@@ -284,3 +285,28 @@ export const ROUTE_TABLE: Record<RouteName, RouteEntry> = {
     body: () => ({ accountNumber: 'ABC123' }),
   },
 };
+
+export function buildRouteRequest(
+  routeName: RouteName,
+  ids: ResourceIds,
+  clipChunk: Buffer,
+) {
+  const { body, query } = ROUTE_TABLE[routeName];
+  const route: Route = routes[routeName];
+  return {
+    params: {
+      ...ids,
+      label: 'person',
+      index: 0,
+      signature: 'a.b',
+      token: 'a.b',
+      streamId: randomUUID(),
+      fileName: 'init.mp4',
+    },
+    query: query?.(ids),
+    body: body?.(ids),
+    binaryBody: { 'image/jpeg': JPEG_BYTES, 'video/mp4': clipChunk }[
+      route.binaryBody!
+    ],
+  };
+}

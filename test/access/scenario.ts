@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import sql from 'sql-template-tag';
+import { ApiClient } from '../../dev/api/apiClient';
 import { hashToken } from '../../server/src/core/tokens';
 import { insertPasskey } from '../../server/src/passkeys/passkeyQueries';
 import {
@@ -19,6 +20,7 @@ import type { TestServer } from '../support/testServer';
 export const SAFE_WORD = 'blue heron';
 export const JPEG_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xd9]);
 
+type ScenarioServer = Pick<TestServer, 'url' | 'context' | 'signIn'>;
 export type Scenario = Awaited<ReturnType<typeof createScenario>>;
 export type ActorName = keyof Scenario['actors'];
 export type ResourceIds = Scenario['ids'];
@@ -58,7 +60,7 @@ function answerAllCommands(hub: ScriptedHub) {
 }
 
 async function createHouseholdActors(
-  server: TestServer,
+  server: ScenarioServer,
   { owner, location, locationId }: Household,
 ) {
   const [member, invitee, removedMember] = await Promise.all([
@@ -82,7 +84,7 @@ async function createHouseholdActors(
 }
 
 async function createOwnerResources(
-  { context }: TestServer,
+  { context }: ScenarioServer,
   { owner, location, locationId, hubId }: Household,
 ) {
   const params = { locationId };
@@ -123,7 +125,7 @@ async function createOwnerResources(
 }
 
 /** A home that has one of every resource and an open alarm case, with every kind of caller around it. */
-export async function createScenario(server: TestServer) {
+export async function createScenario(server: ScenarioServer) {
   const dispatchAddress = `${randomUUID()} Street`;
   const [home, otherHome, caseAgent, idleAgent, operator] = await Promise.all([
     createMonitoredHousehold(server, { location: { dispatchAddress } }),
@@ -152,7 +154,7 @@ export async function createScenario(server: TestServer) {
     dispatchAddress,
     actors: {
       ...household.actors,
-      nobody: server.anonymous,
+      nobody: new ApiClient(server.url),
       otherHousehold: otherHome.owner,
       caseAgent,
       idleAgent,

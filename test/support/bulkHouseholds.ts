@@ -69,7 +69,7 @@ function buildInsert(households: BulkHousehold[], now: Date) {
 
 /** Each has a signed-in owner on a trial, a disarmed location, and a claimed hub with outdoor cameras. */
 export async function insertBulkHouseholds(
-  { db, clock }: Context,
+  { db, clock }: Pick<Context, 'db' | 'clock'>,
   householdCount: number,
   { deviceCount = 1 } = {},
 ) {

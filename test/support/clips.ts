@@ -19,9 +19,12 @@ function splitIntoChunks(mp4: Buffer) {
 }
 
 /** An H.264 test pattern with AAC audio, in one chunk per second. */
-export async function encodeClipChunks(durationSec: number) {
+export async function encodeClipChunks(
+  durationSec: number,
+  encoderOptions = '',
+) {
   const commandLine = `-f lavfi -i testsrc=size=160x90:rate=10 -f lavfi -i sine=sample_rate=16000
-    -t ${durationSec} -c:v libx264 -preset ultrafast -pix_fmt yuv420p -g 10 -c:a aac
+    -t ${durationSec} -c:v libx264 -preset ultrafast -pix_fmt yuv420p -g 10 ${encoderOptions} -c:a aac
     -movflags frag_keyframe+empty_moov+default_base_moof -f mp4 pipe:1`;
   const { stdout } = await promisify(execFile)(
     'ffmpeg',

@@ -25,12 +25,12 @@ export async function createArmedHousehold(
   return household;
 }
 
-/** Sends a report, by default of a person who has just appeared, and waits for its acknowledgement. */
-export async function reportEvent(
-  { hub, deviceId }: { hub: ScriptedHub; deviceId: string },
+/** By default, a person who has just appeared. */
+export function buildEventReport(
+  deviceId: string,
   overrides?: Partial<EventReport>,
-) {
-  const event: EventReport = {
+): EventReport {
+  return {
     id: randomUUID(),
     deviceId,
     revision: 1,
@@ -42,6 +42,14 @@ export async function reportEvent(
     packageRemoved: false,
     ...overrides,
   };
+}
+
+/** Sends a report and waits for its acknowledgement. */
+export async function reportEvent(
+  { hub, deviceId }: { hub: ScriptedHub; deviceId: string },
+  overrides?: Partial<EventReport>,
+) {
+  const event = buildEventReport(deviceId, overrides);
   const earlierAcks = new Set(hub.listMessages('eventAck'));
   hub.send({ type: 'event', event });
   return hub.waitForMessage(
