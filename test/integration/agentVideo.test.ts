@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@lintel/domain';
+import { MINUTE_MS, QUEUE_POLL_TIMEOUT_MS } from '@lintel/domain';
 import { afterEach, describe, expect, test } from 'vitest';
 import type { ApiClient } from '../../dev/api/apiClient';
 import {
@@ -114,6 +114,20 @@ describe('live video', () => {
     expect(await listAgentHistory({ owner, locationId }, 'Lee')).toEqual([
       'Watched live video from Front Door',
     ]);
+  });
+
+  test('ends after 20 minutes, and a reconnect does not renew it', async () => {
+    const { agent, request, playlistUrl, expiresAt } = await startWatching();
+    while (server.clock.now() < new Date(expiresAt)) {
+      await agent.call('watchQueue');
+      server.clock.advance(QUEUE_POLL_TIMEOUT_MS);
+    }
+    expect(await fetchStatus(playlistUrl)).toBe(403);
+    const response = await agent.send('startAgentLiveSession', {
+      ...request,
+      body: { reconnect: true },
+    });
+    expect(response.status).toBe(410);
   });
 });
 

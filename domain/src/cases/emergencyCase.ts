@@ -3,7 +3,7 @@ import { idSchema, timestampSchema } from '../api/primitives';
 
 export const EMERGENCY_TYPES = ['police', 'fire', 'medical'] as const;
 
-export const caseTypeSchema = z.enum([...EMERGENCY_TYPES, 'alarm']);
+const caseTypeSchema = z.enum([...EMERGENCY_TYPES, 'alarm']);
 export type CaseType = z.infer<typeof caseTypeSchema>;
 
 export const caseStatusSchema = z.enum([
@@ -39,7 +39,7 @@ export const caseSummarySchema = z.object({
 });
 export type CaseSummary = z.infer<typeof caseSummarySchema>;
 
-export const caseEntrySchema = z.object({
+const caseEntrySchema = z.object({
   at: timestampSchema,
   kind: z.enum([
     'requested',

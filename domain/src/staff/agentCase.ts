@@ -38,6 +38,8 @@ export const caseQueueSchema = z.object({
   /** `onDuty` is the switch of this session. */
   staffMember: staffMemberSchema,
   onDutyCount: z.int(),
+  /** Receivers are configured, and none acknowledged its latest message. */
+  receiverFailing: z.boolean(),
   /** The open cases, most urgent first. */
   cases: z.array(queuedCaseSchema),
 });

@@ -126,7 +126,10 @@ export const agentRoutes = {
     summary:
       "Issue the URLs of an armed camera's live video, and record that in the location's history.",
     params: caseParamsSchema.extend({ deviceId: idSchema }),
-    body: liveOptionsSchema,
+    body: liveOptionsSchema.extend({
+      /** A player's automatic retry. It gets 410 instead of starting another 20 minutes. */
+      reconnect: z.boolean().default(false),
+    }),
     response: liveSessionSchema,
   }),
 };

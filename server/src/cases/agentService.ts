@@ -8,7 +8,6 @@ import {
 } from '@lintel/domain';
 import type { StaffCaller } from '../access/callers';
 import type { Context } from '../core/context';
-import type { Transaction } from '../core/db/database';
 import { ApiError, requireFound } from '../core/errors';
 import type { RateLimit } from '../core/rateLimiter';
 import { verifySafeWord } from '../monitoring/safeWordService';
@@ -29,7 +28,7 @@ const SAFE_WORD_LIMIT: RateLimit = {
   message: 'The safe word was checked too often.',
 };
 
-export function requireOwnCase(row: CaseRow, caller: StaffCaller): void {
+function requireOwnCase(row: CaseRow, caller: StaffCaller): void {
   if (row.agentId !== caller.staffId) {
     throw new ApiError(
       'forbidden',

@@ -51,7 +51,7 @@ export async function startAgentLiveSession(
   host: LiveHost,
   caller: StaffCaller,
   { caseId, deviceId }: { caseId: string; deviceId: string },
-  options: LiveOptions,
+  { reconnect, ...options }: LiveOptions & { reconnect: boolean },
 ): Promise<LiveSession> {
   const grant = await runCaseTransaction(
     host.context,
@@ -69,6 +69,9 @@ export async function startAgentLiveSession(
       const currentGrant = await findLiveGrant(tx, scope, now);
       if (currentGrant) {
         return currentGrant;
+      }
+      if (reconnect) {
+        throw new ApiError('gone', 'Live access has ended.');
       }
       await recordVideoAccess(
         tx,

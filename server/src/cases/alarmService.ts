@@ -1,7 +1,10 @@
 import {
+  addMilliseconds,
   allowsAutomaticHandOff,
   DISARM_WINDOW_MS,
   isCaseActionAllowed,
+  MAX_EVENT_DURATION_SEC,
+  SECOND_MS,
   shouldRaiseAlarm,
 } from '@lintel/domain';
 import type { LocationCaller } from '../access/callers';
@@ -32,6 +35,19 @@ function trackIntrusion(row: CaseRow, event: AlarmEvent): CaseRow {
   return isLatest && allowsAutomaticHandOff(event)
     ? { ...row, intrusionAt: event.startedAt.toISOString() }
     : row;
+}
+
+/** A report that an outage delayed must not count as activity now, or the next person would not renew the case. */
+function extendActivity(
+  row: CaseRow,
+  { startedAt }: PersonEvent,
+  now: Date,
+): CaseRow {
+  const latestEnd = addMilliseconds(
+    startedAt,
+    MAX_EVENT_DURATION_SEC * SECOND_MS,
+  );
+  return now <= latestEnd ? { ...row, lastActivityAt: now.toISOString() } : row;
 }
 
 async function raiseAlarm(
@@ -82,11 +98,10 @@ export async function handlePersonEvent(
   const alarmEvent = { ...event, ...facts };
   const joinedRow = facts.caseId && (await findCaseRow(tx, facts.caseId));
   if (joinedRow) {
-    // The person is still there, and may have entered a zone since the previous report.
-    await updateCase(tx, {
-      ...trackIntrusion(joinedRow, alarmEvent),
-      lastActivityAt: now.toISOString(),
-    });
+    await updateCase(
+      tx,
+      extendActivity(trackIntrusion(joinedRow, alarmEvent), event, now),
+    );
   } else if (shouldRaiseAlarm(alarmEvent, facts)) {
     await raiseAlarm(tx, alarmEvent, now);
   }

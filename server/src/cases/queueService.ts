@@ -10,6 +10,7 @@ import type { StaffCaller } from '../access/callers';
 import type { Context } from '../core/context';
 import { requireFound } from '../core/errors';
 import { selectMonitoring } from '../monitoring/monitoringQueries';
+import { isReceiverFailing } from '../receiver/linkService';
 import { selectOnDutyStaffIds } from '../staff/staffQueries';
 import { findSessionStaffMember } from '../staff/staffSessionQueries';
 import { getCase } from './caseService';
@@ -21,9 +22,10 @@ import {
 } from './caseViewQueries';
 
 async function readQueue(
-  { db, clock }: Context,
+  context: Context,
   sessionId: string,
 ): Promise<CaseQueue> {
+  const { db, clock } = context;
   const now = clock.now();
   const content = {
     // The session can have been revoked during the wait.
@@ -31,6 +33,7 @@ async function readQueue(
       await findSessionStaffMember(db, sessionId, now),
     ),
     onDutyCount: (await selectOnDutyStaffIds(db, now)).length,
+    receiverFailing: await isReceiverFailing(context),
     cases: await selectQueuedCases(db),
   };
   return {

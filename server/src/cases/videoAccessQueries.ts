@@ -13,7 +13,7 @@ function buildOwnCasesJoin(now: Date): Sql {
   return sql`staff_sessions s JOIN cases c ON c.agent_id = s.staff_id AND c.is_open AND s.expires_at > ${now}`;
 }
 
-export interface ViewableEvent {
+interface ViewableEvent {
   caseId: string;
   deviceName: string;
   thumbnailVersion: number;
@@ -50,7 +50,7 @@ interface LiveGrantScope {
   deviceId: string;
 }
 
-export interface AgentLiveGrant {
+interface AgentLiveGrant {
   id: string;
   expiresAt: string;
 }

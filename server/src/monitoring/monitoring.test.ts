@@ -61,6 +61,20 @@ describe('opening an alarm', () => {
     ).toMatchObject({ sound: true });
   });
 
+  test('a report that an outage delayed does not end the quiet period', async () => {
+    const alarm = await createAlarm();
+    server.clock.advance(10 * MINUTE_MS);
+    await reportEvent(alarm, {
+      id: alarm.eventId,
+      revision: 2,
+      ageMs: 10 * MINUTE_MS,
+      ended: true,
+    });
+    await reportEvent(alarm);
+    const { timeline } = await alarm.readCase();
+    expect(timeline.map(entry => entry.kind)).toContain('renewed');
+  });
+
   test.each<[string, (home: Household) => Promise<unknown>]>([
     ['Armed Home', home => setMode(home.owner, home.location, 'home')],
     ['monitoring off', home => enableMonitoring(home, { enabled: false })],

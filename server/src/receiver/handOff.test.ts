@@ -295,6 +295,11 @@ describe('delivery', () => {
     });
   });
 
+  test('agents see that no receiver acknowledges', async () => {
+    await createUndeliveredCase();
+    expect((await operator.call('watchQueue')).receiverFailing).toBe(true);
+  });
+
   test('two servers send each signal once', async () => {
     const home = await createHome();
     const peer = await server.startPeer();

@@ -133,3 +133,11 @@ export async function isReceiverAvailable({
 }: Context): Promise<boolean> {
   return (await selectLinks(db, config)).some(link => link.reachable !== false);
 }
+
+export async function isReceiverFailing({
+  db,
+  config,
+}: Context): Promise<boolean> {
+  const links = await selectLinks(db, config);
+  return links.length > 0 && links.every(link => link.lastError !== null);
+}

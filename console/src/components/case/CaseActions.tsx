@@ -39,7 +39,7 @@ export function CaseActions({
     isOwnCase && isAllowed('confirm') && type === 'alarm' && !confirmed;
 
   return (
-    <div className="flex flex-wrap gap-2 max-sm:w-full max-sm:*:grow">
+    <div className="flex flex-wrap gap-2 empty:hidden max-sm:w-full max-sm:*:grow">
       {canClaim && (
         <Button
           variant="primary"

@@ -1,8 +1,8 @@
-import { type LiveSession, SECOND_MS } from '@lintel/domain';
+import type { LiveSession } from '@lintel/domain';
 import { useQuery } from '@tanstack/react-query';
 import { TimerOff } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { callApi } from '../../lib/apiClient';
+import { ApiError, callApi } from '../../lib/apiClient';
 import { useLiveStream } from '../../lib/hooks/useLiveStream';
 import { useServerTime } from '../../lib/hooks/useQueue';
 import { formatElapsedTime } from '../../lib/time';
@@ -15,11 +15,12 @@ import { VIDEO_CLASSES, VIDEO_QUERY_OPTIONS } from './videoOptions';
 interface LiveVideoProps {
   session: LiveSession;
   label: string;
-  onRestart(): void;
+  onStall(): void;
 }
 
-function LiveVideo({ session, label, onRestart }: LiveVideoProps): ReactNode {
-  const { videoRef, isPlaying } = useLiveStream(session.playlistUrl, onRestart);
+function LiveVideo({ session, label, onStall }: LiveVideoProps): ReactNode {
+  const { videoRef, isPlaying } = useLiveStream(session.playlistUrl, onStall);
+  const remainingMs = Date.parse(session.expiresAt) - useServerTime();
   return (
     <div className="relative">
       <video
@@ -38,28 +39,6 @@ function LiveVideo({ session, label, onRestart }: LiveVideoProps): ReactNode {
           <Pill tint="grey">Not live</Pill>
         )}
       </span>
-    </div>
-  );
-}
-
-function TimeLimitedVideo(props: LiveVideoProps): ReactNode {
-  const remainingMs = Date.parse(props.session.expiresAt) - useServerTime();
-  if (remainingMs < SECOND_MS) {
-    return (
-      <EmptyState
-        icon={TimerOff}
-        title="Live video has stopped"
-        message="Live access lasts 20 minutes at a time."
-      >
-        <Button variant="primary" onClick={props.onRestart}>
-          Watch again
-        </Button>
-      </EmptyState>
-    );
-  }
-  return (
-    <div>
-      <LiveVideo {...props} />
       <p className="mt-2 text-sm text-muted tabular-nums">
         Live access ends in {formatElapsedTime(remainingMs)}
       </p>
@@ -76,23 +55,46 @@ export function LivePlayer({
   deviceId: string;
   label: string;
 }): ReactNode {
-  const [attempt, setAttempt] = useState(0);
+  const [{ attempt, reconnect }, setRequest] = useState({
+    attempt: 0,
+    reconnect: false,
+  });
   const query = useQuery({
     ...VIDEO_QUERY_OPTIONS,
     queryKey: ['live', deviceId, attempt],
     queryFn: () =>
       callApi('startAgentLiveSession', {
         params: { caseId, deviceId },
-        body: {},
+        body: { reconnect },
       }),
   });
+
+  if (
+    query.error instanceof ApiError &&
+    query.error.details.reason === 'gone'
+  ) {
+    return (
+      <EmptyState
+        icon={TimerOff}
+        title="Live video has stopped"
+        message="Live access lasts 20 minutes at a time."
+      >
+        <Button
+          variant="primary"
+          onClick={() => setRequest({ attempt: attempt + 1, reconnect: false })}
+        >
+          Watch again
+        </Button>
+      </EmptyState>
+    );
+  }
   return (
     <QueryContent query={query}>
       {session => (
-        <TimeLimitedVideo
+        <LiveVideo
           session={session}
           label={label}
-          onRestart={() => setAttempt(attempt + 1)}
+          onStall={() => setRequest({ attempt: attempt + 1, reconnect: true })}
         />
       )}
     </QueryContent>

@@ -13,7 +13,9 @@ import { useSessionToken } from '../../lib/sessionToken';
 import { SignInPage } from '../auth/SignInPage';
 import { Workspace } from './Workspace';
 
-const TOAST_COLORS = {
+const BELOW_HEADER = { top: 76 };
+const TOAST_STYLE = {
+  fontFamily: 'inherit',
   '--normal-bg': 'var(--color-card)',
   '--normal-text': 'var(--color-foreground)',
   '--normal-border': 'var(--color-border)',
@@ -43,7 +45,12 @@ export function ConsoleRoot({ children }: PropsWithChildren): ReactNode {
         {token === null && <SignInPage />}
         {token && <Workspace>{children}</Workspace>}
       </QueryProvider>
-      <Toaster position="top-right" style={TOAST_COLORS} />
+      <Toaster
+        position="top-right"
+        offset={BELOW_HEADER}
+        mobileOffset={BELOW_HEADER}
+        style={TOAST_STYLE}
+      />
     </ThemeProvider>
   );
 }

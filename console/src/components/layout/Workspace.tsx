@@ -9,7 +9,7 @@ import { Sidebar } from './Sidebar';
 export function Workspace({ children }: PropsWithChildren): ReactNode {
   const { queue, isConnectionLost } = useQueuePolling();
   const connectionBanner = isConnectionLost && (
-    <div className="sticky top-18 z-10">
+    <div className="sticky top-18 z-5">
       <Banner tint="red" icon={WifiOff} title="Connection lost. Reconnecting…">
         New cases cannot reach you, and yours return to the queue after 30
         seconds.
@@ -25,7 +25,7 @@ export function Workspace({ children }: PropsWithChildren): ReactNode {
     );
   }
   return (
-    <QueueContext value={queue}>
+    <QueueContext value={{ ...queue, isConnectionLost }}>
       <div className="flex min-h-dvh">
         <Sidebar />
         <div className="min-w-0 flex-1">

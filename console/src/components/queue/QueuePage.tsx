@@ -1,7 +1,7 @@
 'use client';
 
 import { getCaseTitle, type QueuedCase } from '@lintel/domain';
-import { Coffee, ShieldCheck } from 'lucide-react';
+import { Coffee, RadioTower, ShieldCheck } from 'lucide-react';
 import Link from 'next/link';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
@@ -76,7 +76,7 @@ function QueueAction({ item }: { item: QueuedCase }): ReactNode {
 }
 
 export function QueuePage(): ReactNode {
-  const { cases, staffMember, onDutyCount } = useQueue();
+  const { cases, staffMember, onDutyCount, receiverFailing } = useQueue();
   return (
     <>
       <PageHeader
@@ -88,6 +88,15 @@ export function QueuePage(): ReactNode {
           {onDutyCount === 0 &&
             'Households are told that no agent is available. '}
           Switch on “On duty” above when you can take cases.
+        </Banner>
+      )}
+      {receiverFailing && (
+        <Banner
+          tint="red"
+          icon={RadioTower}
+          title="The alarm centre is not acknowledging signals"
+        >
+          Phone cases and cancellations through to them, and tell an operator.
         </Banner>
       )}
       <QueueStats />

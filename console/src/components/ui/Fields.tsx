@@ -2,7 +2,7 @@ import { type ComponentProps, type ReactNode, useId } from 'react';
 import { useController } from 'react-hook-form';
 
 export const INPUT_CLASSES =
-  'block min-h-11 w-full rounded-xl border border-muted/60 bg-card px-3 py-2 text-base placeholder:text-muted aria-invalid:border-danger';
+  'block min-h-11 w-full rounded-xl border border-muted/60 bg-card px-3 py-2 text-base placeholder:text-muted focus-visible:-outline-offset-1 aria-invalid:border-danger aria-invalid:outline-danger';
 
 export function FieldError({
   id,

@@ -1,5 +1,6 @@
 import { CircleAlert, RotateCw } from 'lucide-react';
 import type { ReactNode } from 'react';
+import { useQueue } from '../../lib/hooks/useQueue';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -51,6 +52,7 @@ export function QueryContent<Data>({
   query: { data, error, refetch },
   children,
 }: QueryContentProps<Data>): ReactNode {
+  const { isConnectionLost } = useQueue();
   if (data === undefined) {
     return error ? (
       <ErrorState error={error} onRetry={refetch} />
@@ -60,7 +62,7 @@ export function QueryContent<Data>({
   }
   return (
     <>
-      {error && (
+      {error && !isConnectionLost && (
         <Banner
           tint="orange"
           icon={CircleAlert}

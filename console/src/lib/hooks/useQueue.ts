@@ -13,7 +13,11 @@ interface QueueSnapshot extends CaseQueue {
   clockOffsetMs: number;
 }
 
-export const QueueContext = createContext<QueueSnapshot | null>(null);
+interface LiveQueue extends QueueSnapshot {
+  isConnectionLost: boolean;
+}
+
+export const QueueContext = createContext<LiveQueue | null>(null);
 
 /** Long-polls without a timer between requests, so the agent stays on duty in a background tab. */
 export function useQueuePolling(): {
@@ -59,7 +63,7 @@ export function useQueuePolling(): {
   return { queue, isConnectionLost };
 }
 
-export function useQueue(): QueueSnapshot {
+export function useQueue(): LiveQueue {
   const queue = use(QueueContext);
   if (!queue) {
     throw new Error('useQueue requires a QueueContext provider.');
