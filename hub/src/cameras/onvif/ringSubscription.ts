@@ -80,14 +80,14 @@ export function createOnvifRingWatcher(
 ): EventWatcher {
   return async (listener, signal) => {
     const client = createOnvifClient(deviceUrl, credentials);
+    // `connect` reads the camera's clock, on which WS-Security timestamps are then based.
+    await client.callOperation(camera => camera.connect(), z.unknown(), {
+      signal,
+    });
+    // Not aborted, because only its response gives the address to unsubscribe from.
     await client.callOperation(
-      async camera => {
-        // `connect` reads the camera's clock, on which WS-Security timestamps are then based.
-        await camera.connect();
-        await camera.createPullPointSubscription();
-      },
+      camera => camera.createPullPointSubscription(),
       z.unknown(),
-      { signal },
     );
     try {
       await pullRings(client, () => listener.onRing(), signal);
