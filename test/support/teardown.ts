@@ -1,4 +1,4 @@
-/** Closes what a benchmark has started, in reverse order, also after a failure. */
+/** Closes what a test or a benchmark has started, in reverse order, also after a failure. */
 export class Teardown {
   private readonly steps: (() => Promise<unknown>)[] = [];
 

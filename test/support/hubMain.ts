@@ -1,8 +1,8 @@
-// The hub as its own process, so that its CPU time and memory can be read.
+// The hub as its own process, so that it can be killed and its CPU time and memory read.
 // Arguments: SERVER_URL DATA_DIR
 import { pino } from 'pino';
 import { startSimulatedHub } from '../../dev/homes/simulatedHub';
-import { startTestDetectionEngine } from '../../test/support/detectionEngine';
+import { startTestDetectionEngine } from './detectionEngine';
 
 const [serverUrl = '', dataDirectory = ''] = process.argv.slice(2);
 const logger = pino({ level: 'error' }, process.stderr);

@@ -6,12 +6,9 @@ import type { CameraLogin, Location } from '@lintel/domain';
 import type { UserClient } from '../../dev/api/apiClient';
 import { addCamera, claimHub } from '../../dev/cameras/pairingClient';
 import { loadHubIdentity } from '../../hub/src/pairing/hubIdentity';
-import {
-  type BackgroundProcess,
-  startProcess,
-} from '../../test/support/childProcess';
-import { createLocation, listDevices } from '../../test/support/household';
-import { waitUntil } from '../../test/support/waitUntil';
+import { type BackgroundProcess, startProcess } from './childProcess';
+import { createLocation, listDevices } from './household';
+import { waitUntil } from './waitUntil';
 
 const START_TIMEOUT_MS = 120_000;
 
