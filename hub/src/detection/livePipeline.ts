@@ -12,8 +12,10 @@ import type {
   DetectionConfig,
 } from './types';
 
-/** Absorbs network jitter. Under overload, older frames are dropped. */
-const MAX_QUEUED_FRAMES = 3;
+/** A frame with more than this many behind it is stale. Network jitter causes shorter queues. */
+const MAX_FRESH_BACKLOG = 1;
+/** Beyond this, the oldest frames are not analysed at all. */
+const MAX_QUEUED_FRAMES = 15;
 const THUMBNAIL_SIDE_PX = 640;
 
 interface PipelineOptions {
@@ -43,7 +45,11 @@ export class LivePipeline implements CameraPipeline {
     let draining: Promise<void> | null = null;
     const drainQueue = async (): Promise<void> => {
       for (let frame = queue.shift(); frame; frame = queue.shift()) {
-        await this.analyzeFrame(analyzer, frame);
+        await this.analyzeFrame(
+          analyzer,
+          frame,
+          queue.length > MAX_FRESH_BACKLOG,
+        );
       }
       draining = null;
     };
@@ -86,13 +92,16 @@ export class LivePipeline implements CameraPipeline {
   private async analyzeFrame(
     analyzer: SceneAnalyzer,
     frame: Frame,
+    stale: boolean,
   ): Promise<void> {
     try {
       // A disarmed camera keeps following motion, so that it detects as soon as it is armed.
       const { motion, detectObjects } = this.config;
       const detector =
         motion && detectObjects ? this.options.getDetector() : null;
-      const observations = await analyzer.analyzeFrame(frame, detector);
+      const observations = await analyzer.analyzeFrame(frame, detector, {
+        stale,
+      });
       // The camera may have been disarmed during the inference.
       if (this.config.motion) {
         this.activity.addFrame(frame, observations, this.config.zones);

@@ -29,17 +29,23 @@ export class SceneAnalyzer {
   /** Blobs that are, or were, a recognised object or its shadow. */
   private readonly explainedMotions = new WeakSet<MotionTrack>();
 
-  /** Without a detector, all movement is plain motion. */
+  /**
+   * Without a detector, all movement is plain motion. A stale frame is not inspected, but it
+   * keeps the tracks continuous.
+   */
   async analyzeFrame(
     frame: Frame,
     detector: Detector | null,
+    { stale = false } = {},
   ): Promise<Observation[]> {
     const field = this.motionDetector.detectMotion(frame);
     const motions = this.motionTracker.updateTracks(field);
     this.objectTracker.followMotion(field);
-    const objects = detector
-      ? await this.observeObjects(field, motions, detector)
-      : [];
+    if (detector && !stale) {
+      await this.inspectFrame(field, motions, detector);
+    }
+
+    const objects = detector ? this.listActiveObjects(frame.timeMs) : [];
     const people = this.objectTracker.tracks.filter(
       track => track.label === 'person',
     );
@@ -59,11 +65,11 @@ export class SceneAnalyzer {
     ];
   }
 
-  private async observeObjects(
+  private async inspectFrame(
     field: MotionField,
     motions: MotionTrack[],
     detector: Detector,
-  ): Promise<Observation[]> {
+  ): Promise<void> {
     const { frame } = field;
     const inspection = this.planner.planInspection(
       frame,
@@ -79,15 +85,16 @@ export class SceneAnalyzer {
       );
       this.objectTracker.recordInspection(inspection.region, sightings, field);
     }
+  }
+
+  private listActiveObjects(timeMs: number): Observation[] {
     return this.objectTracker.tracks.flatMap(track => {
       const { id, label, box, earlierBoxes } = track;
-      if (!label || !track.isActive(frame.timeMs)) {
+      if (!label || !track.isActive(timeMs)) {
         return [];
       }
       const score =
-        track.sightedAtMs === frame.timeMs
-          ? track.lastSighting.scores[label]
-          : 0;
+        track.sightedAtMs === timeMs ? track.lastSighting.scores[label] : 0;
       return { trackId: id, label, box, earlierBoxes, score };
     });
   }

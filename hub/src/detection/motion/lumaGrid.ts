@@ -18,22 +18,18 @@ export function createLumaGrid(frame: Frame): LumaGrid {
   const width = Math.floor(frame.width / cellSizePx);
   const height = Math.floor(frame.height / cellSizePx);
   const cells = new Uint8Array(width * height);
-  const columnSums = new Int32Array(width * cellSizePx);
-  const pixelWeight = 1 / cellSizePx ** 2;
+  const cellArea = cellSizePx ** 2;
+  const stride = frame.width;
   for (let row = 0; row < height; row++) {
-    columnSums.fill(0);
-    for (let y = row * cellSizePx; y < (row + 1) * cellSizePx; y++) {
-      const offset = y * frame.width;
-      for (let x = 0; x < columnSums.length; x++) {
-        columnSums[x]! += pixels[offset + x]!;
-      }
-    }
     for (let column = 0; column < width; column++) {
+      let offset = (row * stride + column) * cellSizePx;
       let sum = 0;
-      for (let x = column * cellSizePx; x < (column + 1) * cellSizePx; x++) {
-        sum += columnSums[x]!;
+      for (let y = 0; y < cellSizePx; y++, offset += stride) {
+        for (let x = 0; x < cellSizePx; x++) {
+          sum += pixels[offset + x]!;
+        }
       }
-      cells[row * width + column] = sum * pixelWeight;
+      cells[row * width + column] = sum / cellArea;
     }
   }
   return { width, height, cells, cellSizePx, timeMs: frame.timeMs };

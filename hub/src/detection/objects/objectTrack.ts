@@ -94,7 +94,11 @@ export class ObjectTrack {
     this.inspectionCount++;
     this.missCount = 0;
     this.sightedAtMs = timeMs;
-    if (truncated && this.anchorBox) {
+    if (
+      truncated &&
+      this.anchorBox &&
+      getMeanSide(box) < getMeanSide(this.box)
+    ) {
       return;
     }
     this.inspectedAtMs = timeMs;

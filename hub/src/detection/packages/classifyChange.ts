@@ -71,6 +71,7 @@ export async function classifyChange(
   const isPackage =
     score >= MIN_PACKAGE_SCORE &&
     Math.abs(afterScore - beforeScore) >= MIN_SCORE_DIFFERENCE &&
-    !(await isOtherObject(detector, (removed ? before : after).frame, box));
+    !(await isOtherObject(detector, after.frame, box)) &&
+    !(removed && (await isOtherObject(detector, before.frame, box)));
   return isPackage ? { removed, score } : null;
 }
