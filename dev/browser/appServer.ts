@@ -11,7 +11,7 @@ import {
 } from 'vite';
 import { createViteConfig } from './viteConfig';
 
-export interface AppServer {
+interface AppServer {
   /** Pass it to `createAppUrl`. It names `localhost`, because passkeys reject IP addresses. */
   origin: string;
   close(): Promise<void>;

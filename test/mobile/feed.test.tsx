@@ -1,11 +1,15 @@
 import { SECOND_MS } from '@lintel/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
+import { FeedList } from '../../mobile/src/components/feed/FeedList';
 import {
   advanceTime,
+  buildEvent,
   expireTrial,
   flushUpdates,
+  FRONT_DOOR,
   getSampleMediaUrl,
+  MAPLE_STREET,
   PERSON_EVENT,
   pressButton,
   pressControl,
@@ -165,5 +169,41 @@ describe('Event Detail', () => {
     backend.failRoute('getMediaUrl', 'entitlement');
     await pressButton('Download');
     expect(screen.getByText('This needs a plan')).toBeOnTheScreen();
+  });
+});
+
+describe('a long Feed', () => {
+  const getList = () => screen.UNSAFE_getByType(FeedList);
+  const listLoadedEventIds = () =>
+    getList().props.rows.flatMap(row => row.event?.id ?? []);
+
+  async function reachEdge(eventName: string, repeatCount: number) {
+    for (let index = 0; index < repeatCount; index++) {
+      fireEvent(getList().children[0], eventName);
+      await flushUpdates();
+    }
+  }
+
+  async function scrollToOldestEvent() {
+    const events = Array.from({ length: 300 }, () =>
+      buildEvent(MAPLE_STREET, FRONT_DOOR),
+    );
+    await openFeed({ setUp: ({ backend }) => (backend.state.events = events) });
+    await reachEdge('endReached', 5);
+    return events;
+  }
+
+  test('keeps only the 200 events nearest the viewport', async () => {
+    const events = await scrollToOldestEvent();
+    expect(listLoadedEventIds()).toEqual(events.slice(100).map(({ id }) => id));
+  });
+
+  test('has no gap after scrolling back up to a new event', async () => {
+    const events = await scrollToOldestEvent();
+    events.unshift(buildEvent(MAPLE_STREET, FRONT_DOOR));
+    await reachEdge('startReached', 2);
+    expect(listLoadedEventIds()).toEqual(
+      events.slice(0, 200).map(({ id }) => id),
+    );
   });
 });

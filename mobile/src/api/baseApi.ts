@@ -29,13 +29,13 @@ type BaseQuery = typeof baseQuery;
 type Builder = EndpointBuilder<BaseQuery, ChangeTopic, 'api'>;
 
 /** `{params, query, body}` as far as the route declares them; `void` when it declares none. */
-export type RequestOf<Name extends RouteName> = keyof RouteRequest<
+type RequestOf<Name extends RouteName> = keyof RouteRequest<
   Routes[Name]
 > extends never
   ? void
   : RouteRequest<Routes[Name]>;
 
-export type ResponseOf<Name extends RouteName> = RouteResponse<Routes[Name]>;
+type ResponseOf<Name extends RouteName> = RouteResponse<Routes[Name]>;
 
 type EndpointOptions = Pick<ApiRequest, 'timeoutMs'>;
 

@@ -9,6 +9,8 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { getErrorMessage, isApiError, isExpectedError } from '../utils/errors';
+import { showErrorToast } from '../utils/toast';
+import { useIsMountedRef } from './useIsMountedRef';
 import { useServices } from './useServices';
 
 interface SchemaFormOptions<Input extends FieldValues, Output> {
@@ -37,6 +39,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
   onSubmit,
 }: SchemaFormOptions<Input, Output>): SchemaForm<Input, Output> {
   const { crashReporter } = useServices();
+  const isMountedRef = useIsMountedRef();
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
@@ -47,6 +50,10 @@ export function useSchemaForm<Input extends FieldValues, Output>({
     const message = getErrorMessage(error);
     if (!isExpectedError(error)) {
       crashReporter.reportError(error);
+    }
+    if (!isMountedRef.current) {
+      // The user left during the submission, and would otherwise assume success.
+      showErrorToast('Your last change is not confirmed', error);
     } else if (
       isApiError(error) &&
       error.field &&
@@ -57,9 +64,9 @@ export function useSchemaForm<Input extends FieldValues, Output>({
         { message },
         { shouldFocus: true },
       );
-      return;
+    } else {
+      form.setError('root', { message });
     }
-    form.setError('root', { message });
   }
 
   const validateAndSubmit = form.handleSubmit(async values => {

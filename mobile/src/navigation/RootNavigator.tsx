@@ -40,7 +40,12 @@ export function RootNavigator(): ReactElement | null {
     >
       <PortalProvider>
         <Stack.Navigator
-          screenOptions={{ headerShown: false, orientation: 'portrait_up' }}
+          screenOptions={{
+            headerShown: false,
+            orientation: 'portrait_up',
+            // From iOS 26 the back swipe starts anywhere by default, which cancels holds and drags.
+            fullScreenGestureEnabled: false,
+          }}
         >
           {isSignedIn ? (
             <>

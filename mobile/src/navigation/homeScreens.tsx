@@ -13,6 +13,11 @@ export const homeScreens = (
   <Stack.Group>
     <Stack.Screen name="AddLocation" component={AddLocationScreen} />
     <Stack.Screen name="EditLocation" component={EditLocationScreen} />
-    <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+    <Stack.Screen
+      name="EventDetail"
+      component={EventDetailScreen}
+      // Android's full-screen player rotates only if the activity does.
+      options={{ orientation: 'default' }}
+    />
   </Stack.Group>
 );

@@ -33,6 +33,11 @@ export function selectMissedCount(state: RootState): number {
   return state.dashboard.data?.missedCount ?? 0;
 }
 
+/** False while the Dashboard's data may be stale: at launch, after the background, and after a failed read. */
+export function selectIsDashboardCurrent({ connection }: RootState): boolean {
+  return connection.hasNetwork && connection.serverStatus === 'reachable';
+}
+
 export function selectIsOffline({ connection }: RootState): boolean {
   return !connection.hasNetwork || connection.serverStatus === 'unreachable';
 }

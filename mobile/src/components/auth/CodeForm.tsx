@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSignIn } from '../../hooks/auth/useSignIn';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { showToast } from '../../utils/toast';
 import { Button, SubmitButton, Text, TextField } from '../common';
@@ -26,6 +27,7 @@ export function CodeForm({
   onChangeEmail,
 }: CodeFormProps): ReactElement {
   const { requestCode, signInWithCode } = useSignIn(serverUrl);
+  useBackButton(onChangeEmail);
   const form = useSchemaForm({
     schema: codeFormSchema,
     defaultValues: { code: '' },

@@ -27,27 +27,29 @@ export function Banner({
       style={[styles.banner, { backgroundColor: tints[tint].background }]}
     >
       <Icon name={icon} size={sizes.iconSmall} tint={tint} />
-      <View style={styles.text}>
-        {title ? (
-          <Text variant="secondaryStrong" style={textStyle}>
-            {title}
+      <View style={styles.content}>
+        <View style={styles.text}>
+          {title ? (
+            <Text variant="secondaryStrong" style={textStyle}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="secondary" style={textStyle}>
+            {message}
           </Text>
-        ) : null}
-        <Text variant="secondary" style={textStyle}>
-          {message}
-        </Text>
+        </View>
+        {action && (
+          <Touchable
+            disabled={action.disabled}
+            onPress={action.onPress}
+            style={styles.action}
+          >
+            <Text variant="secondaryStrong" style={textStyle}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
       </View>
-      {action && (
-        <Touchable
-          disabled={action.disabled}
-          onPress={action.onPress}
-          style={styles.action}
-        >
-          <Text variant="secondaryStrong" style={textStyle}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </View>
   );
 }
@@ -60,12 +62,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
   },
-  text: { flex: 1, paddingVertical: spacing.md },
+  // The action wraps below the text when the two do not fit side by side.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+    paddingVertical: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
-    maxWidth: '35%',
-    alignItems: 'center',
     justifyContent: 'center',
+    marginVertical: -spacing.md,
   },
 });

@@ -2,9 +2,11 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useCallback,
+  useEffect,
   useState,
 } from 'react';
 import { ConfirmContext, type ConfirmOptions } from '../../hooks/useConfirm';
+import { useCredentials } from '../../hooks/useSession';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
@@ -15,6 +17,12 @@ interface ConfirmRequest extends ConfirmOptions {
 
 export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
+  const credentials = useCredentials();
+
+  // A request must not outlive the session whose data it names.
+  useEffect(() => setRequest(null), [credentials]);
+  // Declines a request that is replaced or dropped. After an answer it has no effect.
+  useEffect(() => () => request?.resolve(false), [request]);
 
   const confirm = useCallback(
     (options: ConfirmOptions) =>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -12,7 +13,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
-/** A centered modal that is open while it is mounted. iOS presents only one at a time. */
+/** A centered modal that is open while it is mounted. */
 export function Dialog({
   title,
   accessibilityLabel = title,
@@ -21,15 +22,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={accessibilityLabel}
-      onRequestClose={onClose}
-    >
+    <QueuedModal accessibilityLabel={accessibilityLabel} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -45,7 +38,7 @@ export function Dialog({
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

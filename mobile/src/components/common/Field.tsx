@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { Text } from './Text';
 
@@ -18,6 +19,7 @@ export function Field({
   error,
   children,
 }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="secondaryStrong">{label}</Text>
@@ -25,7 +27,7 @@ export function Field({
       {error ? (
         <Text
           role="alert"
-          aria-live="polite"
+
           variant="secondary"
           color="danger"
         >

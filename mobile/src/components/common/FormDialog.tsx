@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
@@ -18,7 +19,12 @@ export function FormDialog({
   form,
   onClose,
   children,
-}: FormDialogProps): ReactElement {
+}: FormDialogProps): ReactElement | null {
+  const isFocused = useIsFocused();
+  // The dialog would cover a screen that a notification opens. `form` keeps the input.
+  if (!isFocused) {
+    return null;
+  }
   return (
     <Dialog title={title} onClose={() => !form.hasUnsavedChanges && onClose()}>
       {children}

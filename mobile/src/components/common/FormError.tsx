@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Banner } from './Banner';
 
 /** Shows the `submitError` of `useSchemaForm`. Render it above the submit button. */
@@ -7,5 +8,6 @@ export function FormError({
 }: {
   message?: string;
 }): ReactElement | null {
+  useAnnouncement(message);
   return message ? <Banner icon="error" tint="red" message={message} /> : null;
 }

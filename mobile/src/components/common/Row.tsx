@@ -17,6 +17,8 @@ export interface RowProps extends AccessibilityProps {
   tint?: Tint;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
+  /** Truncates the title and the subtitle, which otherwise wrap. */
+  numberOfLines?: number;
   destructive?: boolean;
   disabled?: boolean;
   onPress?(): void;
@@ -33,17 +35,26 @@ export function Row({
   onPress,
   trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
   disabled,
+  numberOfLines,
   ...accessibilityProps
 }: RowProps): ReactElement {
   const content = (
     <>
       {icon && <IconSquare icon={icon} tint={tint} />}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={numberOfLines}
+          color={destructive ? 'danger' : 'text'}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textMuted">
+          <Text
+            numberOfLines={numberOfLines}
+            variant="secondary"
+            color="textMuted"
+          >
             {subtitle}
           </Text>
         ) : null}

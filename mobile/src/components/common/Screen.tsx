@@ -14,6 +14,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** `scroll` pads, spaces and scrolls the children. `fill` leaves that to them, as for a FlatList. */
   layout?: 'scroll' | 'fill';
+  scrollEnabled?: boolean;
   children?: ReactNode;
 }
 
@@ -26,6 +27,7 @@ export function Screen({
   headerAction,
   footer,
   layout = 'scroll',
+  scrollEnabled = true,
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles();
@@ -45,6 +47,7 @@ export function Screen({
         <OfflineBanner />
         {layout === 'scroll' ? (
           <ScrollView
+            scrollEnabled={scrollEnabled}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
           >

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { FlatList, KeyboardAvoidingView, Modal, View } from 'react-native';
+import { FlatList, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, spacing } from '../../theme';
 import { normalizeSearchText } from '../../utils/text';
@@ -7,6 +8,7 @@ import { EmptyState } from './EmptyState';
 import { Header } from './Header';
 import { IconButton } from './IconButton';
 import { Input } from './Input';
+import { QueuedModal } from './QueuedModal';
 import { RadioRow } from './RadioRow';
 
 export interface SearchOption {
@@ -54,8 +56,9 @@ export function SearchPicker({
   selectedValue,
   onSelect,
   onClose,
-}: SearchPickerProps): ReactElement {
+}: SearchPickerProps): ReactElement | null {
   const styles = useStyles();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const [query, setQuery] = useState('');
   const matches = useMemo(
@@ -63,14 +66,12 @@ export function SearchPicker({
     [options, query, selectedValue],
   );
 
+  // A modal would cover a screen that a notification opens.
+  if (!isFocused) {
+    return null;
+  }
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="slide"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <QueuedModal accessibilityLabel={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.picker, { paddingTop: insets.top }]}
@@ -123,7 +124,7 @@ export function SearchPicker({
           )}
         />
       </KeyboardAvoidingView>
-    </Modal>
+    </QueuedModal>
   );
 }
 

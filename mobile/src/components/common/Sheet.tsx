@@ -7,15 +7,11 @@ import BottomSheet, {
 import { Portal } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -66,19 +62,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
     [navigation, onClose],
   );
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [onClose]);
+  useBackButton(onClose);
+  useAnnouncement(title);
 
   // Not BottomSheetModal: it outlives its owner, and can stay open if it is resized while closing.
   return (
@@ -86,6 +71,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
       <Animated.View
         role="dialog"
         aria-modal
+        // Only Pressable maps `aria-modal` to this native prop.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         exiting={EXIT_ANIMATION}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { shadows, spacing } from '../../theme';
+import { lightColors, shadows, spacing } from '../../theme';
 import type { ToastType } from '../../utils/toast';
 import { Card } from './Card';
 import type { IconAppearance } from './Icon';
@@ -32,6 +32,9 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     marginHorizontal: spacing.lg,
+    // Separates the toast from dark cards, and is invisible on light ones.
+    borderWidth: 1,
+    borderColor: lightColors.onFillTrack,
     boxShadow: shadows.floating,
   },
 });

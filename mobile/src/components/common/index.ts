@@ -19,6 +19,7 @@ export * from './Input';
 export * from './OptionSheet';
 export * from './Picture';
 export * from './Pill';
+export * from './PlanBanner';
 export * from './PromptCard';
 export * from './QueryContent';
 export * from './RadioRow';

@@ -2,7 +2,8 @@ import { type Device, LOW_BATTERY_PCT } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectIsDashboardCurrent } from '../../store/selectors';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Icon, Pill, Text, Touchable } from '../common';
 import { DeviceSnapshot } from './DeviceSnapshot';
@@ -27,7 +28,7 @@ export const DeviceTile = memo(function DeviceTileContent({
 }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isAppOffline = useIsOffline();
+  const isCurrent = useAppSelector(selectIsDashboardCurrent);
   const { id: deviceId, name, online, batteryPct } = device;
   const isRecordingFailed = online && device.reported?.recordingFailed;
   const accessibilityLabel = [
@@ -56,10 +57,7 @@ export const DeviceTile = memo(function DeviceTileContent({
       </DeviceSnapshot>
       <View style={styles.caption}>
         <View
-          style={[
-            styles.statusDot,
-            online && !isAppOffline && styles.onlineDot,
-          ]}
+          style={[styles.statusDot, online && isCurrent && styles.onlineDot]}
         />
         <Text variant="secondaryStrong" numberOfLines={2} style={styles.name}>
           {name}

@@ -4,18 +4,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { TILES_PER_ROW } from '../../utils/dashboard/dashboardRows';
-import { Card, EmptyState, Icon, Text, Touchable } from '../common';
+import { Card, EmptyState, Icon, Row, Text, Touchable } from '../common';
 import { DeviceTile } from './DeviceTile';
 
 interface DeviceTileRowProps {
   location: Location;
   /** Empty for a location without devices. */
   devices: Device[];
+  /** Shortens the prompt of a location without devices to one row. */
+  compact: boolean;
 }
 
 export function DeviceTileRow({
   location,
   devices,
+  compact,
 }: DeviceTileRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -26,6 +29,16 @@ export function DeviceTileRow({
     navigation.navigate('AddDevice', { locationId: location.id });
   }
 
+  if (devices.length === 0 && compact) {
+    return (
+      <Card variant="rows">
+        <Row
+          title="No devices yet"
+          {...(isOwner && { value: 'Add device', onPress: openAddDevice })}
+        />
+      </Card>
+    );
+  }
   if (devices.length === 0) {
     return (
       <Card variant="rows">

@@ -47,7 +47,13 @@ export function WidgetList({
       case 'locationHeading':
         return <LocationHeading location={row.location} />;
       case 'tiles':
-        return <DeviceTileRow location={row.location} devices={row.devices} />;
+        return (
+          <DeviceTileRow
+            location={row.location}
+            devices={row.devices}
+            compact={locations.length > 1}
+          />
+        );
       case 'events':
         return (
           <LatestEvents

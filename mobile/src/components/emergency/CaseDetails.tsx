@@ -2,6 +2,7 @@ import type { EmergencyCase } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { radii, spacing, useTheme } from '../../theme';
 import {
@@ -23,11 +24,11 @@ export function CaseDetails({
   const { formatDayAndTime } = useTimeFormat();
   const { status, events, locationName, dispatchAddress, createdAt } =
     emergencyCase;
+  useAnnouncement(CASE_HEADLINES[status]);
   return (
     <>
       <View
         accessible
-        aria-live="polite"
         style={[
           styles.status,
           { backgroundColor: colors[getCaseFill(emergencyCase)] },

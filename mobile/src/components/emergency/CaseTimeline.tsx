@@ -7,6 +7,7 @@ import {
 } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProfile } from '../../hooks/useSession';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
@@ -56,7 +57,8 @@ export function CaseTimeline({
   emergencyCase: EmergencyCase;
 }): ReactElement {
   const { formatTimeWithSeconds } = useTimeFormat();
-  const { timeline, dispatchable } = emergencyCase;
+  const { timeline, dispatchable, createdBy } = emergencyCase;
+  const isOwnRequest = useProfile().data?.id === createdBy;
 
   function getStepState(entry: CaseEntry): StepProps['state'] {
     if (FAILURE_KINDS.includes(entry.kind)) {
@@ -76,7 +78,7 @@ export function CaseTimeline({
           title={CASE_ENTRY_TITLES[entry.kind]}
           details={joinDetails(
             formatTimeWithSeconds(entry.at),
-            entry.actorName,
+            index === 0 && isOwnRequest ? 'by you' : entry.actorName,
             entry.kind === 'note' ? `“${entry.text}”` : entry.text,
           )}
         />

@@ -87,6 +87,7 @@ export function EmergencyRequest({
           icon="location-on"
           tint="red"
           title={location.name}
+          numberOfLines={1}
           subtitle={location.dispatchAddress || 'No street address'}
         />
       </Card>

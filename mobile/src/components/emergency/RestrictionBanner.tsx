@@ -5,9 +5,7 @@ import {
 } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useAppDispatch } from '../../hooks/useStore';
-import { upsellOpened } from '../../store/slices/upsellSlice';
-import { Banner, type ButtonAction } from '../common';
+import { Banner, PlanBanner } from '../common';
 
 interface RestrictionBannerProps {
   location: Location;
@@ -18,31 +16,24 @@ export function RestrictionBanner({
   location,
   restriction,
 }: RestrictionBannerProps): ReactElement {
-  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const locationId = location.id;
+  const message = EMERGENCY_RESTRICTION_MESSAGES[restriction];
 
-  function getRemedy(): ButtonAction | undefined {
-    if (restriction === 'plan') {
-      return {
-        label: 'Learn more',
-        onPress: () => dispatch(upsellOpened({ locationId })),
-      };
-    }
-    if (restriction === 'address' && location.role === 'owner') {
-      return {
-        label: 'Add address',
-        onPress: () => navigation.navigate('EditLocation', { locationId }),
-      };
-    }
+  if (restriction === 'plan') {
+    return <PlanBanner locationId={locationId} message={message} />;
   }
-
+  const canAddAddress = restriction === 'address' && location.role === 'owner';
+  const addAddress = {
+    label: 'Add address',
+    onPress: () => navigation.navigate('EditLocation', { locationId }),
+  };
   return (
     <Banner
       icon="info"
       tint="orange"
-      message={EMERGENCY_RESTRICTION_MESSAGES[restriction]}
-      action={getRemedy()}
+      message={message}
+      action={canAddAddress ? addAddress : undefined}
     />
   );
 }

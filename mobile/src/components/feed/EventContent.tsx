@@ -1,16 +1,13 @@
 import type { EventDetail } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppDispatch } from '../../hooks/useStore';
-import { upsellOpened } from '../../store/slices/upsellSlice';
 import { spacing } from '../../theme';
-import { Banner, SignedPicture } from '../common';
+import { Banner, PlanBanner, SignedPicture } from '../common';
 import { ClipPlayer } from './ClipPlayer';
 import { EventActionBar } from './EventActionBar';
 import { EventFacts } from './EventFacts';
 
 export function EventContent({ event }: { event: EventDetail }): ReactElement {
-  const dispatch = useAppDispatch();
   return (
     <>
       <View style={styles.media}>
@@ -25,15 +22,9 @@ export function EventContent({ event }: { event: EventDetail }): ReactElement {
         )}
       </View>
       {event.clipState === 'locked' && (
-        <Banner
-          icon="lock"
-          tint="blue"
+        <PlanBanner
+          locationId={event.locationId}
           message="Video history needs a plan."
-          action={{
-            label: 'Learn more',
-            onPress: () =>
-              dispatch(upsellOpened({ locationId: event.locationId })),
-          }}
         />
       )}
       {event.clipState === 'none' && (

@@ -31,7 +31,8 @@ export function SeekBar({
   return (
     <View
       accessible
-      role="slider"
+      // With `role="slider"`, iOS does not make the view adjustable.
+      accessibilityRole="adjustable"
       aria-label="Playback position"
       aria-valuemin={0}
       aria-valuemax={Math.floor(durationSec)}

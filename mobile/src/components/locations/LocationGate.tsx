@@ -1,7 +1,8 @@
 import type { Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { useLocation } from '../../hooks/useLocations';
-import { EmptyState, Screen } from '../common';
+import { EmptyState } from '../common';
+import { NotFoundScreen } from '../common/NotFoundScreen';
 
 interface LocationGateProps {
   locationId: string;
@@ -21,12 +22,12 @@ export function LocationGate({
     return children(location);
   }
   return (
-    <Screen title={title}>
+    <NotFoundScreen title={title}>
       <EmptyState
         icon="location-off"
         title="This location is gone"
         message="It was deleted, or it is no longer shared with you."
       />
-    </Screen>
+    </NotFoundScreen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useNextScheduledChange } from '../../hooks/modes/useNextScheduledChange';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppSelector } from '../../hooks/useStore';
+import { selectIsDashboardCurrent } from '../../store/selectors';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
 import { findCurrentChoice } from '../../utils/modes/modeChoices';
 import { formatCount } from '../../utils/text';
@@ -18,9 +19,7 @@ interface ModeButtonProps {
 /** Cached confirmations are never shown as current. */
 function useConfirmationText(devices: Device[]): string {
   const isOffline = useIsOffline();
-  const isCurrent = useAppSelector(
-    state => state.connection.serverStatus === 'reachable',
-  );
+  const isCurrent = useAppSelector(selectIsDashboardCurrent);
   if (isOffline) {
     return 'Can’t be changed while offline';
   }

@@ -1,20 +1,18 @@
 import { type EmergencyCase, SECOND_MS } from '@lintel/domain';
-import { useIsFocused } from '@react-navigation/native';
 import { caseService } from '../../api/services/caseService';
 import { type QueryResult, useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { useConfirm } from '../useConfirm';
-import { useIsForeground } from '../useIsForeground';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
 /** Polls while visible, so that the status does not depend on the socket. */
 export function useCase(caseId: string): QueryResult<EmergencyCase> {
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
   const query = caseService.useGetCaseQuery(
     { params: { caseId } },
-    { pollingInterval: isFocused && isForeground ? POLL_INTERVAL_MS : 0 },
+    { pollingInterval: isVisible ? POLL_INTERVAL_MS : 0 },
   );
   // `data` would hold the previous case while another one loads.
   return { ...query, data: query.currentData };

@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { VideoPlayerHandle, VideoPlayerProps } from '../../services';
-import { useIsForeground } from '../useIsForeground';
+import { useIsScreenVisible } from '../useIsScreenVisible';
 import { useClipSource } from './useClipSource';
 
 /** A reloaded source that is not longer than this has no new video. */
@@ -32,8 +31,7 @@ export function useClipPlayback(
     clipKey,
     isUploading,
   );
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
   const playerRef = useRef<VideoPlayerHandle>(null);
   const [status, setStatus] = useState<ClipPlayback['status']>('loading');
   const [hasStarted, setHasStarted] = useState(false);
@@ -85,7 +83,7 @@ export function useClipPlayback(
         kind: 'clip',
         uri: source.uri,
         startPositionSec: source.startPositionSec,
-        paused: isPaused || !isFocused || !isForeground,
+        paused: isPaused || !isVisible,
         muted: isMuted,
         onLoad: handleLoad,
         onFirstFrame: () => setHasStarted(true),

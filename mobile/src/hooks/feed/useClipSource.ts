@@ -15,7 +15,7 @@ interface LoadRequest {
   failureCount: number;
 }
 
-export interface ClipSource extends LoadRequest {
+interface ClipSource extends LoadRequest {
   uri: string;
   /** The URL covers only the part of the clip that was uploaded when it was issued. */
   isPartial: boolean;

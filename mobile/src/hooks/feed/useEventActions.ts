@@ -1,5 +1,4 @@
 import type { CameraEvent } from '@lintel/domain';
-import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns/format';
 import { eventService } from '../../api/services/eventService';
 import type { RemoteFile } from '../../services';
@@ -8,6 +7,7 @@ import { useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { useFetchMediaUrl } from '../useFetchMediaUrl';
+import { useScreenExit } from '../useScreenExit';
 import { useServices } from '../useServices';
 
 type EventActions = Record<
@@ -16,7 +16,7 @@ type EventActions = Record<
 >;
 
 export function useEventActions(event: CameraEvent): EventActions {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { mediaFiles } = useServices();
   const fetchMediaUrl = useFetchMediaUrl();
   const setEventReviewed = useApiCall(eventService.endpoints.setEventReviewed);
@@ -60,9 +60,7 @@ export function useEventActions(event: CameraEvent): EventActions {
       async () => {
         await deleteEvent({ params });
         showToast('success', 'Event deleted');
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+        closeScreen();
       },
     ),
   };

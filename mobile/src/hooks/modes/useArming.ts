@@ -1,5 +1,5 @@
 import type { ArmingResult, Location, Mode } from '@lintel/domain';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { locationService } from '../../api/services/locationService';
 import {
@@ -10,6 +10,7 @@ import {
 } from '../../utils/modes/armingOutcome';
 import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
+import { useIsMountedRef } from '../useIsMountedRef';
 
 export interface ArmingAttempt extends ArmingOutcome {
   mode: Mode;
@@ -39,13 +40,7 @@ export function useArming(): Arming {
   const [attemptByLocationId, setAttemptByLocationId] = useState<
     Record<string, ArmingAttempt>
   >({});
-  const isMountedRef = useRef(false);
-  useEffect(() => {
-    isMountedRef.current = true;
-    return () => {
-      isMountedRef.current = false;
-    };
-  }, []);
+  const isMountedRef = useIsMountedRef();
 
   const applyMode = useCallback(
     async ({ id: locationId, name }: Location, mode: Mode) => {
@@ -73,7 +68,7 @@ export function useArming(): Arming {
         showToast('warning', name, attempt.message);
       }
     },
-    [setLocationMode],
+    [isMountedRef, setLocationMode],
   );
 
   return { attempts: Object.values(attemptByLocationId), applyMode };

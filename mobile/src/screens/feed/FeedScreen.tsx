@@ -1,7 +1,7 @@
 import { EVENT_RETENTION_DAYS } from '@lintel/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import {
   EmptyState,
   IconButton,
@@ -68,14 +68,14 @@ export function FeedScreen({
       {feed.data?.length ? (
         <FeedList key={JSON.stringify(filters)} feed={feed} rows={feed.data} />
       ) : (
-        <View style={styles.placeholder}>
+        <ScrollView contentContainerStyle={styles.placeholder}>
           <QueryContent query={feed}>{() => emptyState}</QueryContent>
-        </View>
+        </ScrollView>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  placeholder: { flex: 1, padding: spacing.lg },
+  placeholder: { flexGrow: 1, padding: spacing.lg },
 });

@@ -2,18 +2,14 @@ import type { ReactElement } from 'react';
 import { Screen, SubmitButton } from '../../components/common';
 import { LocationFields } from '../../components/locations/LocationFields';
 import { useNewLocationForm } from '../../hooks/locations/useLocationForm';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
-import type { ScreenProps } from '../../navigation/types';
 
-export function AddLocationScreen({
-  navigation,
-}: ScreenProps<'AddLocation'>): ReactElement {
-  const form = useNewLocationForm(location => {
-    // If the user has gone back meanwhile, `replace` would remove the tabs.
-    if (navigation.isFocused()) {
-      navigation.replace('AddDevice', { locationId: location.id });
-    }
-  });
+export function AddLocationScreen(): ReactElement {
+  const { replaceScreen } = useScreenExit();
+  const form = useNewLocationForm(location =>
+    replaceScreen('AddDevice', { locationId: location.id }),
+  );
   useUnsavedChangesGuard(form.hasUnsavedChanges);
   return (
     <Screen

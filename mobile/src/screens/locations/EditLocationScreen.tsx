@@ -1,11 +1,11 @@
 import type { Location } from '@lintel/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Button, Screen, SubmitButton } from '../../components/common';
 import { LocationFields } from '../../components/locations/LocationFields';
 import { LocationGate } from '../../components/locations/LocationGate';
 import { useDeleteLocation } from '../../hooks/locations/useDeleteLocation';
 import { useEditLocationForm } from '../../hooks/locations/useLocationForm';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../utils/toast';
@@ -13,16 +13,12 @@ import { showToast } from '../../utils/toast';
 const TITLE = 'Edit location';
 
 function LocationEditor({ location }: { location: Location }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen, returnToTabs } = useScreenExit();
   const form = useEditLocationForm(location, () => {
     showToast('success', 'Location saved');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
-  const deletion = useDeleteLocation(location, () =>
-    navigation.dispatch(StackActions.popToTop()),
-  );
+  const deletion = useDeleteLocation(location, returnToTabs);
   useUnsavedChangesGuard(form.hasUnsavedChanges && !deletion.isPending);
 
   return (

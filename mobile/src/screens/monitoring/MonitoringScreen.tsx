@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Banner, Screen, Upsell } from '../../components/common';
+import { Banner, PlanBanner, Screen, Upsell } from '../../components/common';
 import { LocationGate } from '../../components/locations/LocationGate';
 import { CaseHistory } from '../../components/monitoring/CaseHistory';
 import { DispatchLimitBanner } from '../../components/monitoring/DispatchLimitBanner';
@@ -19,11 +19,19 @@ export function MonitoringScreen({
     <LocationGate locationId={route.params.locationId} title={TITLE}>
       {location => (
         <Screen title={TITLE}>
-          {location.monitoringEnabled && hasNoResponder && (
-            <Banner
-              icon="warning"
-              tint="orange"
-              message="No agent is on duty right now, so an alarm may go unanswered."
+          {location.monitoringEnabled &&
+            location.entitled &&
+            hasNoResponder && (
+              <Banner
+                icon="warning"
+                tint="orange"
+                message="No agent is on duty right now, so an alarm may go unanswered."
+              />
+            )}
+          {location.monitoringEnabled && !location.entitled && (
+            <PlanBanner
+              locationId={location.id}
+              message="Monitoring resumes with a plan."
             />
           )}
           <DispatchLimitBanner location={location} />

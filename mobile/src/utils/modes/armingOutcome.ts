@@ -48,12 +48,16 @@ export function describeArmingResult(
   const [verb, summary] =
     kind === 'disarmed' ? ['disarm', 'Disarmed.'] : ['arm', 'Armed.'];
   const warnings = listWarnings(result, verb).join(' ');
+  const hasConfirmation = result.confirmedDevices.length > 0;
   if (!warnings) {
-    return { status: 'confirmed', message: summary };
+    const message = hasConfirmation
+      ? summary
+      : 'Mode set. No cameras here yet.';
+    return { status: 'confirmed', message };
   }
-  return result.confirmedDevices.length === 0
-    ? { status: 'unconfirmed', message: `Not confirmed. ${warnings}` }
-    : { status: 'partial', message: `${summary} ${warnings}` };
+  return hasConfirmation
+    ? { status: 'partial', message: `${summary} ${warnings}` }
+    : { status: 'unconfirmed', message: `Not confirmed. ${warnings}` };
 }
 
 export function describeArmingFailure(error: unknown): ArmingOutcome {

@@ -12,3 +12,10 @@ test.each([
 ])('%s in %s reads "%s"', (at, timeZone, expected) => {
   expect(formatScheduledTime(at, { ...context, timeZone })).toBe(expected);
 });
+
+test("a zone that the phone does not know falls back to the phone's time", () => {
+  const at = new Date(2027, 0, 20, 22).toISOString();
+  expect(
+    formatScheduledTime(at, { ...context, timeZone: 'Europe/Unknown' }),
+  ).toBe('on Wednesday at 22:00 your time');
+});

@@ -17,17 +17,24 @@ export function formatScheduledTime(
   { timeZone, phone, nowMs }: ScheduledTimeContext,
 ): string {
   const date = new Date(at);
-  const formatInZone = (zone: string): string =>
-    date.toLocaleTimeString(phone.uses24HourClock ? 'en-GB' : 'en-US', {
-      timeZone: zone,
-      hour: 'numeric',
-      minute: '2-digit',
-    });
-  const time = formatInZone(timeZone);
-  const dayPrefix =
-    date.getTime() - nowMs > WEEKDAY_THRESHOLD_MS
-      ? `on ${date.toLocaleDateString('en-US', { timeZone, weekday: 'long' })} `
-      : '';
-  const zoneSuffix = time === formatInZone(phone.timeZone) ? '' : ' local time';
-  return `${dayPrefix}at ${time}${zoneSuffix}`;
+
+  function formatInZone(zone: string | undefined): string {
+    const time = date.toLocaleTimeString(
+      phone.uses24HourClock ? 'en-GB' : 'en-US',
+      { timeZone: zone, hour: 'numeric', minute: '2-digit' },
+    );
+    return date.getTime() - nowMs > WEEKDAY_THRESHOLD_MS
+      ? `on ${date.toLocaleDateString('en-US', { timeZone: zone, weekday: 'long' })} at ${time}`
+      : `at ${time}`;
+  }
+
+  try {
+    const text = formatInZone(timeZone);
+    const isPhoneTime =
+      timeZone === phone.timeZone || text === formatInZone(phone.timeZone);
+    return isPhoneTime ? text : `${text} local time`;
+  } catch {
+    // Hermes uses the system's zone database, and throws for a newer name such as Europe/Kyiv.
+    return `${formatInZone(undefined)} your time`;
+  }
 }

@@ -60,13 +60,16 @@ export function filterByLocation<Item extends { locationId: string }>(
   return items.filter(item => item.locationId === locationId);
 }
 
-export function getPage<Item>(
+/** As on the server, a cursor identifies the last item, so a new item does not shift later pages. */
+export function getPage<Item extends { id: string }>(
   items: Item[],
-  { cursor = '0', limit }: PageQuery,
+  { cursor, limit }: PageQuery,
 ): Page<Item> {
-  const endIndex = Number(cursor) + limit;
+  const startIndex = items.findIndex(({ id }) => id === cursor) + 1;
+  const pageItems = items.slice(startIndex, startIndex + limit);
+  const hasMore = startIndex + limit < items.length;
   return {
-    items: items.slice(Number(cursor), endIndex),
-    nextCursor: endIndex < items.length ? String(endIndex) : undefined,
+    items: pageItems,
+    nextCursor: hasMore ? pageItems.at(-1)!.id : undefined,
   };
 }

@@ -1,0 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useIsForeground } from './useIsForeground';
+
+export function useIsScreenVisible(): boolean {
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  return isFocused && isForeground;
+}
