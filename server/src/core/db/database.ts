@@ -13,11 +13,17 @@ export interface Queryable {
 export interface Transaction extends Queryable, Publisher {}
 
 export interface Database extends Queryable {
-  /** `work` must use `tx` only: waiting for a second connection can exhaust the pool. */
+  /**
+   * `work` must use `tx` only: waiting for a second connection can exhaust the pool.
+   * It runs again if PostgreSQL aborts it to end a deadlock.
+   */
   runTransaction<Result>(
     work: (tx: Transaction) => Promise<Result>,
   ): Promise<Result>;
 }
+
+const DEADLOCK_CODE = '40P01';
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 const statementNames = new Map<string, string>();
 
@@ -54,34 +60,52 @@ function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
   return { query, queryOptional, queryOne };
 }
 
+async function attemptTransaction<Result>(
+  pool: pg.Pool,
+  bus: Bus,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  const messages: BusMessage[] = [];
+  let isConnectionBroken = false;
+  try {
+    await client.query('BEGIN');
+    const result = await work({
+      ...createQueryable(client),
+      publish: (channel, payload) =>
+        messages.push({ channelName: channel.name, payload }),
+    });
+    // One round trip for the notifications and the commit.
+    const notifyStatements = messages.map(message =>
+      bus.buildNotifyStatement(message),
+    );
+    await client.query(`${notifyStatements.join('')}COMMIT`);
+    messages.forEach(message => bus.dispatchLocally(message));
+    return result;
+  } catch (error) {
+    await client.query('ROLLBACK').catch(() => {
+      isConnectionBroken = true;
+    });
+    throw error;
+  } finally {
+    client.release(isConnectionBroken);
+  }
+}
+
 export function createDatabase(pool: pg.Pool, bus: Bus): Database {
   return {
     ...createQueryable(pool),
     async runTransaction(work) {
-      const client = await pool.connect();
-      const messages: BusMessage[] = [];
-      let isConnectionBroken = false;
-      try {
-        await client.query('BEGIN');
-        const result = await work({
-          ...createQueryable(client),
-          publish: (channel, payload) =>
-            messages.push({ channelName: channel.name, payload }),
-        });
-        // One round trip for the notifications and the commit.
-        const notifyStatements = messages.map(message =>
-          bus.buildNotifyStatement(message),
-        );
-        await client.query(`${notifyStatements.join('')}COMMIT`);
-        messages.forEach(message => bus.dispatchLocally(message));
-        return result;
-      } catch (error) {
-        await client.query('ROLLBACK').catch(() => {
-          isConnectionBroken = true;
-        });
-        throw error;
-      } finally {
-        client.release(isConnectionBroken);
+      for (let attempt = 1; ; attempt++) {
+        try {
+          return await attemptTransaction(pool, bus, work);
+        } catch (error) {
+          // A cascading delete takes its row locks in an order that we cannot choose.
+          const isDeadlock = (error as pg.DatabaseError).code === DEADLOCK_CODE;
+          if (!isDeadlock || attempt === MAX_TRANSACTION_ATTEMPTS) {
+            throw error;
+          }
+        }
       }
     },
   };
