@@ -1,13 +1,17 @@
 import type { Page, PageQuery } from '@lintel/domain';
 import { ApiError } from './errors';
 
+export function createCursorError(): ApiError {
+  return new ApiError(
+    'validation',
+    'The cursor is not a nextCursor of this list.',
+    { field: 'cursor' },
+  );
+}
+
 export function parseIntegerCursor(cursor: string): number {
   if (!/^\d{1,15}$/.test(cursor)) {
-    throw new ApiError(
-      'validation',
-      'The cursor is not a nextCursor of this list.',
-      { field: 'cursor' },
-    );
+    throw createCursorError();
   }
   return Number(cursor);
 }

@@ -7,7 +7,7 @@ import {
 import type { UserCaller } from '../access/callers';
 import { userChanged } from '../core/changes';
 import type { Context } from '../core/context';
-import { ApiError } from '../core/errors';
+import { createCursorError } from '../core/pagination';
 import { createImageUrlBuilder } from '../media/mediaUrls';
 import { addEventMedia } from './eventService';
 import {
@@ -22,13 +22,7 @@ function parseCursor(cursor: string): FeedPosition {
   const [, startedAtMs, id] = /^(\d{1,13})_(.+)$/.exec(cursor) ?? [];
   const parsedId = idSchema.safeParse(id);
   if (!parsedId.success) {
-    throw new ApiError(
-      'validation',
-      'The cursor is not a nextCursor of this list.',
-      {
-        field: 'cursor',
-      },
-    );
+    throw createCursorError();
   }
   return { startedAt: new Date(Number(startedAtMs)), id: parsedId.data };
 }

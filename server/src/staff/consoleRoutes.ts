@@ -1,17 +1,14 @@
 import { hash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import express, { type Response } from 'express';
 import { ApiError } from '../core/errors';
+import { PACKAGE_DIRECTORY } from '../core/packageDirectory';
 import type { FeatureHost } from '../featureHost';
 
-const PACKAGE_PATH = createRequire(import.meta.url).resolve(
-  '@lintel/server/package.json',
-);
 export const CONSOLE_OUTPUT_DIRECTORY = path.join(
-  PACKAGE_PATH,
-  '../../console/out',
+  PACKAGE_DIRECTORY,
+  '../console/out',
 );
 const NOT_FOUND_PAGE_PATH = path.join(CONSOLE_OUTPUT_DIRECTORY, '404.html');
 

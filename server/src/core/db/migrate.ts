@@ -1,18 +1,11 @@
-import { createRequire } from 'node:module';
 import path from 'node:path';
 import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { runner as migrateSchema } from 'node-pg-migrate';
 import { createJobLogger } from '../jobs/jobRunner';
 import type { Logger } from '../logger';
+import { PACKAGE_DIRECTORY } from '../packageDirectory';
 
-// Resolved through the package, because this module's own path differs in the production bundle.
-const PACKAGE_PATH = createRequire(import.meta.url).resolve(
-  '@lintel/server/package.json',
-);
-export const MIGRATIONS_DIRECTORY = path.join(
-  path.dirname(PACKAGE_PATH),
-  'migrations',
-);
+export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
 
 /** Safe when several servers start together: an advisory lock serializes them. */
 export async function migrateDatabase(
