@@ -1,7 +1,8 @@
-import { MINUTE_MS } from '@lintel/domain';
+import { addMilliseconds, MINUTE_MS } from '@lintel/domain';
 import {
   findLatestOccurrence,
   findNextOccurrence,
+  normalizeTimeZone,
   type Occurrence,
 } from '@lintel/domain/scheduleTiming';
 import { locationChanged } from '../core/changes';
@@ -13,6 +14,7 @@ import { propagateModeChanges } from '../modes/armingService';
 import {
   type LocationSchedule,
   lockDueLocations,
+  postponeSchedule,
   selectSchedules,
   updateNextOccurrences,
 } from './scheduleQueries';
@@ -87,13 +89,42 @@ async function storeNextOccurrences(
   }
 }
 
+/**
+ * A server with a newer Node can store a time zone that this one does not know. That schedule
+ * is postponed, because its error would otherwise roll back every batch that it leads.
+ */
+async function selectComputableSchedules(
+  { logger }: Context,
+  tx: Transaction,
+  locationIds: string[],
+  now: Date,
+): Promise<LocationSchedule[]> {
+  const schedules: LocationSchedule[] = [];
+  for (const schedule of await selectSchedules(tx, locationIds)) {
+    const { locationId, timeZone } = schedule;
+    try {
+      schedules.push({ ...schedule, timeZone: normalizeTimeZone(timeZone) });
+    } catch (err) {
+      logger.error({ err, locationId }, 'Schedule has an unknown time zone');
+      await postponeSchedule(tx, locationId, addMilliseconds(now, MINUTE_MS));
+    }
+  }
+  return schedules;
+}
+
 /** Fires one batch. Firing and advancing share a transaction, so each rule fires once. */
-export function fireDueSchedules({ db, clock }: Context): Promise<boolean> {
+export function fireDueSchedules(context: Context): Promise<boolean> {
+  const { db, clock } = context;
   return db.runTransaction(async tx => {
     const locationIds = await lockDueLocations(tx, clock.now(), BATCH_SIZE);
     if (locationIds.length > 0) {
       const now = clock.now();
-      const schedules = await selectSchedules(tx, locationIds);
+      const schedules = await selectComputableSchedules(
+        context,
+        tx,
+        locationIds,
+        now,
+      );
       await applyDueOccurrences(tx, schedules, now);
       await storeNextOccurrences(tx, schedules, now);
     }

@@ -101,3 +101,13 @@ export async function updateNextOccurrences(
     FROM unnest(${locationIds}::uuid[], ${times}::timestamptz[], ${modeIds}::uuid[]) AS next(location_id, at, mode_id)
     WHERE l.id = next.location_id`);
 }
+
+export async function postponeSchedule(
+  db: Queryable,
+  locationId: string,
+  retryAt: Date,
+): Promise<void> {
+  await db.query(
+    sql`UPDATE locations SET next_schedule_at = ${retryAt} WHERE id = ${locationId}`,
+  );
+}

@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import {
   createHousehold,
@@ -51,6 +52,16 @@ describe('schedules', () => {
     const home = await createScheduledHome({ '22:00': 'home' });
     setLocalTime('21:59');
     expect(await home.getModeKind()).toBe('disarmed');
+    setLocalTime('22:00');
+    expect(await home.getModeKind()).toBe('home');
+  });
+
+  it("fires although another location's time zone is unknown", async () => {
+    const { locationId } = await createScheduledHome({ '21:00': 'home' });
+    const home = await createScheduledHome({ '22:00': 'home' });
+    await server.context.db.query(
+      sql`UPDATE locations SET time_zone = 'Mars/Olympus' WHERE id = ${locationId}`,
+    );
     setLocalTime('22:00');
     expect(await home.getModeKind()).toBe('home');
   });
