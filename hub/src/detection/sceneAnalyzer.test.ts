@@ -164,6 +164,17 @@ describe('plain motion', () => {
     expect(labelsByEvent).toEqual([['motion']]);
   });
 
+  test('an unnamed runner who is gone within 2 s is reported', async () => {
+    const { labelsByEvent } = await analyzeScene(
+      {
+        durationSec: 5,
+        getActors: timeSec => [{ kind: 'person', x: 140 * timeSec - 40 }],
+      },
+      { detector: createScriptedDetector(() => ({})) },
+    );
+    expect(labelsByEvent).toEqual([['motion']]);
+  });
+
   test.each([
     { startX: 20, zoneIds: ['left'] },
     { startX: 150, zoneIds: [] },
@@ -207,13 +218,11 @@ describe('plain motion', () => {
     },
     snow: {
       getActors: timeSec =>
-        points
-          .slice(0, 40)
-          .map(({ x, y }) => ({
-            kind: 'snowflake',
-            x,
-            y: (y + 15 * timeSec) % SCENE_SIZE.height,
-          })),
+        points.slice(0, 40).map(({ x, y }) => ({
+          kind: 'snowflake',
+          x,
+          y: (y + 15 * timeSec) % SCENE_SIZE.height,
+        })),
     },
     'something that sways': {
       getActors: timeSec => [

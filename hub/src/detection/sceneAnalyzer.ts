@@ -1,5 +1,3 @@
-import { SECOND_MS } from '@lintel/domain';
-import { getCoverage, getSurroundings } from './box';
 import type { Frame } from './frames/frame';
 import type { Detector } from './inference/detector';
 import { MotionDetector, type MotionField } from './motion/motionField';
@@ -9,15 +7,7 @@ import { InspectionPlanner } from './objects/inspectionPlanner';
 import { ObjectTracker } from './objects/objectTracker';
 import type { Observation } from './observation';
 import { PackageWatcher } from './packages/packageWatcher';
-
-/** How long the model may try to name salient movement before it is plain motion. */
-const RECOGNITION_TIMEOUT_MS = 2 * SECOND_MS;
-/** Smaller blobs are insects, snowflakes and leaves, unless the model says otherwise. */
-const MIN_PLAIN_MOTION_CELL_COUNT = 20;
-
-function isBeside(motion: MotionTrack, { box }: Observation): boolean {
-  return getCoverage(motion.box, getSurroundings(box)) > 0;
-}
+import { PlainMotionReporter } from './plainMotionReporter';
 
 /** The detection pipeline for one stream of frames: motion, inspection, tracking and packages. */
 export class SceneAnalyzer {
@@ -26,8 +16,7 @@ export class SceneAnalyzer {
   private readonly objectTracker = new ObjectTracker();
   private readonly planner = new InspectionPlanner();
   private readonly packageWatcher = new PackageWatcher();
-  /** Blobs that are, or were, a recognised object or its shadow. */
-  private readonly explainedMotions = new WeakSet<MotionTrack>();
+  private readonly plainMotionReporter = new PlainMotionReporter();
 
   /**
    * Without a detector, all movement is plain motion. A stale frame is not inspected, but it
@@ -54,15 +43,13 @@ export class SceneAnalyzer {
       people,
       detector,
     );
-    motions
-      .filter(motion => objects.some(object => isBeside(motion, object)))
-      .forEach(motion => this.explainedMotions.add(motion));
-    const salientByMs = frame.timeMs - (detector ? RECOGNITION_TIMEOUT_MS : 0);
-    return [
-      ...objects,
-      ...packages,
-      ...this.listPlainMotion(motions, salientByMs),
-    ];
+    const plainMotion = this.plainMotionReporter.observeMotion({
+      motions,
+      objects,
+      timeMs: frame.timeMs,
+      awaitsRecognition: detector !== null,
+    });
+    return [...objects, ...packages, ...plainMotion];
   }
 
   private async inspectFrame(
@@ -97,22 +84,5 @@ export class SceneAnalyzer {
         track.sightedAtMs === timeMs ? track.lastSighting.scores[label] : 0;
       return { trackId: id, label, box, earlierBoxes, score };
     });
-  }
-
-  private listPlainMotion(
-    motions: MotionTrack[],
-    salientByMs: number,
-  ): Observation[] {
-    return motions
-      .filter(({ salience }) => salience && salience.sinceMs <= salientByMs)
-      .filter(({ cellCount }) => cellCount >= MIN_PLAIN_MOTION_CELL_COUNT)
-      .filter(motion => !this.explainedMotions.has(motion))
-      .map(({ id, box, path }) => ({
-        trackId: id,
-        label: 'motion',
-        box,
-        earlierBoxes: path.slice(0, -1).map(step => step.box),
-        score: 0,
-      }));
   }
 }

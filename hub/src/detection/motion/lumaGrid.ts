@@ -18,18 +18,23 @@ export function createLumaGrid(frame: Frame): LumaGrid {
   const width = Math.floor(frame.width / cellSizePx);
   const height = Math.floor(frame.height / cellSizePx);
   const cells = new Uint8Array(width * height);
-  const cellArea = cellSizePx ** 2;
+  // Eight pixels around the rim of each cell stand for it, at a fraction of the cost of all.
+  const last = cellSizePx - 1;
+  const lowMiddle = Math.floor(last / 2);
+  const highMiddle = Math.ceil(last / 2);
   const stride = frame.width;
   for (let row = 0; row < height; row++) {
     for (let column = 0; column < width; column++) {
-      let offset = (row * stride + column) * cellSizePx;
-      let sum = 0;
-      for (let y = 0; y < cellSizePx; y++, offset += stride) {
-        for (let x = 0; x < cellSizePx; x++) {
-          sum += pixels[offset + x]!;
-        }
-      }
-      cells[row * width + column] = sum / cellArea;
+      const top = (row * stride + column) * cellSizePx;
+      const bottom = top + last * stride;
+      const topSum =
+        pixels[top]! + pixels[top + lowMiddle]! + pixels[top + last]!;
+      const sideSum =
+        pixels[top + highMiddle * stride]! +
+        pixels[top + lowMiddle * stride + last]!;
+      const bottomSum =
+        pixels[bottom]! + pixels[bottom + highMiddle]! + pixels[bottom + last]!;
+      cells[row * width + column] = (topSum + sideSum + bottomSum) >> 3;
     }
   }
   return { width, height, cells, cellSizePx, timeMs: frame.timeMs };

@@ -34,6 +34,7 @@ const VIEWS: View[] = [
 ];
 /** Smaller than this share of a region, an object is lost to the model. */
 const MIN_OBJECT_RATIO = 1 / 16;
+const MIN_VISIBLE_COVERAGE = 0.9;
 const EDGE_MARGIN_RATIO = 0.015;
 
 export interface Inspection {
@@ -65,7 +66,7 @@ export function createInspection(
 
 export function isVisibleInRegion(box: Box, region: Box): boolean {
   return (
-    getCoverage(box, region) > 0.9 &&
+    getCoverage(box, region) >= MIN_VISIBLE_COVERAGE &&
     getLongSide(box) >= MIN_OBJECT_RATIO * getLongSide(region)
   );
 }

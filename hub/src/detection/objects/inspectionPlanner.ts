@@ -16,10 +16,10 @@ import {
 } from './inspection';
 import { NuisanceAreas } from './nuisanceAreas';
 import type { ObjectTrack } from './objectTrack';
+import { TokenBucket } from './tokenBucket';
 
-/** A token bucket limits speculative inspections. */
-const MAX_TOKEN_COUNT = 6;
-const TOKEN_INTERVAL_MS = SECOND_MS;
+const TOTAL_BUDGET = { capacity: 20, refillIntervalMs: 0.4 * SECOND_MS };
+const SPECULATIVE_BUDGET = { capacity: 6, refillIntervalMs: SECOND_MS };
 
 /** Keeps track of someone who stands still, and may yet leave a package. */
 const STILL_PERSON_INTERVAL_MS = 25 * SECOND_MS;
@@ -41,8 +41,8 @@ function getPriority(
 export class InspectionPlanner {
   private readonly histories = new WeakMap<MotionTrack, InspectionHistory>();
   private readonly nuisanceAreas = new NuisanceAreas();
-  private tokenCount = MAX_TOKEN_COUNT;
-  private refilledAtMs = 0;
+  private readonly totalBudget = new TokenBucket(TOTAL_BUDGET);
+  private readonly speculativeBudget = new TokenBucket(SPECULATIVE_BUDGET);
 
   planInspection(
     frame: Frame,
@@ -50,7 +50,9 @@ export class InspectionPlanner {
     objects: ObjectTrack[],
   ): Inspection | null {
     const { timeMs } = frame;
-    this.refillTokens(timeMs);
+    if (!this.totalBudget.hasToken(timeMs)) {
+      return null;
+    }
     const [chosen] = this.listCandidates(motions, objects, timeMs)
       .filter(
         ({ inspectedAtMs, intervalMs }) => timeMs - inspectedAtMs >= intervalMs,
@@ -58,7 +60,7 @@ export class InspectionPlanner {
       .filter(
         ({ speculative, box }) =>
           !speculative ||
-          (this.tokenCount >= 1 &&
+          (this.speculativeBudget.hasToken(timeMs) &&
             !this.nuisanceAreas.isBackedOff(box, timeMs)),
       )
       .sort(
@@ -68,8 +70,9 @@ export class InspectionPlanner {
     if (!chosen) {
       return null;
     }
+    this.totalBudget.takeToken(timeMs);
     if (chosen.speculative) {
-      this.tokenCount--;
+      this.speculativeBudget.takeToken(timeMs);
       this.nuisanceAreas.recordInspection(chosen.box, timeMs);
     }
     const inspection = createInspection(chosen.box, chosen.viewIndex, frame);
@@ -108,12 +111,6 @@ export class InspectionPlanner {
         createMotionCandidate(motion, this.getHistory(motion)),
       ),
     ];
-  }
-
-  private refillTokens(timeMs: number): void {
-    const refillCount = (timeMs - this.refilledAtMs) / TOKEN_INTERVAL_MS;
-    this.tokenCount = Math.min(MAX_TOKEN_COUNT, this.tokenCount + refillCount);
-    this.refilledAtMs = timeMs;
   }
 
   private getHistory(motion: MotionTrack): InspectionHistory {

@@ -136,8 +136,12 @@ export class ObjectTrack {
     return timeMs - this.displacedAtMs < SIGHTING_TIMEOUT_MS;
   }
 
-  private addEvidence({ box, evidence }: Sighting, field: MotionField): void {
+  private addEvidence(
+    { box, evidence, truncated }: Sighting,
+    field: MotionField,
+  ): void {
     if (
+      truncated ||
       !this.anchorBox ||
       correlateGrids(field.pastGrid, field.grid, box) > MAX_PAST_CORRELATION
     ) {

@@ -18,7 +18,10 @@ const MIN_PACKAGE_SCORE = 0.6;
 const MIN_SCORE_DIFFERENCE = 0.4;
 /** Above this, only the light has changed. */
 const MAX_CORRELATION = 0.85;
+const MIN_PERSON_SCORE = 0.45;
+const MIN_PERSON_COVERAGE = 0.5;
 const MIN_OTHER_OBJECT_SCORE = 0.6;
+const MIN_OTHER_OBJECT_IOU = 0.5;
 
 interface PackageChange {
   removed: boolean;
@@ -43,9 +46,10 @@ async function isOtherObject(
   );
   return sightings.some(
     ({ box: objectBox, scores: { person, vehicle, animal } }) =>
-      (person >= MIN_OTHER_OBJECT_SCORE && getCoverage(box, objectBox) > 0.7) ||
+      (person >= MIN_PERSON_SCORE &&
+        getCoverage(box, objectBox) >= MIN_PERSON_COVERAGE) ||
       (Math.max(vehicle, animal) >= MIN_OTHER_OBJECT_SCORE &&
-        getIou(box, objectBox) > 0.5),
+        getIou(box, objectBox) >= MIN_OTHER_OBJECT_IOU),
   );
 }
 
@@ -72,6 +76,7 @@ export async function classifyChange(
     score >= MIN_PACKAGE_SCORE &&
     Math.abs(afterScore - beforeScore) >= MIN_SCORE_DIFFERENCE &&
     !(await isOtherObject(detector, after.frame, box)) &&
-    !(removed && (await isOtherObject(detector, before.frame, box)));
+    // Someone who steps away from a sign or a bin has not delivered it.
+    !(await isOtherObject(detector, before.frame, box));
   return isPackage ? { removed, score } : null;
 }

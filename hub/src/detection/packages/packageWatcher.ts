@@ -2,8 +2,10 @@ import { MINUTE_MS, SECOND_MS, ZONE_ENTRY_FRAME_COUNT } from '@lintel/domain';
 import {
   getArea,
   getCoverage,
+  getHeight,
   getIou,
   getLongSide,
+  getWidth,
   padBox,
   type Box,
 } from '../box';
@@ -29,6 +31,8 @@ const MAX_CANDIDATES_PER_CHECK = 2;
 
 const MIN_SIDE_PX = 20;
 const MIN_CELL_COUNT = 24;
+/** A taller shape is a person, a pole or a door. */
+const MAX_HEIGHT_RATIO = 1.8;
 const MIN_FILL_RATIO = 0.35;
 const MIN_SAME_CHANGE_IOU = 0.8;
 
@@ -128,6 +132,7 @@ export class PackageWatcher {
     const sidePx = getLongSide(box);
     return (
       sidePx >= MIN_SIDE_PX &&
+      getHeight(box) <= MAX_HEIGHT_RATIO * getWidth(box) &&
       cellCount >=
         Math.max(
           MIN_CELL_COUNT,

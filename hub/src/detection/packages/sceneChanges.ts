@@ -30,22 +30,33 @@ function estimateGain(before: LumaGrid, after: LumaGrid): number {
 
 /** Returns a mask with 1 for each cell that differs. */
 function compareSnapshots(before: Snapshot, after: Snapshot): Uint8Array {
-  const { frame, grid } = after;
-  const gain = estimateGain(before.grid, grid);
-  const lumaLength = frame.width * frame.height;
-  const getDifference = (offset: number): number =>
-    Math.abs(frame.data[offset]! - before.frame.data[offset]!);
-  return grid.cells.map((luma, index) => {
-    const x = ((index % grid.width) + 0.5) * grid.cellSizePx;
-    const y = (Math.floor(index / grid.width) + 0.5) * grid.cellSizePx;
-    const blueOffset = lumaLength + (y >> 1) * (frame.width >> 1) + (x >> 1);
-    const lumaChange = Math.abs(luma - gain * before.grid.cells[index]!);
-    const chromaChange =
-      getDifference(blueOffset) + getDifference(blueOffset + lumaLength / 4);
-    return lumaChange > MIN_LUMA_CHANGE || chromaChange > MIN_CHROMA_CHANGE
-      ? 1
-      : 0;
-  });
+  const { width, height, cellSizePx, cells } = after.grid;
+  const afterData = after.frame.data;
+  const beforeData = before.frame.data;
+  const gain = estimateGain(before.grid, after.grid);
+  const lumaLength = after.frame.width * after.frame.height;
+  const mask = new Uint8Array(cells.length);
+  for (let row = 0; row < height; row++) {
+    const centerY = row * cellSizePx + (cellSizePx >> 1);
+    const chromaRow = lumaLength + (centerY >> 1) * (after.frame.width >> 1);
+    for (let column = 0; column < width; column++) {
+      const index = row * width + column;
+      const centerX = column * cellSizePx + (cellSizePx >> 1);
+      const blueOffset = chromaRow + (centerX >> 1);
+      const redOffset = blueOffset + (lumaLength >> 2);
+      const lumaChange = Math.abs(
+        cells[index]! - gain * before.grid.cells[index]!,
+      );
+      const chromaChange =
+        Math.abs(afterData[blueOffset]! - beforeData[blueOffset]!) +
+        Math.abs(afterData[redOffset]! - beforeData[redOffset]!);
+      mask[index] =
+        lumaChange > MIN_LUMA_CHANGE || chromaChange > MIN_CHROMA_CHANGE
+          ? 1
+          : 0;
+    }
+  }
+  return mask;
 }
 
 /** The areas of `current` that differ from `reference` but not from `previous`, outside `excludedBoxes`. */
