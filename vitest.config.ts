@@ -23,6 +23,8 @@ export default defineConfig({
         test: {
           name,
           include: [`test/${name}/**/*.test.ts`],
+          globalSetup:
+            name === 'faults' ? 'test/faults/support/globalSetup.ts' : [],
           testTimeout: 180_000,
           hookTimeout: 180_000,
           fileParallelism: false,
