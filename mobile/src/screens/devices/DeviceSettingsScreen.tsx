@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Banner,
-  Button,
+  DestructiveButton,
   Card,
   DetailRow,
   Row,
@@ -96,15 +96,7 @@ function DeviceSettings({ device, location }: DeviceProps): ReactElement {
           <DetailRow label="Firmware" value={device.firmware || 'Unknown'} />
         </Card>
       </Section>
-      {canEdit && (
-        <Button
-          label="Remove device"
-          variant="dangerOutline"
-          icon="delete"
-          loading={removal.isPending}
-          onPress={removal.run}
-        />
-      )}
+      {canEdit && <DestructiveButton label="Remove device" action={removal} />}
     </Screen>
   );
 }

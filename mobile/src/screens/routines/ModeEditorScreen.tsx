@@ -2,7 +2,7 @@ import type { Location } from '@lintel/domain';
 import { type ReactElement, useState } from 'react';
 import {
   Banner,
-  Button,
+  DestructiveButton,
   EmptyState,
   Screen,
   SubmitButton,
@@ -62,13 +62,7 @@ function ModeForm({ location, modeId }: ModeFormProps): ReactElement {
         />
       )}
       {mode && isCustom && (
-        <Button
-          label="Delete mode"
-          variant="dangerOutline"
-          icon="delete"
-          loading={deletion.isPending}
-          onPress={deletion.run}
-        />
+        <DestructiveButton label="Delete mode" action={deletion} />
       )}
     </Screen>
   );

@@ -1,6 +1,10 @@
 import type { Location } from '@lintel/domain';
 import { type ReactElement, useState } from 'react';
-import { Button, Screen, SubmitButton } from '../../components/common';
+import {
+  DestructiveButton,
+  Screen,
+  SubmitButton,
+} from '../../components/common';
 import { LocationGate } from '../../components/locations/LocationGate';
 import { RuleConflictNotice } from '../../components/routines/RuleConflictNotice';
 import { RuleFields } from '../../components/routines/RuleFields';
@@ -37,15 +41,7 @@ function RuleForm({ title, location, ruleId }: RuleFormProps): ReactElement {
       }
     >
       <RuleFields location={location} control={form.control} />
-      {rule && (
-        <Button
-          label="Delete rule"
-          variant="dangerOutline"
-          icon="delete"
-          loading={deletion.isPending}
-          onPress={deletion.run}
-        />
-      )}
+      {rule && <DestructiveButton label="Delete rule" action={deletion} />}
     </Screen>
   );
 }

@@ -1,7 +1,13 @@
 import type { Location } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Button, Card, Row, Screen, Section } from '../../components/common';
+import {
+  DestructiveButton,
+  Card,
+  Row,
+  Screen,
+  Section,
+} from '../../components/common';
 import { LocationGate } from '../../components/locations/LocationGate';
 import { DeviceSection } from '../../components/settings/DeviceSection';
 import { SnoozeRow } from '../../components/snooze/SnoozeRow';
@@ -52,12 +58,10 @@ function LocationSettings({ location }: { location: Location }): ReactElement {
         </Card>
       </Section>
       {user && user.id !== location.ownerId && (
-        <Button
+        <DestructiveButton
           label="Leave this location"
-          variant="dangerOutline"
           icon="logout"
-          loading={leaving.isPending}
-          onPress={leaving.run}
+          action={leaving}
         />
       )}
     </Screen>
