@@ -15,10 +15,7 @@ import Video, {
   type VideoRef,
 } from 'react-native-video';
 import type { VideoPlayerProps } from '../src/services';
-import {
-  activateAudioSession,
-  deactivateAudioSession,
-} from './audio/audioSession';
+import { setAudioPurposeActive } from './audio/audioSession';
 
 // ExoPlayer's default start buffer is longer than the playlist's hold-back.
 const LIVE_BUFFER_CONFIG: BufferConfig = {
@@ -39,9 +36,9 @@ function useLiveAudioSession(isLive: boolean): void {
       return undefined;
     }
     // iOS rejects both calls during a phone call. The video then plays without sound.
-    activateAudioSession('listen').catch(() => {});
+    setAudioPurposeActive('listen', true).catch(() => {});
     return () => {
-      deactivateAudioSession().catch(() => {});
+      setAudioPurposeActive('listen', false).catch(() => {});
     };
   }, [isLive]);
 }

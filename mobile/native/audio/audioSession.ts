@@ -9,15 +9,31 @@ const SESSION_OPTIONS = {
   },
 } satisfies Record<string, SessionOptions>;
 
-/** Configures the iOS audio session that live video and the microphone share. No effect on Android. */
-export function activateAudioSession(
-  purpose: 'listen' | 'talk',
-): Promise<void> {
-  AudioManager.setAudioSessionOptions(SESSION_OPTIONS[purpose]);
-  return AudioManager.setAudioSessionActivity(true);
+type AudioPurpose = keyof typeof SESSION_OPTIONS;
+
+const activePurposes = { listen: false, talk: false };
+
+/** Talking takes precedence, because the playback category disables the microphone. */
+function selectPurpose(): AudioPurpose | undefined {
+  return (['talk', 'listen'] as const).find(purpose => activePurposes[purpose]);
 }
 
-/** Lets other apps resume their audio. */
-export function deactivateAudioSession(): Promise<void> {
-  return AudioManager.setAudioSessionActivity(false);
+/**
+ * Configures the iOS audio session that live video and the microphone share. With
+ * neither active, other apps can resume their audio. No effect on Android.
+ */
+export async function setAudioPurposeActive(
+  purpose: AudioPurpose,
+  isActive: boolean,
+): Promise<void> {
+  const previousPurpose = selectPurpose();
+  activePurposes[purpose] = isActive;
+  const nextPurpose = selectPurpose();
+  if (nextPurpose === previousPurpose) {
+    return;
+  }
+  if (nextPurpose) {
+    AudioManager.setAudioSessionOptions(SESSION_OPTIONS[nextPurpose]);
+  }
+  await AudioManager.setAudioSessionActivity(nextPurpose !== undefined);
 }

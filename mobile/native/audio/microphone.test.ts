@@ -1,4 +1,5 @@
 import { AudioManager } from 'react-native-audio-api';
+import { setAudioPurposeActive } from './audioSession';
 import { createMicrophone } from './microphone';
 
 const mockRecorder = {
@@ -20,6 +21,11 @@ function listSessionCategories() {
     .mocked(AudioManager.setAudioSessionOptions)
     .mock.calls.map(([options]) => options.iosCategory);
 }
+
+afterEach(async () => {
+  await setAudioPurposeActive('talk', false);
+  await setAudioPurposeActive('listen', false);
+});
 
 test('requests mono blocks of 40 ms at the given rate', async () => {
   await createMicrophone().startCapture(8000, jest.fn());
@@ -52,6 +58,7 @@ test('stops a recorder that was still starting', async () => {
 });
 
 test('returns the audio session to playback when the start fails', async () => {
+  await setAudioPurposeActive('listen', true);
   mockRecorder.start.mockResolvedValueOnce({
     status: 'error',
     message: 'busy',
@@ -59,5 +66,22 @@ test('returns the audio session to playback when the start fails', async () => {
   await expect(
     createMicrophone().startCapture(8000, jest.fn()),
   ).rejects.toThrow('busy');
-  expect(listSessionCategories()).toEqual(['playAndRecord', 'playback']);
+  expect(listSessionCategories()).toEqual([
+    'playback',
+    'playAndRecord',
+    'playback',
+  ]);
+});
+
+test('keeps recording when live video starts', async () => {
+  await createMicrophone().startCapture(8000, jest.fn());
+  await setAudioPurposeActive('listen', true);
+  expect(listSessionCategories()).toEqual(['playAndRecord']);
+});
+
+test('deactivates the audio session when it stops without live video', async () => {
+  const microphone = createMicrophone();
+  await microphone.startCapture(8000, jest.fn());
+  await microphone.stopCapture();
+  expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
 });

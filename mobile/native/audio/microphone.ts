@@ -1,7 +1,7 @@
 import { AudioRecorder } from 'react-native-audio-api';
 import type { Microphone } from '../../src/services';
 import { createTaskQueue } from '../taskQueue';
-import { activateAudioSession } from './audioSession';
+import { setAudioPurposeActive } from './audioSession';
 
 const BLOCK_DURATION_SEC = 0.04;
 
@@ -25,7 +25,7 @@ export function createMicrophone(): Microphone {
     if (activeRecorder) {
       await activeRecorder.stop();
       activeRecorder.clearOnAudioReady();
-      await activateAudioSession('listen');
+      await setAudioPurposeActive('talk', false);
     }
   }
 
@@ -41,7 +41,7 @@ export function createMicrophone(): Microphone {
       channelCount: 1,
     };
     try {
-      await activateAudioSession('talk');
+      await setAudioPurposeActive('talk', true);
       assertSuccess(
         recorder.onAudioReady(format, ({ buffer, numFrames }) =>
           onSamples(buffer.getChannelData(0).subarray(0, numFrames)),

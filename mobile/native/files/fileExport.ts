@@ -6,6 +6,7 @@ import type { FileActionResult, RemoteFile } from '../../src/services';
 import { UserFacingError } from '../../src/utils/errors';
 import {
   downloadTemporaryFile,
+  moveTemporaryFile,
   sanitizeFileName,
   toFileUri,
 } from './localFiles';
@@ -55,7 +56,7 @@ async function saveToDownloads(file: RemoteFile): Promise<FileActionResult> {
   }
   const sourcePath = await downloadTemporaryFile(file.url, file.fileName);
   const path = await findUnusedDownloadPath(file.fileName);
-  await RNFS.moveFile(sourcePath, path);
+  await moveTemporaryFile(sourcePath, path);
   await RNFS.scanFile(path);
   return 'completed';
 }

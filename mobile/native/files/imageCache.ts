@@ -9,6 +9,7 @@ import {
   downloadTemporaryFile,
   getUniqueTimestampMs,
   listDirectory,
+  moveTemporaryFile,
   toFileUri,
 } from './localFiles';
 
@@ -31,7 +32,7 @@ async function replaceImage(
   const path = `${directory}/${getUniqueTimestampMs()}.jpg`;
   await deleteEntries([{ path: directory }]);
   await RNFS.mkdir(directory);
-  await RNFS.moveFile(sourcePath, path);
+  await moveTemporaryFile(sourcePath, path);
   return toFileUri(path);
 }
 

@@ -1,4 +1,5 @@
 import { HOUR_MS, SECOND_MS } from '@lintel/domain';
+import { UserFacingError } from '../../src/utils/errors';
 import RNFS, { type ReadDirItem } from 'react-native-fs';
 
 const DOWNLOAD_DIRECTORY = `${RNFS.CachesDirectoryPath}/downloads`;
@@ -45,6 +46,23 @@ async function deleteExpiredDownloads(): Promise<void> {
   await deleteEntries(entries.filter(entry => Number(entry.name) < expiryMs));
 }
 
+/** Resolves to the HTTP status, or to null when the transfer fails. */
+function transferFile(url: string, path: string): Promise<number | null> {
+  return new Promise(resolve => {
+    RNFS.downloadFile({
+      fromUrl: url,
+      toFile: path,
+      connectionTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
+      readTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
+      // After an interruption that iOS could resume, the library never settles its promise.
+      resumable: () => resolve(null),
+    }).promise.then(
+      ({ statusCode }) => resolve(statusCode),
+      () => resolve(null),
+    );
+  });
+}
+
 /** Returns the path of the complete file in the app's cache directory. */
 export async function downloadTemporaryFile(
   url: string,
@@ -54,14 +72,24 @@ export async function downloadTemporaryFile(
   const directory = `${DOWNLOAD_DIRECTORY}/${getUniqueTimestampMs()}`;
   const path = `${directory}/${sanitizeFileName(fileName)}`;
   await RNFS.mkdir(directory);
-  const { statusCode } = await RNFS.downloadFile({
-    fromUrl: url,
-    toFile: path,
-    connectionTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
-    readTimeout: DOWNLOAD_IDLE_TIMEOUT_MS,
-  }).promise;
+  const statusCode = await transferFile(url, path);
+  if (statusCode === null) {
+    throw new UserFacingError(
+      'The download stopped. Check your connection and free space.',
+    );
+  }
   if (statusCode !== 200) {
     throw new Error(`The download failed with HTTP status ${statusCode}.`);
   }
   return path;
+}
+
+/** Also deletes the download's directory. Snapshots would otherwise leave thousands an hour. */
+export async function moveTemporaryFile(
+  sourcePath: string,
+  targetPath: string,
+): Promise<void> {
+  await RNFS.moveFile(sourcePath, targetPath);
+  const directory = sourcePath.slice(0, sourcePath.lastIndexOf('/'));
+  await deleteEntries([{ path: directory }]);
 }

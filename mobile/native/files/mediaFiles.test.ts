@@ -3,7 +3,7 @@ import {
   shareModule,
 } from '../../../test/mobile/phone/nativeModules';
 import { HOUR_MS } from '@lintel/domain';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import {
   fileEntries,
   fileSystemModule,
@@ -48,6 +48,14 @@ describe('sharing', () => {
   test('rejects when the URL has expired', async () => {
     fileSystemModule.downloadFile.mockResolvedValueOnce({ statusCode: 403 });
     await expect(shareFile(CLIP)).rejects.toThrow('403');
+  });
+
+  test('rejects when iOS interrupts the download', async () => {
+    fileSystemModule.downloadFile.mockImplementationOnce(({ jobId }) => {
+      DeviceEventEmitter.emit('DownloadResumable', { jobId });
+      return new Promise(() => {});
+    });
+    await expect(shareFile(CLIP)).rejects.toThrow('The download stopped');
   });
 
   test('deletes a shared file at a download over an hour later', async () => {
@@ -95,6 +103,15 @@ describe('the image cache', () => {
     const firstUri = await cache.cacheImage('porch', 'first');
     expect(await cache.cacheImage('porch', 'second')).not.toBe(firstUri);
     expect(listFileContents()).toEqual(['second']);
+  });
+
+  test('leaves no download directory behind', async () => {
+    await createImageCache().cacheImage('porch', 'image');
+    expect(
+      [...fileEntries.keys()].filter(path =>
+        path.startsWith('/cache/downloads/'),
+      ),
+    ).toEqual([]);
   });
 
   test('keeps the previous image when a download fails', async () => {
