@@ -127,8 +127,7 @@ describe('push', () => {
 
   test('shows an alert in the app when notifications are denied', async () => {
     const { services } = await renderApp();
-    services.permissions.states.notifications = 'denied';
-    await services.push.deliverMessage();
+    await services.push.deliverMessage({}, { isDisplayed: false });
     expect(
       await screen.findByText('Person detected at Front Door'),
     ).toBeOnTheScreen();

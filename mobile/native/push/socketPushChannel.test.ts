@@ -80,7 +80,7 @@ test('reports a refused push to the app once, although the server resends it', a
   (await startChannel()).channel.onMessage(handler);
   await deliverPush(message);
   await deliverPush(message);
-  expect(handler.mock.calls).toEqual([[message]]);
+  expect(handler.mock.calls).toEqual([[message, false]]);
 });
 
 test('acknowledges a push resent after a restart without displaying it again', async () => {

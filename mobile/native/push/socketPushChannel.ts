@@ -16,7 +16,8 @@ import {
 
 export type PushStatus = 'connecting' | 'connected' | 'stopped';
 
-type MessageHandler = (message: PushMessage) => void;
+type MessageHandler = (message: PushMessage, isDisplayed: boolean) => void;
+type OpenHandler = (message: PushMessage) => void;
 
 interface SocketPushDependencies {
   presenter: NotificationPresenter;
@@ -45,7 +46,7 @@ export function createSocketPushChannel({
   onStatusChange,
 }: SocketPushDependencies): SocketPushChannel {
   const messageHandlers = new Set<MessageHandler>();
-  const openHandlers = new Set<MessageHandler>();
+  const openHandlers = new Set<OpenHandler>();
   // Keeps updates of one notification in order, and a sign-out after a display in progress.
   const enqueueTask = createTaskQueue();
   let subscription: Subscription | null = null;
@@ -75,7 +76,7 @@ export function createSocketPushChannel({
     }
     const isDisplayed = await presenter.displayNotification(message);
     if (!undisplayedIds.has(message.id)) {
-      messageHandlers.forEach(handler => handler(message));
+      messageHandlers.forEach(handler => handler(message, isDisplayed));
     }
     if (isDisplayed) {
       socket.send(acknowledgement);

@@ -7,8 +7,10 @@ export interface PushChannel {
   register(session: StoredSession): Promise<string>;
   /** Stops delivery and removes displayed notifications. */
   unregister(): Promise<void>;
-  /** Fires after the channel has displayed a message as a system notification, or tried to. */
-  onMessage(handler: (message: PushMessage) => void): () => void;
+  /** `isDisplayed` is false when the system did not show the message as a notification. */
+  onMessage(
+    handler: (message: PushMessage, isDisplayed: boolean) => void,
+  ): () => void;
   /** Fires when a notification is tapped, including the tap that launched the app. */
   onOpen(handler: (message: PushMessage) => void): () => void;
   onTokenChange(handler: (token: string) => void): () => void;

@@ -95,8 +95,8 @@ describe('notifications', () => {
 describe('test alert', () => {
   const TEST_PUSH = { id: createId(), target: { type: 'settings' } } as const;
 
-  async function sendTestAlert(setUp?: (app: TestApp) => void) {
-    const { backend, services } = await openSettings(setUp);
+  async function sendTestAlert() {
+    const { backend, services } = await openSettings();
     backend.overrideRoute('sendTestAlert', () => ({ alertId: TEST_PUSH.id }));
     await pressButton(/^Send a test alert/);
     return services.push;
@@ -120,9 +120,9 @@ describe('test alert', () => {
   });
 
   test('is not reported as arrived when the phone may not show it', async () => {
-    const push = await sendTestAlert(denyNotifications);
+    const push = await sendTestAlert();
 
-    await push.deliverMessage(TEST_PUSH);
+    await push.deliverMessage(TEST_PUSH, { isDisplayed: false });
 
     expect(screen.getByText(/could not show it/)).toBeOnTheScreen();
   });

@@ -17,21 +17,23 @@ export const PERSON_PUSH: PushMessage = {
 };
 
 export function createScriptedPush() {
-  const messages = createEmitter<PushMessage>();
+  const messages = createEmitter<[PushMessage, boolean]>();
   const openedMessages = createEmitter<PushMessage>();
   const tokens = createEmitter<string>();
   const channel = {
     register: jest.fn(async () => 'push-token'),
     unregister: jest.fn(async () => {}),
-    onMessage: messages.subscribe,
+    onMessage: handler => messages.subscribe(args => handler(...args)),
     onOpen: openedMessages.subscribe,
     onTokenChange: tokens.subscribe,
   } satisfies PushChannel;
 
   return {
     ...channel,
-    deliverMessage: (overrides?: Partial<PushMessage>) =>
-      messages.emit({ ...PERSON_PUSH, ...overrides }),
+    deliverMessage: (
+      overrides?: Partial<PushMessage>,
+      { isDisplayed = true } = {},
+    ) => messages.emit([{ ...PERSON_PUSH, ...overrides }, isDisplayed]),
     openMessage: (overrides?: Partial<PushMessage>) =>
       openedMessages.emit({ ...PERSON_PUSH, ...overrides }),
     changeToken: tokens.emit,

@@ -13,21 +13,19 @@ export type TestAlertStatus = 'idle' | 'waiting' | 'timedOut' | ArrivalStatus;
 
 /** Records pushes by id, because one can arrive before the response that names it. */
 function usePushArrivals(): Partial<Record<string, ArrivalStatus>> {
-  const { push, permissions } = useServices();
+  const { push } = useServices();
   const [arrivals, setArrivals] = useState<Record<string, ArrivalStatus>>({});
 
-  useEffect(() => {
-    async function recordArrival(messageId: string): Promise<void> {
-      const permission = await permissions.checkPermission('notifications');
-      const status = permission === 'granted' ? 'arrived' : 'blocked';
-      setArrivals(previous => ({ ...previous, [messageId]: status }));
-    }
-    return push.onMessage(({ id, target }) => {
-      if (target.type === 'settings') {
-        void recordArrival(id);
-      }
-    });
-  }, [permissions, push]);
+  useEffect(
+    () =>
+      push.onMessage(({ id, target }, isDisplayed) => {
+        if (target.type === 'settings') {
+          const status = isDisplayed ? 'arrived' : 'blocked';
+          setArrivals(previous => ({ ...previous, [id]: status }));
+        }
+      }),
+    [push],
+  );
 
   return arrivals;
 }
