@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@lintel/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, ScrollView } from 'react-native';
 import {
   advanceTime,
   demoteToMember,
@@ -87,6 +87,24 @@ describe('Emergency', () => {
     await pressButton('Call emergency services');
     expect(getHoldButton()).toBeDisabled();
     expect(Linking.openURL).toHaveBeenCalledWith('tel:911');
+  });
+
+  test('help can be requested although the Dashboard timed out', async () => {
+    const { backend } = await openEmergency();
+    backend.failRoute('getDashboard', 'timeout');
+    await backend.emitChanged('devices');
+    await flushUpdates();
+    expect(screen.getByText('Your server is not answering')).toBeOnTheScreen();
+    await holdButton();
+    expect(backend.state.cases).toHaveLength(1);
+  });
+
+  test('the screen does not scroll during the hold', async () => {
+    await openEmergency();
+    await holdButton(SECOND_MS);
+    expect(
+      screen.UNSAFE_getAllByType(ScrollView).at(-1)!.props.scrollEnabled,
+    ).toBe(false);
   });
 
   test('a lapsed plan disables the button and gives the reason', async () => {

@@ -5,6 +5,7 @@ import { useCreateCase } from '../../hooks/emergency/useCreateCase';
 import { useHasNoResponder } from '../../hooks/emergency/useHasNoResponder';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useAppSelector } from '../../hooks/useStore';
 import { Banner, Card, Row, Screen } from '../common';
 import { CallEmergencyButton } from './CallEmergencyButton';
 import { type EmergencyType, EmergencyTypePicker } from './EmergencyTypePicker';
@@ -22,9 +23,13 @@ const WARNINGS = {
     title: 'Help is not confirmed',
     message: 'Your request may not have arrived. Call emergency services.',
   },
-  offline: {
+  noNetwork: {
     title: 'Lintel can’t send help while offline',
     message: 'Call emergency services instead.',
+  },
+  noServer: {
+    title: 'Your server is not answering',
+    message: 'A request may not get through. Call emergency services.',
   },
   noResponder: {
     title: 'No agent is on duty',
@@ -43,9 +48,11 @@ export function EmergencyRequest({
 }: EmergencyRequestProps): ReactElement {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const hasNetwork = useAppSelector(state => state.connection.hasNetwork);
   const hasNoResponder = useHasNoResponder();
   const createCase = useCreateCase();
   const [type, setType] = useState<EmergencyType>('police');
+  const [isHoldPressed, setIsHoldPressed] = useState(false);
   const [hasFailed, setHasFailed] = useState(false);
 
   const request = useAsyncAction('Could not send your request', async () => {
@@ -65,16 +72,19 @@ export function EmergencyRequest({
   });
 
   const restriction = getEmergencyRestriction(location);
-  const isDisabled = restriction !== null || isOffline;
+  // On a poor link a request can succeed although the last Dashboard read failed.
+  const isDisabled = restriction !== null || !hasNetwork;
   const warning =
     !practice &&
     ((hasFailed && WARNINGS.failed) ||
-      (isOffline && WARNINGS.offline) ||
+      (!hasNetwork && WARNINGS.noNetwork) ||
+      (isOffline && WARNINGS.noServer) ||
       (hasNoResponder && WARNINGS.noResponder));
 
   return (
     <Screen
       title={practice ? 'Practice: Emergency' : 'Emergency'}
+      scrollEnabled={!isHoldPressed}
       footer={
         <CallEmergencyButton
           countryCode={location.countryCode}
@@ -114,6 +124,8 @@ export function EmergencyRequest({
         fill={practice ? 'primaryFill' : 'dangerFill'}
         disabled={isDisabled}
         isSending={request.isPending}
+        isPressed={isHoldPressed}
+        onPressedChange={setIsHoldPressed}
         onComplete={request.run}
       />
     </Screen>

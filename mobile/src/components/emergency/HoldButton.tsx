@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@lintel/domain';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -21,6 +21,9 @@ interface HoldButtonProps {
   fill: ColorName;
   disabled: boolean;
   isSending: boolean;
+  /** The parent owns this state, because it must disable scrolling, which cancels a press. */
+  isPressed: boolean;
+  onPressedChange(isPressed: boolean): void;
   onComplete(): void;
 }
 
@@ -29,18 +32,19 @@ export function HoldButton({
   fill,
   disabled,
   isSending,
+  isPressed,
+  onPressedChange,
   onComplete,
 }: HoldButtonProps): ReactElement {
   const { colors } = useTheme();
   const confirm = useConfirm();
   const { width, height } = useWindowDimensions();
   const diameter = Math.min(width * 0.55, height * 0.26);
-  const [isPressed, setIsPressed] = useState(false);
   const isEnabled = !disabled && !isSending;
   const isHolding = isPressed && isEnabled;
 
   const completeHold = useEffectEvent(() => {
-    setIsPressed(false);
+    onPressedChange(false);
     Vibration.vibrate();
     onComplete();
   });
@@ -77,8 +81,8 @@ export function HoldButton({
         onAccessibilityTap={confirmWithoutHold}
         disabled={!isEnabled}
         pressRetentionOffset={spacing.xxxl}
-        onPressIn={() => setIsPressed(true)}
-        onPressOut={() => setIsPressed(false)}
+        onPressIn={() => onPressedChange(true)}
+        onPressOut={() => onPressedChange(false)}
         style={{ width: diameter, height: diameter }}
       >
         <HoldRing
