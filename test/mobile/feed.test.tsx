@@ -42,6 +42,14 @@ async function emitPlayerEvent(name: string, ...args: unknown[]) {
 }
 
 describe('Feed', () => {
+  test('says so when an update fails', async () => {
+    const { backend } = await openFeed();
+    backend.failRoute('listEvents', 'timeout');
+    await backend.emitChanged('events');
+    await flushUpdates();
+    expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+  });
+
   test.each([
     ['Location', 'Lake Cabin', 'Motion at Garden'],
     ['Device', 'Driveway', 'Vehicle at Driveway'],

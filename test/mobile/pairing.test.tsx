@@ -179,6 +179,23 @@ describe('Wi-Fi setup', () => {
     expect(screen.getByText('Choose your doorbell')).toBeOnTheScreen();
   });
 
+  it('does not count the time that the app was suspended', async () => {
+    await startWifiSetup();
+
+    jest.setSystemTime(Date.now() + 5 * MINUTE_MS);
+    await advanceTime(5 * SECOND_MS);
+
+    expect(screen.getByText('Join the hub’s Wi-Fi')).toBeOnTheScreen();
+  });
+
+  it('asks before Back abandons it', async () => {
+    await startWifiSetup();
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   it('stops contacting the hub after Cancel', async () => {
     const { services } = await startWifiSetup();
 

@@ -1,7 +1,7 @@
 import type { RouteName } from '@lintel/domain';
 
 /** Carries no URL, body or message, since those can hold addresses and tokens. */
-export interface FailedCall {
+interface FailedCall {
   routeName: RouteName;
   /** Null when no response arrived. */
   status: number | null;

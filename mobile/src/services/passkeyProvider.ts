@@ -1,6 +1,6 @@
 import type { PasskeyChallenge, PasskeyResponse } from '@lintel/domain';
 
-export type PasskeyOptions = PasskeyChallenge['options'];
+type PasskeyOptions = PasskeyChallenge['options'];
 export type PasskeyCredential = PasskeyResponse['credential'];
 
 /** Both ceremonies resolve to null when the user cancels. */

@@ -2,7 +2,7 @@ import type { Device, Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { useDevice } from '../../hooks/useDevices';
 import { useLocation } from '../../hooks/useLocations';
-import { EmptyState, Screen } from '../common';
+import { EmptyState, NotFoundScreen } from '../common';
 
 export interface DeviceProps {
   device: Device;
@@ -28,12 +28,12 @@ export function DeviceGate({
     return children({ device, location });
   }
   return (
-    <Screen title={title}>
+    <NotFoundScreen title={title}>
       <EmptyState
         icon="videocam-off"
         title="This device is gone"
         message="It was removed, or it is no longer shared with you."
       />
-    </Screen>
+    </NotFoundScreen>
   );
 }

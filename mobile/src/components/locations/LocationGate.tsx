@@ -1,8 +1,7 @@
 import type { Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { useLocation } from '../../hooks/useLocations';
-import { EmptyState } from '../common';
-import { NotFoundScreen } from '../common/NotFoundScreen';
+import { EmptyState, NotFoundScreen } from '../common';
 
 interface LocationGateProps {
   locationId: string;

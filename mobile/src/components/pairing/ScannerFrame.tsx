@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useIsForeground } from '../../hooks/useIsForeground';
+import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useServices } from '../../hooks/useServices';
 import type { CodeScannerProps } from '../../services';
 import { createThemedStyles, radii } from '../../theme';
@@ -22,8 +21,7 @@ export function ScannerFrame({
 }: ScannerFrameProps): ReactElement {
   const styles = useStyles();
   const { CodeScanner } = useServices();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
+  const isVisible = useIsScreenVisible();
   return (
     <View
       accessible
@@ -33,7 +31,7 @@ export function ScannerFrame({
     >
       {hasPermission && (
         <CodeScanner
-          active={isFocused && isForeground}
+          active={isVisible}
           style={StyleSheet.absoluteFill}
           {...handlers}
         />

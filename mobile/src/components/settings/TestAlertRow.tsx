@@ -1,9 +1,9 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import {
   type TestAlertStatus,
   useTestAlert,
 } from '../../hooks/settings/useTestAlert';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { type IconAppearance, Row, Spinner } from '../common';
 
 const STATUS_ROWS: Record<
@@ -41,11 +41,7 @@ const STATUS_ROWS: Record<
 export function TestAlertRow(): ReactElement {
   const { status, sendAlert } = useTestAlert();
 
-  useEffect(() => {
-    if (status !== 'idle') {
-      AccessibilityInfo.announceForAccessibility(STATUS_ROWS[status].subtitle);
-    }
-  }, [status]);
+  useAnnouncement(status === 'idle' ? undefined : STATUS_ROWS[status].subtitle);
 
   return (
     <Row

@@ -1,10 +1,10 @@
 import type { Device, DeviceInput } from '@lintel/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { deviceService } from '../../api/services/deviceService';
 import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
 import type { AsyncAction } from '../useAsyncAction';
 import { useConfirmedAction } from '../useConfirmedAction';
+import { useScreenExit } from '../useScreenExit';
 
 export function useUpdateDevice({
   id,
@@ -20,7 +20,7 @@ export function useUpdateDevice({
 }
 
 export function useRemoveDevice({ id, name }: Device): AsyncAction {
-  const navigation = useNavigation();
+  const { returnToTabs } = useScreenExit();
   const deleteDevice = useApiCall(deviceService.endpoints.deleteDevice);
   return useConfirmedAction(
     {
@@ -34,7 +34,7 @@ export function useRemoveDevice({ id, name }: Device): AsyncAction {
       await deleteDevice({ params: { deviceId: id } });
       showToast('success', `${name} removed`);
       // The previous screen may be this device's Live View.
-      navigation.dispatch(StackActions.popToTop());
+      returnToTabs();
     },
   );
 }

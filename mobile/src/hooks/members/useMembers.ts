@@ -6,13 +6,13 @@ import {
   type Page,
   type Role,
 } from '@lintel/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { memberService } from '../../api/services/memberService';
 import { showToast } from '../../utils/toast';
 import { type QueryResult, useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { type SchemaForm, useSchemaForm } from '../useSchemaForm';
+import { useScreenExit } from '../useScreenExit';
 
 const { endpoints } = memberService;
 
@@ -23,7 +23,7 @@ export function useMembers(locationId: string): QueryResult<Page<Membership>> {
 export function useInvitationForm(
   locationId: string,
 ): SchemaForm<InvitationInput, InvitationInput> {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const inviteMember = useApiCall(endpoints.inviteMember);
   return useSchemaForm({
     schema: invitationInputSchema,
@@ -35,7 +35,7 @@ export function useInvitationForm(
         'Invited',
         `An email is on its way to ${body.email}.`,
       );
-      navigation.goBack();
+      closeScreen();
     },
   });
 }
@@ -71,7 +71,7 @@ export function useMemberActions(member: Membership): {
 }
 
 export function useLeaveLocation({ id, name }: Location): AsyncAction {
-  const navigation = useNavigation();
+  const { returnToTabs } = useScreenExit();
   const leaveLocation = useApiCall(endpoints.leaveLocation);
   return useConfirmedAction(
     {
@@ -84,7 +84,7 @@ export function useLeaveLocation({ id, name }: Location): AsyncAction {
     async () => {
       await leaveLocation({ params: { locationId: id } });
       showToast('success', `You left ${name}`);
-      navigation.dispatch(StackActions.popToTop());
+      returnToTabs();
     },
   );
 }

@@ -3,8 +3,8 @@ import { pairingService } from '../../api/services/pairingService';
 import { formatList } from '../../utils/text';
 import { showToast } from '../../utils/toast';
 import { type QueryResult, useApiCall } from '../useApiCall';
-import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
-import { useConfirm } from '../useConfirm';
+import type { AsyncAction } from '../useAsyncAction';
+import { useConfirmedAction } from '../useConfirmedAction';
 
 export function useHubs(): QueryResult<Page<Hub>> {
   return pairingService.useListHubsQuery();
@@ -20,22 +20,21 @@ export function useDiscoveredCameras(
 }
 
 export function useRemoveHub(hub: Hub): AsyncAction {
-  const confirm = useConfirm();
   const deleteHub = useApiCall(pairingService.endpoints.deleteHub);
   const deviceNames = formatList(hub.devices.map(({ name }) => name));
 
-  return useAsyncAction('Could not remove the hub', async () => {
-    const isConfirmed = await confirm({
+  return useConfirmedAction(
+    {
       title: `Remove ${hub.name}?`,
       message: deviceNames
         ? `This also removes ${deviceNames}, and deletes the events and clips recorded there.`
         : 'Anyone who has its code can then pair it.',
       confirmLabel: 'Remove',
-      destructive: true,
-    });
-    if (isConfirmed) {
+      failureTitle: 'Could not remove the hub',
+    },
+    async () => {
       await deleteHub({ params: { hubId: hub.id } });
       showToast('success', `${hub.name} removed`);
-    }
-  });
+    },
+  );
 }

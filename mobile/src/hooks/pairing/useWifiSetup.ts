@@ -3,7 +3,7 @@ import {
   type WifiCredentials,
   wifiCredentialsSchema,
 } from '@lintel/domain';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { getErrorMessage } from '../../utils/errors';
 import {
   connectHub,
@@ -11,6 +11,7 @@ import {
 } from '../../utils/pairing/connectHub';
 import { type SchemaForm, useSchemaForm } from '../useSchemaForm';
 import { useServices } from '../useServices';
+import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 import { useClaimHub } from './useClaimHub';
 
 interface Failure {
@@ -62,6 +63,7 @@ export function useWifiSetup(
   const { pairingChannel } = useServices();
   const claimHub = useClaimHub();
   const [stage, setStage] = useState<WifiSetup['stage']>('form');
+  const [onlineHub, setOnlineHub] = useState<Hub | null>(null);
   const attempt = useRef<AbortController>(null);
   useEffect(() => () => attempt.current?.abort(), []);
 
@@ -70,6 +72,19 @@ export function useWifiSetup(
     defaultValues: { ssid: '', password: '' },
     onSubmit: credentials => void runAttempt(credentials),
   });
+
+  // Submitting saves nothing, so the input stays guarded until the hub is online.
+  useUnsavedChangesGuard(
+    !onlineHub && Object.values(form.watch()).some(Boolean),
+  );
+
+  // An effect, so that the guard is off before `onOnline` navigates.
+  const reportOnline = useEffectEvent(onOnline);
+  useEffect(() => {
+    if (onlineHub) {
+      reportOnline(onlineHub);
+    }
+  }, [onlineHub]);
 
   async function runAttempt(credentials: WifiCredentials): Promise<void> {
     attempt.current = new AbortController();
@@ -91,7 +106,7 @@ export function useWifiSetup(
       return;
     }
     if ('hub' in outcome) {
-      onOnline(outcome.hub);
+      setOnlineHub(outcome.hub);
     } else {
       form.setError(outcome.field ?? 'root', { message: outcome.message });
       setStage('failed');

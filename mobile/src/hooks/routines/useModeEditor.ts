@@ -4,7 +4,6 @@ import {
   type ModeInput,
   modeInputSchema,
 } from '@lintel/domain';
-import { useNavigation } from '@react-navigation/native';
 import { routineService } from '../../api/services/routineService';
 import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
@@ -12,6 +11,7 @@ import type { AsyncAction } from '../useAsyncAction';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { useDevices } from '../useDevices';
 import { type SchemaForm, useSchemaForm } from '../useSchemaForm';
+import { useScreenExit } from '../useScreenExit';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 interface ModeEditor {
@@ -21,7 +21,7 @@ interface ModeEditor {
 
 /** Edits `mode`, or a new custom mode when it is undefined. Saving and deleting close the screen. */
 export function useModeEditor(locationId: string, mode?: Mode): ModeEditor {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const devices = useDevices(locationId);
   const createMode = useApiCall(routineService.endpoints.createMode);
   const updateMode = useApiCall(routineService.endpoints.updateMode);
@@ -51,7 +51,7 @@ export function useModeEditor(locationId: string, mode?: Mode): ModeEditor {
         await createMode({ params: { locationId }, body });
       }
       showToast('success', `${name} saved`);
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -66,7 +66,7 @@ export function useModeEditor(locationId: string, mode?: Mode): ModeEditor {
       if (mode) {
         await deleteMode({ params: { locationId, modeId: mode.id } });
         showToast('success', `${mode.name} deleted`);
-        navigation.goBack();
+        closeScreen();
       }
     },
   );

@@ -4,13 +4,13 @@ import {
   type ScheduleRuleInput,
   scheduleRuleInputSchema,
 } from '@lintel/domain';
-import { useNavigation } from '@react-navigation/native';
 import { routineService } from '../../api/services/routineService';
 import { showToast } from '../../utils/toast';
 import { type QueryResult, useApiCall } from '../useApiCall';
 import type { AsyncAction } from '../useAsyncAction';
 import { useConfirmedAction } from '../useConfirmedAction';
 import { type SchemaForm, useSchemaForm } from '../useSchemaForm';
+import { useScreenExit } from '../useScreenExit';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 const { endpoints } = routineService;
@@ -35,7 +35,7 @@ export function useRuleEditor(
   location: Location,
   rule?: ScheduleRule,
 ): RuleEditor {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const createRule = useApiCall(endpoints.createScheduleRule);
   const updateRule = useApiCall(endpoints.updateScheduleRule);
   const deleteRule = useApiCall(endpoints.deleteScheduleRule);
@@ -60,7 +60,7 @@ export function useRuleEditor(
       } else {
         showToast('warning', 'Rule saved', 'The schedule is still paused.');
       }
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -75,7 +75,7 @@ export function useRuleEditor(
       if (rule) {
         await deleteRule({ params: { locationId, ruleId: rule.id } });
         showToast('success', 'Rule deleted');
-        navigation.goBack();
+        closeScreen();
       }
     },
   );

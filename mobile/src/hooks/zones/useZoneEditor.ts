@@ -1,5 +1,4 @@
 import type { ActivityZone } from '@lintel/domain';
-import { useNavigation } from '@react-navigation/native';
 import { bindActionCreators } from '@reduxjs/toolkit';
 import { useReducer, useState } from 'react';
 import { deviceService } from '../../api/services/deviceService';
@@ -13,6 +12,7 @@ import {
 } from '../../utils/zones/zoneDraft';
 import { useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
+import { useScreenExit } from '../useScreenExit';
 import { useUnsavedChangesGuard } from '../useUnsavedChangesGuard';
 
 /** Edits a copy of the initial `savedZones`. Saving closes the screen. */
@@ -20,7 +20,7 @@ export function useZoneEditor(
   deviceId: string,
   savedZones: ActivityZone[],
 ): ZoneDraftProps & { save: AsyncAction; hasChanges: boolean } {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const replaceZones = useApiCall(deviceService.endpoints.replaceZones);
   const [initialZones] = useState(savedZones);
   const [draft, dispatch] = useReducer(
@@ -42,7 +42,7 @@ export function useZoneEditor(
     }
     await replaceZones({ params: { deviceId }, body: { zones: draft.zones } });
     showToast('success', 'Zones saved');
-    navigation.goBack();
+    closeScreen();
   });
 
   useUnsavedChangesGuard(hasChanges && !save.isPending);

@@ -1,8 +1,9 @@
 import { EVENT_RETENTION_DAYS } from '@lintel/domain';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import {
+  Banner,
   EmptyState,
   IconButton,
   QueryContent,
@@ -13,7 +14,10 @@ import { FeedList } from '../../components/feed/FeedList';
 import { useFeed, useReviewMissedEvents } from '../../hooks/feed/useFeed';
 import { useAppSelector } from '../../hooks/useStore';
 import type { TabParamList } from '../../navigation/types';
-import { selectMissedCount } from '../../store/selectors';
+import {
+  selectIsDashboardCurrent,
+  selectMissedCount,
+} from '../../store/selectors';
 import { spacing } from '../../theme';
 
 /** The filters are the route's params, so links and notifications can set them. */
@@ -25,6 +29,9 @@ export function FeedScreen({
   const feed = useFeed(filters);
   const missedCount = useAppSelector(selectMissedCount);
   const reviewMissedEvents = useReviewMissedEvents();
+  const isDashboardCurrent = useAppSelector(selectIsDashboardCurrent);
+  // When the Dashboard fails too, `Screen` shows its own banner.
+  const isStale = isDashboardCurrent && Boolean(feed.data && feed.error);
 
   const emptyState = Object.values(filters).some(Boolean) ? (
     <EmptyState
@@ -65,6 +72,16 @@ export function FeedScreen({
       }
     >
       <FeedFilterBar filters={filters} onChange={navigation.replaceParams} />
+      {isStale && (
+        <View style={styles.banner}>
+          <Banner
+            icon="sync-problem"
+            tint="orange"
+            message="This list may be out of date."
+            action={{ label: 'Refresh', onPress: feed.refetch }}
+          />
+        </View>
+      )}
       {feed.data?.length ? (
         <FeedList key={JSON.stringify(filters)} feed={feed} rows={feed.data} />
       ) : (
@@ -77,5 +94,6 @@ export function FeedScreen({
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
   placeholder: { flexGrow: 1, padding: spacing.lg },
 });

@@ -1,32 +1,21 @@
 import type { ReactElement } from 'react';
-import { EmptyState, Screen } from '../../components/common';
+import { DeviceGate } from '../../components/devices/DeviceGate';
 import { LiveView } from '../../components/live/LiveView';
-import { useDevice } from '../../hooks/useDevices';
 import type { ScreenProps } from '../../navigation/types';
 import { darkTheme, ThemeContext } from '../../theme';
 
 export function LiveViewScreen({
   route,
-  navigation,
 }: ScreenProps<'LiveView'>): ReactElement {
-  const device = useDevice(route.params.deviceId);
-
-  if (!device) {
-    return (
-      <Screen title="Live view">
-        <EmptyState
-          icon="videocam-off"
-          title="Camera not found"
-          message="It was removed, or you no longer have access to it."
-          action={{ label: 'Go back', onPress: navigation.goBack }}
-        />
-      </Screen>
-    );
-  }
+  const { deviceId } = route.params;
   return (
-    <ThemeContext value={darkTheme}>
-      {/* A notification can change the route's device while the screen is open. */}
-      <LiveView key={device.id} device={device} />
-    </ThemeContext>
+    // Returning here from another device's settings changes `deviceId`.
+    <DeviceGate key={deviceId} deviceId={deviceId} title="Live view">
+      {({ device }) => (
+        <ThemeContext value={darkTheme}>
+          <LiveView device={device} />
+        </ThemeContext>
+      )}
+    </DeviceGate>
   );
 }

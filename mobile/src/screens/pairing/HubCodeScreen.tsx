@@ -9,6 +9,7 @@ import { VERBATIM_INPUT_PROPS } from '../../components/pairing/PasswordField';
 import { ScannerFrame } from '../../components/pairing/ScannerFrame';
 import { SetupStep } from '../../components/pairing/SetupStep';
 import { useCodeEntry } from '../../hooks/pairing/useCodeEntry';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useServices } from '../../hooks/useServices';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
@@ -16,18 +17,16 @@ import type { ScreenProps } from '../../navigation/types';
 const HUB_EXPLANATION =
   'The hub is the small computer that connects your cameras to Lintel. It shows its code when it starts.';
 
-export function HubCodeScreen({
-  navigation,
-  route,
-}: ScreenProps<'HubCode'>): ReactElement {
+export function HubCodeScreen({ route }: ScreenProps<'HubCode'>): ReactElement {
   const { setup } = route.params;
+  const { replaceScreen } = useScreenExit();
   const { permissions } = useServices();
   const [prefersTyping, setPrefersTyping] = useState(false);
   const { form, cameraState, handleScan, handleCameraError } = useCodeEntry(
     (pairingCode, hub) =>
       hub
-        ? navigation.replace('FindCamera', { setup, hub })
-        : navigation.replace('HubWifi', { setup, pairingCode }),
+        ? replaceScreen('FindCamera', { setup, hub })
+        : replaceScreen('HubWifi', { setup, pairingCode }),
   );
   useUnsavedChangesGuard(form.hasUnsavedChanges);
   const canScan = cameraState === 'pending' || cameraState === 'ready';

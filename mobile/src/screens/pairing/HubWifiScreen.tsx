@@ -7,7 +7,7 @@ import {
 import { SetupStep } from '../../components/pairing/SetupStep';
 import { WifiProgress } from '../../components/pairing/WifiProgress';
 import { useWifiSetup } from '../../hooks/pairing/useWifiSetup';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import type { ScreenProps } from '../../navigation/types';
 
 const STAGE_TEXTS = {
@@ -22,16 +22,11 @@ const STAGE_TEXTS = {
   },
 };
 
-export function HubWifiScreen({
-  navigation,
-  route,
-}: ScreenProps<'HubWifi'>): ReactElement {
+export function HubWifiScreen({ route }: ScreenProps<'HubWifi'>): ReactElement {
   const { setup, pairingCode } = route.params;
+  const { replaceScreen } = useScreenExit();
   const { form, stage, cancel } = useWifiSetup(pairingCode, hub =>
-    navigation.replace('FindCamera', { setup, hub }),
-  );
-  useUnsavedChangesGuard(
-    form.hasUnsavedChanges || (stage === 'failed' && !form.isSubmitting),
+    replaceScreen('FindCamera', { setup, hub }),
   );
 
   if (stage === 'hotspot' || stage === 'joining') {

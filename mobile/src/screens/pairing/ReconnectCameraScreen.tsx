@@ -1,5 +1,4 @@
 import type { Hub } from '@lintel/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import {
   EmptyState,
@@ -11,6 +10,7 @@ import {
 import { CameraLoginFields } from '../../components/pairing/CameraLoginFields';
 import { useReconnectForm } from '../../hooks/pairing/useCameraLoginForm';
 import { useHubs } from '../../hooks/pairing/useHubs';
+import { useScreenExit } from '../../hooks/useScreenExit';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../utils/toast';
@@ -24,12 +24,10 @@ function ReconnectForm({
   hub: Hub;
   deviceId: string;
 }): ReactElement {
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const form = useReconnectForm(hub, deviceId, () => {
     showToast('success', 'Camera reconnected');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   });
   useUnsavedChangesGuard(form.hasUnsavedChanges);
 

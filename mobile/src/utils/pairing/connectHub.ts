@@ -14,6 +14,8 @@ import { hasErrorReason } from '../errors';
 const STAGE_TIMEOUT_MS = 2 * MINUTE_MS;
 const POLL_INTERVAL_MS = SECOND_MS;
 const HOTSPOT_TIMEOUT_MS = 3 * SECOND_MS;
+/** A longer poll includes a suspension, as in the Wi-Fi settings, which must not count toward the timeout. */
+const MAX_POLL_DURATION_MS = 10 * SECOND_MS;
 
 export type ConnectionFailure =
   WifiFailure | 'wrongHub' | 'hotspotTimeout' | 'joinTimeout';
@@ -38,19 +40,21 @@ async function pollFirstResult<Result>(
   checks: (() => Promise<Result | null>)[],
   signal: AbortSignal,
 ): Promise<Result | null> {
-  const deadlineMs = Date.now() + STAGE_TIMEOUT_MS;
   let isSettled = false;
 
   async function pollCheck(
     check: () => Promise<Result | null>,
   ): Promise<Result | null> {
+    let elapsedMs = 0;
     let result = await check();
-    while (!result && Date.now() < deadlineMs) {
+    while (!result && elapsedMs < STAGE_TIMEOUT_MS) {
+      const startMs = Date.now();
       await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
       if (isSettled || signal.aborted) {
         break;
       }
       result = await check();
+      elapsedMs += Math.min(Date.now() - startMs, MAX_POLL_DURATION_MS);
     }
     return result;
   }
