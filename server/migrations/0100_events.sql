@@ -9,6 +9,8 @@ CREATE TABLE events (
   expires_at timestamptz(3) NOT NULL,
   revision integer NOT NULL,
   duration_sec integer NOT NULL,
+  -- The duration at the last report without a person. Any person appeared later than that.
+  person_offset_sec integer NOT NULL DEFAULT 0,
   -- Highest priority first.
   labels text[] NOT NULL CHECK (cardinality(labels) > 0),
   package_removed boolean NOT NULL DEFAULT false,

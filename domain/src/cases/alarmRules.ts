@@ -10,11 +10,11 @@ export const CASE_QUIET_PERIOD_MS = 5 * MINUTE_MS;
 /** An older event goes to the alarm centre only when an agent confirms it. */
 export const MAX_AUTOMATIC_HAND_OFF_AGE_MS = 5 * MINUTE_MS;
 
-/** A person event on a monitored camera, with the location's state at the event's start. */
+/** A person on a monitored camera, who can appear later than the event's start. */
 export interface PersonDetection {
-  /** Null unless the mode was of kind `away`. */
+  /** Time from arming until the person appeared. Null unless the event began in a mode of kind `away`. */
   armedDurationMs: number | null;
-  /** Time from the event's start to a member's next disarm, which a late event can already have. */
+  /** Time from the person's appearance to a member's next disarm, which a late event can already have. */
   disarmDelayMs: number | null;
   placement: Placement;
   deviceHasZones: boolean;

@@ -39,10 +39,13 @@ export function findAlarmFacts(
     SELECT d.name AS "deviceName", d.placement,
       EXISTS (SELECT 1 FROM zones WHERE device_id = d.id) AS "deviceHasZones",
       s.exit_delay_sec AS "exitDelaySec", s.zones_only AS "zonesOnly",
-      date_part('epoch', ${startedAt}::timestamptz - ${armedAt}) * 1000 AS "armedDurationMs",
-      date_part('epoch', ${disarmedAt} - ${startedAt}::timestamptz) * 1000 AS "disarmDelayMs",
+      date_part('epoch', person.appeared_at - ${armedAt}) * 1000 AS "armedDurationMs",
+      date_part('epoch', ${disarmedAt} - person.appeared_at) * 1000 AS "disarmDelayMs",
       (SELECT case_id FROM case_events WHERE event_id = ${eventId}) AS "caseId"
     FROM devices d JOIN monitoring_settings s USING (location_id)
+    CROSS JOIN (
+      SELECT started_at + person_offset_sec * interval '1 second' AS appeared_at
+      FROM events WHERE id = ${eventId}) person
     WHERE d.id = ${deviceId} AND d.id <> ALL(s.excluded_device_ids)`);
 }
 

@@ -131,14 +131,18 @@ export async function upsertEvent(
   now: Date,
 ): Promise<void> {
   const clipState = event.hasClip && event.entitled ? 'uploading' : 'none';
+  const personOffsetSec = event.labels.includes('person')
+    ? 0
+    : event.durationSec;
   await tx.query(sql`
     WITH event AS (
       INSERT INTO events AS e (id, device_id, location_id, started_at, expires_at, mode_name, entitled,
-        revision, duration_sec, labels, package_removed, zone_id, zone_name, clip_state)
+        revision, duration_sec, person_offset_sec, labels, package_removed, zone_id, zone_name, clip_state)
       VALUES (${event.id}, ${event.deviceId}, ${event.locationId}, ${event.startedAt}, ${event.expiresAt},
-        ${event.modeName}, ${event.entitled}, ${event.revision}, ${event.durationSec}, ${event.labels},
-        ${event.packageRemoved}, ${event.zone?.id}, ${event.zone?.name}, ${clipState})
+        ${event.modeName}, ${event.entitled}, ${event.revision}, ${event.durationSec}, ${personOffsetSec},
+        ${event.labels}, ${event.packageRemoved}, ${event.zone?.id}, ${event.zone?.name}, ${clipState})
       ON CONFLICT (id) DO UPDATE SET revision = excluded.revision, duration_sec = excluded.duration_sec,
+        person_offset_sec = greatest(e.person_offset_sec, excluded.person_offset_sec),
         labels = excluded.labels, package_removed = excluded.package_removed,
         zone_id = excluded.zone_id, zone_name = excluded.zone_name,
         clip_state = CASE WHEN excluded.clip_state = 'none'

@@ -108,6 +108,46 @@ describe('opening an alarm', () => {
     });
   });
 
+  test.each([
+    ['first seen after the exit delay opens a case', 'motion', 1],
+    ['seen since before it ended opens none', 'person', 0],
+  ] as const)(
+    'in an event that began during the exit delay, a person %s',
+    async (_name, firstLabel, expectedCount) => {
+      const home = await createMonitoredHousehold(server);
+      await enableMonitoring(home, { exitDelaySec: 60 });
+      const { eventId: id } = await reportEvent(home, {
+        detections: buildDetections(firstLabel),
+      });
+      server.clock.advance(90 * SECOND_MS);
+      await reportEvent(home, {
+        id,
+        revision: 2,
+        durationSec: 90,
+        detections: buildDetections(firstLabel),
+      });
+      await reportEvent(home, { id, revision: 3, durationSec: 90 });
+      expect(await listCases(home)).toHaveLength(expectedCount);
+    },
+  );
+
+  test('the alarm sounds although the member has snoozed the home and turned people off', async () => {
+    const home = await createMonitoredHousehold(server);
+    const { owner, locationId } = home;
+    await owner.call('startSnooze', {
+      params: { locationId },
+      body: { durationMinutes: 60 },
+    });
+    await owner.call('setNotificationPref', {
+      params: { label: 'person' },
+      body: { enabled: false },
+    });
+    await reportEvent(home);
+    expect(await (await connectPhone(owner)).listPushes()).toMatchObject([
+      { category: 'case', sound: true },
+    ]);
+  });
+
   test('applying Away again does not restart the exit delay', async () => {
     const home = await createMonitoredHousehold(server);
     await enableMonitoring(home, { exitDelaySec: 60 });
