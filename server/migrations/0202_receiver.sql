@@ -17,7 +17,7 @@ BEGIN
 END $$;
 ALTER TABLE locations ALTER receiver_account SET DEFAULT allocate_receiver_account();
 
--- The outbox to the alarm centre. An account's signals are sent in id order.
+-- The outbox to the alarm centre. An account's signals are first attempted in id order.
 CREATE TABLE receiver_signals (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
   -- A cancellation is still delivered after its location is deleted.

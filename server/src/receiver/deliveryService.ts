@@ -43,6 +43,12 @@ async function sendSignal(
       isRetryable: false,
     };
   }
+  if (signal.isSuperseded) {
+    return {
+      error: 'It could have cancelled a newer alarm of this account.',
+      isRetryable: false,
+    };
+  }
   const links = await selectLinks(context.db, context.config);
   links.sort(
     (a, b) => Number(a.reachable === false) - Number(b.reachable === false),

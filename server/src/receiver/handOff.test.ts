@@ -270,6 +270,26 @@ describe('delivery', () => {
     ).toEqual(['OC001 ACK']);
   });
 
+  test('a second case shows its own failure while the first is being retried', async () => {
+    const { home } = await createUndeliveredCase();
+    const { readCase } = await requestHelp(home, { type: 'fire' });
+    await server.runSweeps();
+    expect((await readCase()).handOff?.state).toBe('failed');
+  });
+
+  test('a failing cancellation neither delays a newer alarm nor follows it', async () => {
+    const { home, params } = await createUndeliveredCase();
+    await home.owner.call('cancelCase', { params });
+    await server.runSweeps();
+    await requestHelp(home);
+    await server.runSweeps();
+    setResponses('ACK');
+    await server.advanceTime(5 * SECOND_MS);
+    expect(
+      (await home.listSignals()).filter(signal => signal.endsWith('ACK')),
+    ).toEqual(['PA001 ACK']);
+  });
+
   test('does not send a signal that has waited for more than an hour', async () => {
     const { readCase } = await createUndeliveredCase();
     await server.restart(() => {

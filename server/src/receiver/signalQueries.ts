@@ -10,6 +10,8 @@ export interface Signal {
   eventCode: string;
   createdAt: string;
   state: DeliveryState;
+  /** A cancellation that has failed, and whose account has a newer alarm. */
+  isSuperseded: boolean;
 }
 
 /** The HandOff of `cases` as `c`, or null. */
@@ -57,7 +59,10 @@ export async function insertCancelSignal(
     FROM receiver_signals WHERE case_id = ${caseId} ORDER BY id DESC LIMIT 1`);
 }
 
-/** A signal waits for its account's earlier ones, so a cancellation never overtakes an alarm or hits a newer one. */
+/**
+ * A signal waits until its account's earlier ones are received or have failed, so a cancellation
+ * never overtakes its alarm. It does not wait for their retries, which can last an hour.
+ */
 export function leaseDueSignals(
   db: Queryable,
   limit: number,
@@ -71,13 +76,17 @@ export function leaseDueSignals(
         AND NOT EXISTS (
           SELECT 1 FROM receiver_signals earlier
           WHERE earlier.account = s.account AND earlier.id < s.id
-            AND (earlier.next_attempt_at IS NOT NULL OR earlier.leased_until > ${now}))
+            AND (earlier.leased_until > ${now}
+              OR (earlier.state = 'sending' AND earlier.next_attempt_at IS NOT NULL)))
       ORDER BY s.attempt_count, s.id LIMIT ${limit} FOR UPDATE SKIP LOCKED
     )
     UPDATE receiver_signals s SET leased_until = ${leasedUntil}, attempt_count = attempt_count + 1
     FROM due WHERE s.id = due.id
     RETURNING s.id, case_id AS "caseId", kind, account, event_code AS "eventCode",
-      created_at AS "createdAt", state`);
+      created_at AS "createdAt", state,
+      kind = 'cancel' AND state = 'failed' AND EXISTS (
+        SELECT FROM receiver_signals newer
+        WHERE newer.account = s.account AND newer.id > s.id AND newer.kind = 'alarm') AS "isSuperseded"`);
 }
 
 /** A signal that was withdrawn during the attempt gets no retry. */
