@@ -168,6 +168,24 @@ describe('the e-mail fallback', () => {
     ]);
   });
 
+  test("does not make one user wait for another's backlog", async () => {
+    const [busyUser, user] = [await server.signIn(), await server.signIn()];
+    await Promise.all(
+      Array.from({ length: 12 }, () => busyUser.call('sendTestAlert')),
+    );
+    server.clock.advance(SECOND_MS);
+    await user.call('sendTestAlert');
+    await server.advanceTime(MINUTE_MS);
+    const recipients = server.mail.mails.map(mail => mail.to);
+    const earlierRecipients = recipients.slice(
+      0,
+      recipients.indexOf(user.user.email),
+    );
+    expect(
+      earlierRecipients.filter(email => email === busyUser.user.email).length,
+    ).toBeLessThan(5);
+  });
+
   test('retries after the SMTP server has refused a mail', async () => {
     const home = await createArmedHousehold(server);
     await reportEvent(home, { detections: buildDetections('motion') });

@@ -12,18 +12,26 @@ export interface DueMail {
   isLimited: boolean;
 }
 
-/** Claiming sets the time of the next attempt, which doubles the alert's age up to 15 minutes. */
+/**
+ * Claims round-robin by location, so that one home's backlog does not delay another's mail.
+ * Claiming sets the time of the next attempt, which doubles the alert's age up to 15 minutes.
+ */
 export function claimDueMails(
   db: Queryable,
   limit: number,
   now: Date,
 ): Promise<DueMail[]> {
+  const priority = sql`category = 'case' DESC, mail_at`;
   return db.query(sql`
     UPDATE alerts a
     SET mail_at = ${now}::timestamptz + least(${now}::timestamptz - created_at, interval '15 minutes')
     WHERE id = ANY(ARRAY(
-      SELECT id FROM alerts WHERE mail_at <= ${now}
-      ORDER BY category = 'case' DESC, mail_at LIMIT ${limit} FOR NO KEY UPDATE SKIP LOCKED))
+      SELECT id FROM alerts JOIN (
+        SELECT id, row_number() OVER (
+          PARTITION BY coalesce(location_id, user_id) ORDER BY ${priority}) AS position
+        FROM alerts WHERE mail_at <= ${now}) due USING (id)
+      WHERE mail_at <= ${now}
+      ORDER BY position, ${priority} LIMIT ${limit} FOR NO KEY UPDATE OF alerts SKIP LOCKED))
     RETURNING id AS "alertId", title, body, created_at AS "createdAt", mail_is_limited AS "isLimited",
       (SELECT email FROM users WHERE id = a.user_id) AS email,
       (SELECT time_zone FROM locations WHERE id = a.location_id) AS "timeZone"`);

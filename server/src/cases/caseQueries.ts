@@ -48,8 +48,14 @@ export function findOpenCaseRow(
     WHERE c.is_open AND c.location_id = ${locationId} AND c.type = ${type} AND c.practice = ${practice}`);
 }
 
-export function selectOpenCaseRows(db: Queryable): Promise<CaseRow[]> {
-  return db.query(sql`SELECT ${CASE_ROW_COLUMNS} FROM cases c WHERE c.is_open`);
+/** Omits unanswered cases with no deadline left, which accumulate on a server without agents. */
+export function selectCasesWithDeadlines(
+  db: Queryable,
+  intrusionSince: Date,
+): Promise<CaseRow[]> {
+  return db.query(sql`
+    SELECT ${CASE_ROW_COLUMNS} FROM cases c
+    WHERE c.is_open AND (c.agent_id IS NOT NULL OR NOT c.unanswered OR c.intrusion_at >= ${intrusionSince})`);
 }
 
 export function insertCase(

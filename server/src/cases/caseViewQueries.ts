@@ -7,9 +7,13 @@ import { CASE_SUMMARY_COLUMNS } from './caseQueries';
 import { IS_ARMED } from './videoAccessQueries';
 
 const MAX_LISTED_EVENTS = 50;
-const MAX_QUEUE_LENGTH = 500;
 
 const CASES_WITH_LOCATIONS = sql`cases c JOIN locations l ON l.id = c.location_id`;
+
+/** Real before practice, waiting before attended, then by danger to life, then longest wait. */
+const URGENCY = sql`
+  c.practice, c.waiting_since IS NULL,
+  array_position('{fire,medical,police,alarm}'::text[], c.type), c.alerted_at, c.id`;
 
 const SHARED_COLUMNS = sql`
   ${CASE_SUMMARY_COLUMNS}, c.created_at AS "createdAt", l.name AS "locationName", c.dispatchable,
@@ -68,13 +72,18 @@ export function findQueuedCase(
   );
 }
 
-/** Real before practice, waiting before attended, then by danger to life, then longest wait. */
-export function selectQueuedCases(db: Queryable): Promise<QueuedCase[]> {
+/** Most urgent first. Accounts share `limit` equally, so that one cannot displace the others' cases. */
+export function selectQueuedCases(
+  db: Queryable,
+  limit: number,
+): Promise<QueuedCase[]> {
   return db.query(sql`
-    SELECT ${QUEUED_CASE_COLUMNS} FROM ${CASES_WITH_LOCATIONS} WHERE c.is_open
-    ORDER BY c.practice, c.waiting_since IS NULL,
-      array_position('{fire,medical,police,alarm}'::text[], c.type), c.alerted_at, c.id
-    LIMIT ${MAX_QUEUE_LENGTH}`);
+    SELECT ${QUEUED_CASE_COLUMNS} FROM ${CASES_WITH_LOCATIONS}
+    WHERE c.id = ANY(ARRAY(
+      SELECT c.id FROM ${CASES_WITH_LOCATIONS} WHERE c.is_open
+      ORDER BY c.practice, row_number() OVER (PARTITION BY l.owner_id ORDER BY ${URGENCY}), ${URGENCY}
+      LIMIT ${limit}))
+    ORDER BY ${URGENCY}`);
 }
 
 export function selectLocationState(

@@ -1,5 +1,6 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@lintel/domain';
-import { describe, expect, test } from 'vitest';
+import sql, { raw } from 'sql-template-tag';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/api/apiClient';
 import {
   DISPATCH_INPUT,
@@ -15,6 +16,7 @@ import {
 } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
 import { revokePlan } from '../plans/planService';
+import { selectQueuedCases } from './caseViewQueries';
 
 const server = await useTestServer();
 
@@ -125,6 +127,20 @@ describe('requesting help', () => {
       sound: true,
       body: expect.stringContaining('call 911'),
     });
+  });
+
+  test('a case that cannot be updated does not delay the deadline of another', async () => {
+    const { db } = server.context;
+    const { caseId } = await requestHelp(await createHome());
+    const { readCase } = await requestHelp(await createHome());
+    await db.query(
+      sql`ALTER TABLE cases ADD CONSTRAINT rejected CHECK (id <> '${raw(caseId)}') NOT VALID`,
+    );
+    onTestFinished(async () => {
+      await db.query(sql`ALTER TABLE cases DROP CONSTRAINT rejected`);
+    });
+    await server.advanceTime(MINUTE_MS);
+    expect((await readCase()).unanswered).toBe(true);
   });
 
   test('no case closes by itself', async () => {
@@ -318,6 +334,19 @@ describe('agents', () => {
     await agent.call('releaseCase', { params });
     await server.advanceTime(MINUTE_MS);
     expect((await readCase()).unanswered).toBe(false);
+  });
+
+  test('a full queue keeps a case of each account', async () => {
+    const { db } = server.context;
+    await db.query(sql`UPDATE cases SET status = 'closed' WHERE is_open`);
+    const busyHome = await createHome();
+    const fire = await requestHelp(busyHome, { type: 'fire' });
+    await requestHelp(busyHome, { type: 'medical' });
+    const police = await requestHelp(await createHome());
+    expect(await selectQueuedCases(db, 2)).toMatchObject([
+      { id: fire.caseId },
+      { id: police.caseId },
+    ]);
   });
 
   test('the queue puts waiting before attended, life before property, and practice last', async () => {

@@ -1,4 +1,5 @@
 import {
+  addMilliseconds,
   isCaseOpen,
   MAX_AUTOMATIC_HAND_OFF_AGE_MS,
   UNANSWERED_TIMEOUT_MS,
@@ -7,7 +8,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
 import { handOffCase } from '../receiver/handOffService';
 import { selectOnDutyStaffIds } from '../staff/staffQueries';
-import { type CaseRow, selectOpenCaseRows } from './caseQueries';
+import { type CaseRow, selectCasesWithDeadlines } from './caseQueries';
 import {
   applyCaseAction,
   runCaseTransaction,
@@ -80,21 +81,30 @@ async function applyDueDeadline(
   }
 }
 
-/** Applies one due deadline to each open case. Resolves to true when there was any, since another can follow. */
+/** Applies one due deadline to each open case. Resolves to true when it applied any, since another can follow. */
 export async function applyCaseDeadlines(context: Context): Promise<boolean> {
-  const { db, clock } = context;
+  const { db, clock, logger } = context;
   const now = clock.now();
   const [rows, onDutyIds] = await Promise.all([
-    selectOpenCaseRows(db),
+    selectCasesWithDeadlines(
+      db,
+      addMilliseconds(now, -MAX_AUTOMATIC_HAND_OFF_AGE_MS),
+    ),
     selectOnDutyStaffIds(db, now),
   ]);
   const dueRows = rows.filter(row =>
     findDueDeadline(context, row, onDutyIds, now),
   );
+  let appliedCount = 0;
   for (const { id } of dueRows) {
-    await runCaseTransaction(context, id, (tx, row, lockedAt) =>
-      applyDueDeadline(context, tx, row, lockedAt),
-    );
+    try {
+      await runCaseTransaction(context, id, (tx, row, lockedAt) =>
+        applyDueDeadline(context, tx, row, lockedAt),
+      );
+      appliedCount++;
+    } catch (err) {
+      logger.error({ err, caseId: id }, 'Could not apply a case deadline');
+    }
   }
-  return dueRows.length > 0;
+  return appliedCount > 0;
 }

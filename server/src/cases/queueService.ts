@@ -21,6 +21,8 @@ import {
   selectQueuedCases,
 } from './caseViewQueries';
 
+const MAX_QUEUE_LENGTH = 500;
+
 async function readQueue(
   context: Context,
   sessionId: string,
@@ -34,7 +36,7 @@ async function readQueue(
     ),
     onDutyCount: (await selectOnDutyStaffIds(db, now)).length,
     receiverFailing: await isReceiverFailing(context),
-    cases: await selectQueuedCases(db),
+    cases: await selectQueuedCases(db, MAX_QUEUE_LENGTH),
   };
   return {
     ...content,
