@@ -19,6 +19,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { signInByMail } from '../../dev/api/apiClient';
+import { MAX_BUFFERED_BYTES_PER_OWNER } from '../../server/src/media/uploadReceiver';
 import { getEvent } from '../support/events';
 import { LOCATION_INPUT } from '../support/household';
 import { findRestartablePort } from '../support/serverEnvironment';
@@ -33,6 +34,24 @@ const server = await useTestServer({
 });
 const { actors, ids, home, otherHome } = await createScenario(server);
 
+/** Sends the headers of a request whose body never follows. */
+function startRequest(route: Route, token: string, contentLength: number) {
+  const request = sendHttpRequest(
+    server.url + buildRoutePath(route, { params: { ...ids, index: 0 } }),
+    {
+      method: route.method,
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': route.binaryBody ?? 'application/json',
+        'Content-Length': contentLength,
+      },
+    },
+  );
+  // Destroying a request that has no response yet emits an error.
+  request.on('error', () => {}).flushHeaders();
+  return request;
+}
+
 describe('size limits', () => {
   it.each<[string, Route, string, number]>([
     ['a JSON body', routes.createLocation, actors.owner.token, 64 * 1024],
@@ -46,23 +65,39 @@ describe('size limits', () => {
   ])(
     'refuses %s from its declared length, before any of it is sent',
     async (_name, route, token, maxBytes) => {
-      const request = sendHttpRequest(
-        server.url + buildRoutePath(route, { params: { ...ids, index: 0 } }),
-        {
-          method: route.method,
-          headers: {
-            Authorization: `Bearer ${token}`,
-            'Content-Type': route.binaryBody ?? 'application/json',
-            'Content-Length': maxBytes + 1,
-          },
-        },
-      );
-      request.flushHeaders();
+      const request = startRequest(route, token, maxBytes + 1);
       const [response] = await once(request, 'response');
       request.destroy();
       expect(response.statusCode).toBe(413);
     },
   );
+
+  it("refuses an account's uploads only while its stalled ones fill its share of memory", async () => {
+    const requests = Array.from(
+      { length: MAX_BUFFERED_BYTES_PER_OWNER / MAX_CLIP_CHUNK_BYTES + 1 },
+      () =>
+        startRequest(
+          routes.uploadClipChunk,
+          home.hubToken,
+          MAX_CLIP_CHUNK_BYTES,
+        ),
+    );
+    await Promise.any(requests.map(request => once(request, 'response')));
+    const uploadSnapshot = async ({ hub, deviceId }: typeof home) =>
+      (
+        await hub.api.send('uploadSnapshot', {
+          params: { deviceId },
+          binaryBody: Buffer.from('jpeg'),
+        })
+      ).status;
+
+    expect([
+      await uploadSnapshot(home),
+      await uploadSnapshot(otherHome),
+    ]).toEqual([429, 204]);
+    requests.forEach(request => request.destroy());
+    await expect.poll(() => uploadSnapshot(home)).toBe(204);
+  });
 
   it('refuses a chunked body when it passes the limit, before it ends', async () => {
     const request = sendHttpRequest(

@@ -26,3 +26,8 @@ export function sortLabels(labels: readonly Label[]): Label[] {
 export function isHigherLabel(label: Label, other: Label): boolean {
   return LABELS.indexOf(label) < LABELS.indexOf(other);
 }
+
+/** Vehicles, animals and plain motion can be constant. Limits count them apart from the other labels. */
+export function isRoutineLabel(label: Label): boolean {
+  return isHigherLabel('package', label);
+}

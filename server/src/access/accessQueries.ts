@@ -54,6 +54,6 @@ export function findHubCaller(
   tokenHash: Buffer,
 ): Promise<HubCaller | null> {
   return db.queryOptional(
-    sql`SELECT id AS "hubId" FROM hubs WHERE token_hash = ${tokenHash}`,
+    sql`SELECT id AS "hubId", owner_id AS "ownerId" FROM hubs WHERE token_hash = ${tokenHash}`,
   );
 }

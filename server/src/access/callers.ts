@@ -16,6 +16,8 @@ export interface LocationCaller extends UserCaller {
 
 export interface HubCaller {
   hubId: string;
+  /** Null while the hub is unclaimed. */
+  ownerId: string | null;
 }
 
 export interface StaffCaller {

@@ -47,6 +47,7 @@ const configSchema = z.object({
     .string()
     .min(32, 'Expected at least 32 random characters: openssl rand -hex 32.'),
   MEDIA_DIR: z.string().default('.data/media'),
+  DAILY_UPLOAD_GB: z.coerce.number().int().min(1).max(1000).default(50),
   S3_BUCKET_URL: z
     .url({ protocol: /^https?$/, error: 'Expected https://host/bucket.' })
     .optional(),

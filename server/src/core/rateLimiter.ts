@@ -15,7 +15,7 @@ export interface RateLimit {
 /** Counts in PostgreSQL, so limits hold across servers. Call it outside transactions. */
 export interface RateLimiter {
   /** Throws `rateLimited` when `key` has used up `limit`. */
-  consume(limit: RateLimit, key: string): Promise<void>;
+  consume(limit: RateLimit, key: string, count?: number): Promise<void>;
   refund(limit: RateLimit, key: string): Promise<void>;
 }
 
@@ -53,9 +53,9 @@ export function createRateLimiter(pool: pg.Pool, signer: Signer): RateLimiter {
   const hashKey = (key: string): string => signer.computeMac('rateLimit', key);
 
   return {
-    async consume(limit, key) {
+    async consume(limit, key, count = 1) {
       try {
-        await getStore(limit).consume(hashKey(key));
+        await getStore(limit).consume(hashKey(key), count);
       } catch (error) {
         throw error instanceof RateLimiterRes
           ? createRateLimitError(limit, error.msBeforeNext)

@@ -13,6 +13,20 @@ export interface Signer {
   ): Claims | null;
 }
 
+export function equalsInConstantTime(
+  actual: string,
+  expected: string,
+): boolean {
+  const [actualBytes, expectedBytes] = [
+    Buffer.from(actual),
+    Buffer.from(expected),
+  ];
+  return (
+    actualBytes.length === expectedBytes.length &&
+    timingSafeEqual(actualBytes, expectedBytes)
+  );
+}
+
 export function createSigner(secret: string): Signer {
   const key = createSecretKey(secret, 'utf8');
   const computeMac = (purpose: string, text: string): string =>
@@ -28,13 +42,11 @@ export function createSigner(secret: string): Signer {
     },
     verifyClaims<Claims>(purpose: string, token: string, now: Date) {
       const [payload = ''] = token.split('.');
-      const expected = Buffer.from(
-        `${payload}.${computeMac(purpose, payload)}`,
-      );
-      const actual = Buffer.from(token);
       if (
-        actual.length !== expected.length ||
-        !timingSafeEqual(actual, expected)
+        !equalsInConstantTime(
+          token,
+          `${payload}.${computeMac(purpose, payload)}`,
+        )
       ) {
         return null;
       }

@@ -3,6 +3,7 @@ import {
   type EventDetection,
   type EventReport,
   isHigherLabel,
+  isRoutineLabel,
   type Label,
   LABEL_NAMES,
   type NotifyRuleEvent,
@@ -19,10 +20,6 @@ import type {
 
 /** A report, with its detections normalized, and the state that it is judged by. */
 export type ReportedEvent = EventReport & ReportState & NotifyRuleEvent;
-
-export function isMailLimited(label: Label): boolean {
-  return label === 'vehicle' || label === 'animal' || label === 'motion';
-}
 
 /** The first zone that any of `detections` entered, if it still exists. */
 export function findEnteredZone(
@@ -64,7 +61,7 @@ function buildAlert(
     sound: reason === 'sounded',
     target: { type: 'event', eventId: event.id },
     reportedEventIds: [event.id],
-    isMailLimited: isMailLimited(label),
+    isMailLimited: isRoutineLabel(label),
   };
   if (!lastSounded || !isHigherLabel(lastSounded.label, label)) {
     return alert;

@@ -3,6 +3,7 @@ import type { FeatureHost } from '../featureHost';
 import { storeEventReport } from './eventReportService';
 import { getEvent, removeEvent, setEventReviewed } from './eventService';
 import { listEvents, reviewMissedEvents } from './feedService';
+import { ReportLimiter } from './reportLimiter';
 import { expireEvents, purgeEvents } from './retentionService';
 import { sendDueSummary } from './summaryService';
 
@@ -12,7 +13,12 @@ export function registerEvents({
   handleRoute,
   addSweep,
 }: FeatureHost): void {
+  const reportLimiter = new ReportLimiter();
   hubs.handleMessage('event', async (connection, { event }) => {
+    // Without an acknowledgement, the hub keeps the report and sends it again.
+    if (!(await reportLimiter.tryConsume(connection.hubId, event))) {
+      return;
+    }
     const isStored = await storeEventReport(context, connection.hubId, event);
     connection.sendMessage({
       type: 'eventAck',

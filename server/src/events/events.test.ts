@@ -4,6 +4,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import {
   buildDetections,
+  buildEventReport,
   connectPhone,
   createArmedHousehold,
   getEvent,
@@ -15,6 +16,7 @@ import { connectScriptedHub } from '../../../test/support/scriptedHub';
 import { connectApp } from '../../../test/support/testSocket';
 import { useTestServer } from '../../../test/support/useTestServer';
 import { revokePlan } from '../plans/planService';
+import { MAX_REPORTS_PER_WINDOW, ReportLimiter } from './reportLimiter';
 
 const server = await useTestServer();
 
@@ -109,6 +111,25 @@ describe('reports', () => {
   });
 });
 
+describe.each([
+  ['motion', { detections: buildDetections('motion') }],
+  ['late events', { ageMs: HOUR_MS }],
+])('after a hub has used its limit on %s', (_name, overrides) => {
+  const report = buildEventReport(randomUUID(), overrides);
+
+  test.each([
+    ['one more is deferred', 'hub', report, false],
+    ['a person is accepted', 'hub', buildEventReport(report.deviceId), true],
+    ['another hub is accepted', 'otherHub', report, true],
+  ])('%s', async (_title, hubId, nextReport, expected) => {
+    const limiter = new ReportLimiter();
+    for (let count = 0; count < MAX_REPORTS_PER_WINDOW; count++) {
+      await limiter.tryConsume('hub', report);
+    }
+    expect(await limiter.tryConsume(hubId, nextReport)).toBe(expected);
+  });
+});
+
 describe('the Feed', async () => {
   const home = await createArmedHousehold(server, {
     devices: [{}, { name: 'Garage' }],
@@ -194,6 +215,16 @@ describe('the Feed', async () => {
     expect(
       await listEventIds(cabin.owner, { location: home.locationId }),
     ).toEqual([]);
+  });
+
+  test.each([
+    { location: '', device: '', label: '', missed: '' },
+    { label: ' Person', missed: 'TRUE' },
+  ])('accepts the query %o', async query => {
+    const home = await createArmedHousehold(server);
+    const { eventId } = await reportEvent(home);
+    const response = await home.owner.send('listEvents', { query });
+    expect(await response.json()).toMatchObject({ items: [{ id: eventId }] });
   });
 
   test('refuses a malformed cursor', async () => {

@@ -1,5 +1,6 @@
 import {
   addMilliseconds,
+  isRoutineLabel,
   LABEL_NAMES,
   MINUTE_MS,
   SECOND_MS,
@@ -10,7 +11,6 @@ import { enqueueAlerts } from '../alerts/outboxService';
 import type { Context } from '../core/context';
 import { formatLocalTime } from '../core/localTime';
 import { lockLocations } from '../locations/locationQueries';
-import { isMailLimited } from './eventNotifications';
 import { claimSummary, findDueSummary, type Summary } from './summaryQueries';
 
 /** A hub's backlog is taken as finished when no late event has arrived for this long. */
@@ -34,7 +34,7 @@ function buildSummaryAlert(summary: Summary): NewAlert {
     sound: true,
     target: { type: 'feed', locationId },
     reportedEventIds: summary.eventIds,
-    isMailLimited: labels.every(isMailLimited),
+    isMailLimited: labels.every(isRoutineLabel),
   };
 }
 

@@ -5,11 +5,11 @@ import { authorizeRequest } from '../access/accessService';
 import type { CallerByAccess } from '../access/callers';
 import type { Context } from '../core/context';
 import { ApiError, createNotFoundError } from '../core/errors';
-import { readBinaryBody, readJsonBody } from './requestBody';
+import { readJsonBody } from './requestBody';
 
 export type ApiRequest<R extends Route> = ParsedRouteRequest<R> & {
   caller: CallerByAccess[R['access']];
-  binaryBody: R extends { binaryBody: string } ? Buffer : undefined;
+  /** Only a route with `binaryBody` reads its body from this. */
   request: Request;
   /** Only a route with `binaryResponse` writes to this. */
   response: Response;
@@ -32,6 +32,13 @@ function parseInput(schema: z.ZodType, input: unknown): unknown {
     });
   }
   return result.data;
+}
+
+/** `?label=` and `?label` count as omitted. */
+function readQuery({ query }: Request): object {
+  return Object.fromEntries(
+    Object.entries(query).filter(([, value]) => value !== ''),
+  );
 }
 
 function parsePathParams(schema: z.ZodType, params: unknown): unknown {
@@ -62,10 +69,8 @@ export function createRouteBinder(
       const result = await handler({
         caller,
         params: route.params && parsePathParams(route.params, request.params),
-        query: route.query && parseInput(route.query, request.query),
+        query: route.query && parseInput(route.query, readQuery(request)),
         body: route.body && parseInput(route.body, request.body),
-        binaryBody:
-          route.binaryBody && (await readBinaryBody(request, route.binaryBody)),
         request,
         response,
       } as ApiRequest<R>);

@@ -1,4 +1,3 @@
-import { MAX_CLIP_CHUNK_BYTES, MAX_IMAGE_BYTES } from '@lintel/domain';
 import type { Request } from 'express';
 // Unlike Express's parsers, raw-body rejects at the limit without draining the rest first.
 import readRawBody from 'raw-body';
@@ -17,10 +16,11 @@ export async function readTextBody(request: Request): Promise<string> {
   return new TextDecoder().decode(await readBytes(request, MAX_JSON_BYTES));
 }
 
+/** A null property counts as omitted. No request schema has a nullable field. */
 export async function readJsonBody(request: Request): Promise<unknown> {
   const text = await readTextBody(request);
   try {
-    return JSON.parse(text);
+    return JSON.parse(text, (_key, value: unknown) => value ?? undefined);
   } catch {
     throw new ApiError('validation', 'The request body is not valid JSON.');
   }
@@ -29,11 +29,9 @@ export async function readJsonBody(request: Request): Promise<unknown> {
 export async function readBinaryBody(
   request: Request,
   contentType: string,
+  maxBytes: number,
 ): Promise<Buffer> {
-  const bytes = await readBytes(
-    request,
-    contentType.startsWith('image/') ? MAX_IMAGE_BYTES : MAX_CLIP_CHUNK_BYTES,
-  );
+  const bytes = await readBytes(request, maxBytes);
   if (bytes.length === 0 || !request.is(contentType)) {
     throw new ApiError(
       'validation',

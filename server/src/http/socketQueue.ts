@@ -22,7 +22,8 @@ export class SocketQueue {
   ) {}
 
   enqueue(task: () => Promise<void> | void): void {
-    if (++this.taskCount === HIGH_WATER_MARK) {
+    // Repeated above the mark, because another queue of the same socket may have resumed it.
+    if (++this.taskCount >= HIGH_WATER_MARK) {
       this.socket.pause();
     }
     this.tail = this.tail

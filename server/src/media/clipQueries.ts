@@ -1,3 +1,4 @@
+import type { Label } from '@lintel/domain';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../core/db/database';
 
@@ -6,6 +7,8 @@ type ClipState = 'none' | 'uploading' | 'ready';
 export interface EventMedia {
   eventId: string;
   locationId: string;
+  ownerId: string;
+  labels: Label[];
   startedAt: string;
   clipState: ClipState;
   chunkCount: number;
@@ -16,6 +19,7 @@ export interface EventMedia {
 function buildEventMediaSelect(eventId: string, condition = empty): Sql {
   return sql`
     SELECT e.id AS "eventId", e.location_id AS "locationId", e.started_at AS "startedAt",
+      (SELECT owner_id FROM locations WHERE id = e.location_id) AS "ownerId", e.labels,
       e.clip_state AS "clipState", coalesce(u.chunk_count, 0) AS "chunkCount",
       coalesce(u.byte_count, 0) AS "byteCount", u.completed IS TRUE AS "isCompleted"
     FROM events e LEFT JOIN clip_uploads u ON u.event_id = e.id
@@ -110,6 +114,8 @@ export function claimTimedOutUpload(
 ): Promise<{ eventId: string } | null> {
   return db.queryOptional(sql`
     UPDATE clip_uploads SET timeout_at = ${retryAt}
-    WHERE event_id = (SELECT event_id FROM clip_uploads WHERE timeout_at <= ${now} LIMIT 1 FOR UPDATE SKIP LOCKED)
+    WHERE event_id = (
+      SELECT event_id FROM clip_uploads WHERE timeout_at <= ${now}
+      ORDER BY timeout_at LIMIT 1 FOR UPDATE SKIP LOCKED)
     RETURNING event_id AS "eventId"`);
 }

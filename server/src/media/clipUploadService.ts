@@ -10,6 +10,7 @@ import {
 } from './clipQueries';
 import { finalizeClip, setClipState } from './clipRemuxService';
 import { storeFile } from './fileService';
+import { consumeUploadQuota } from './uploadQuotaService';
 
 /** A hub that sends no chunk for this long may have been destroyed. */
 const UPLOAD_TIMEOUT_MS = MINUTE_MS;
@@ -42,6 +43,7 @@ export async function storeClipChunk(
     throw new ApiError('tooLarge', `The clip exceeds ${MAX_CLIP_BYTES} bytes.`);
   }
 
+  await consumeUploadQuota(context, media, chunk.length);
   const role = { kind: 'chunk', id: eventId, chunkIndex: index } as const;
   await storeFile(context, role, chunk, async tx => {
     const locked = requireFound(await lockEventMedia(tx, eventId), 'event');

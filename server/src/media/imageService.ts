@@ -9,6 +9,7 @@ import { storeFile } from './fileService';
 import { replaceSnapshot, replaceThumbnail } from './imageQueries';
 import { buildSnapshotKey } from './mediaKeys';
 import { createImageUrlBuilder } from './mediaUrls';
+import { consumeUploadQuota } from './uploadQuotaService';
 
 interface StoredSnapshot {
   locationId: string;
@@ -69,10 +70,12 @@ export async function storeThumbnail(
   eventId: string,
   jpeg: Buffer,
 ): Promise<void> {
-  const { locationId } = requireFound(
+  const media = requireFound(
     await findHubEventMedia(context.db, hubId, eventId),
     'event',
   );
+  const { locationId } = media;
+  await consumeUploadQuota(context, media, jpeg.length);
   await storeFile(context, { kind: 'thumbnail', id: eventId }, jpeg, tx => {
     tx.publish(locationChanged, { locationId, topics: ['events'] });
     return replaceThumbnail(tx, eventId);

@@ -13,6 +13,7 @@ import {
 import { issueMediaUrl } from './mediaUrlService';
 import { recheckMissingClip } from './missingClipService';
 import { reportFullStorage } from './storageFullService';
+import { UploadReceiver } from './uploadReceiver';
 
 export function registerMedia({
   context,
@@ -26,25 +27,21 @@ export function registerMedia({
   handleRoute(routes.getMediaUrl, ({ caller, params }) =>
     issueMediaUrl(context, params.key, { kind: 'user', id: caller.sessionId }),
   );
-  handleRoute(routes.uploadSnapshot, ({ caller, params, binaryBody }) =>
-    reportFullStorage(
-      context,
-      caller.hubId,
-      storeSnapshot(context, caller.hubId, params.deviceId, binaryBody),
+
+  const uploads = new UploadReceiver(context);
+  handleRoute(routes.uploadSnapshot, ({ caller, params, request }) =>
+    uploads.receiveUpload(routes.uploadSnapshot, caller, request, jpeg =>
+      storeSnapshot(context, caller.hubId, params.deviceId, jpeg),
     ),
   );
-  handleRoute(routes.uploadThumbnail, ({ caller, params, binaryBody }) =>
-    reportFullStorage(
-      context,
-      caller.hubId,
-      storeThumbnail(context, caller.hubId, params.eventId, binaryBody),
+  handleRoute(routes.uploadThumbnail, ({ caller, params, request }) =>
+    uploads.receiveUpload(routes.uploadThumbnail, caller, request, jpeg =>
+      storeThumbnail(context, caller.hubId, params.eventId, jpeg),
     ),
   );
-  handleRoute(routes.uploadClipChunk, ({ caller, params, binaryBody }) =>
-    reportFullStorage(
-      context,
-      caller.hubId,
-      storeClipChunk(context, caller.hubId, params, binaryBody),
+  handleRoute(routes.uploadClipChunk, ({ caller, params, request }) =>
+    uploads.receiveUpload(routes.uploadClipChunk, caller, request, chunk =>
+      storeClipChunk(context, caller.hubId, params, chunk),
     ),
   );
   handleRoute(routes.completeClip, ({ caller, params, body }) =>

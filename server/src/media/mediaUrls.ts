@@ -1,7 +1,6 @@
-import { timingSafeEqual } from 'node:crypto';
 import { type MediaUrl, MINUTE_MS, routes } from '@lintel/domain';
 import type { Context } from '../core/context';
-import type { Signer } from '../core/signer';
+import { equalsInConstantTime, type Signer } from '../core/signer';
 
 const [DOWNLOAD_PATH_PREFIX] = routes.downloadMedia.path.split('{');
 
@@ -53,10 +52,9 @@ function createUrlBuilder(
 
 export function createImageUrlBuilder(
   context: Context,
-  viewerId: string,
-  viewerKind: MediaViewer['kind'] = 'user',
+  sessionId: string,
 ): ImageUrlBuilder {
-  const viewer = { kind: viewerKind, id: viewerId };
+  const viewer: MediaViewer = { kind: 'user', id: sessionId };
   return createUrlBuilder(context, { viewer }, getUrlExpiry(context));
 }
 
@@ -79,9 +77,7 @@ export function verifyUrlSignature(
   signature: string,
 ): UrlClaims | null {
   const [token = ''] = signature.split('~');
-  const expected = Buffer.from(buildSignature(signer, token, key));
-  const actual = Buffer.from(signature);
-  return actual.length === expected.length && timingSafeEqual(actual, expected)
+  return equalsInConstantTime(signature, buildSignature(signer, token, key))
     ? signer.verifyClaims('media', token, clock.now())
     : null;
 }

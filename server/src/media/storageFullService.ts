@@ -17,33 +17,50 @@ const STORAGE_FULL_ALERT: AlertContent = {
   target: { type: 'settings' },
 };
 
-/** Awaits a hub's upload. If storage is full, alerts the owners and fails with `storageFull`. */
+const QUOTA_ALERT: AlertContent = {
+  ...STORAGE_FULL_ALERT,
+  title: 'Daily video limit reached',
+  body: 'Some new clips wait on your hub for up to a day. Alerts, arming and Emergency still work. Whoever runs your Lintel server can raise the limit.',
+};
+
+function alertOwners(
+  { db, clock }: Context,
+  hubId: string,
+  alert: AlertContent,
+): Promise<void> {
+  const now = clock.now();
+  return db.runTransaction(async tx => {
+    const owners = await claimStorageFullAlerts(
+      tx,
+      hubId,
+      addMilliseconds(now, -ALERT_INTERVAL_MS),
+      now,
+    );
+    await enqueueAlerts(
+      tx,
+      owners.map(owner => ({ ...owner, ...alert })),
+      now,
+    );
+  });
+}
+
+/** Awaits a hub's upload, and alerts the owners if storage is full or their quota is used up. */
 export async function reportFullStorage(
-  { db, clock, logger }: Context,
+  context: Context,
   hubId: string,
   upload: Promise<void>,
 ): Promise<void> {
   try {
     await upload;
   } catch (err) {
-    if (!(err instanceof StorageFullError)) {
-      throw err;
+    if (err instanceof StorageFullError) {
+      context.logger.error({ err }, 'Media storage is full');
+      await alertOwners(context, hubId, STORAGE_FULL_ALERT);
+      throw new ApiError('storageFull', "The server's video storage is full.");
     }
-    logger.error({ err }, 'Media storage is full');
-    const now = clock.now();
-    await db.runTransaction(async tx => {
-      const owners = await claimStorageFullAlerts(
-        tx,
-        hubId,
-        addMilliseconds(now, -ALERT_INTERVAL_MS),
-        now,
-      );
-      await enqueueAlerts(
-        tx,
-        owners.map(owner => ({ ...owner, ...STORAGE_FULL_ALERT })),
-        now,
-      );
-    });
-    throw new ApiError('storageFull', "The server's video storage is full.");
+    if (err instanceof ApiError && err.reason === 'rateLimited') {
+      await alertOwners(context, hubId, QUOTA_ALERT);
+    }
+    throw err;
   }
 }

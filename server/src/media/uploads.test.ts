@@ -10,6 +10,7 @@ import {
   uploadClip,
 } from '../../../test/support/clips';
 import {
+  buildDetections,
   connectPhone,
   createArmedHousehold,
   createHouseholdWithEvent,
@@ -26,6 +27,7 @@ import { useTestServer } from '../../../test/support/useTestServer';
 import { decodeMedia } from '../../../test/support/videoProbe';
 import { StorageFullError } from '../core/storage/storage';
 import { revokePlan } from '../plans/planService';
+import { consumeUploadQuota } from './uploadQuotaService';
 
 const [server, chunks] = await Promise.all([
   useTestServer(),
@@ -234,5 +236,46 @@ describe('when storage is full', () => {
     expect(
       await owner.call('createCase', { body: { locationId, type: 'police' } }),
     ).toMatchObject({ status: 'requested' });
+  });
+});
+
+describe("when motion has used up an account's daily quota", () => {
+  async function exhaustQuota() {
+    const home = await createArmedHousehold(server);
+    await consumeUploadQuota(
+      server.context,
+      { ownerId: home.owner.user.id, labels: ['motion'] },
+      server.context.config.DAILY_UPLOAD_GB * 1e9,
+    );
+    async function uploadEvent(label: 'motion' | 'person') {
+      const { eventId } = await reportEvent(home, {
+        detections: buildDetections(label),
+      });
+      return home.hub.api.send('uploadClipChunk', {
+        params: { eventId, index: 0 },
+        binaryBody,
+      });
+    }
+    return { ...home, uploadEvent };
+  }
+
+  test.each([
+    ['motion', 429],
+    ['person', 204],
+  ] as const)(
+    'the upload of a %s event answers %d',
+    async (label, expected) => {
+      const { uploadEvent } = await exhaustQuota();
+      expect((await uploadEvent(label)).status).toBe(expected);
+    },
+  );
+
+  test('the owner is told', async () => {
+    const { uploadEvent, owner } = await exhaustQuota();
+    await uploadEvent('motion');
+    const pushes = await (await connectPhone(owner)).listPushes();
+    expect(pushes.map(push => push.title)).toContain(
+      'Daily video limit reached',
+    );
   });
 });
