@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createEnumInputSchema,
   createListSchema,
   idSchema,
   locationParamsSchema,
@@ -42,7 +43,7 @@ export const alertRoutes = {
     path: '/me/notification-prefs/{label}',
     summary: 'Turn notifications for a label on or off.',
     access: 'user',
-    params: z.object({ label: labelSchema }),
+    params: z.object({ label: createEnumInputSchema(labelSchema) }),
     body: z.object({ enabled: z.boolean() }),
     response: notificationPrefSchema,
   }),

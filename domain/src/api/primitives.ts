@@ -38,6 +38,17 @@ export function createTextSchema(noun: string, maxLength: number): z.ZodString {
   return createOptionalTextSchema(noun, maxLength).min(1, `Enter ${noun}.`);
 }
 
+/** Accepts the values of a lowercase enum in any letter case, with surrounding spaces. */
+export function createEnumInputSchema<Enum extends z.ZodEnum>(
+  schema: Enum,
+): z.ZodPreprocess<Enum, z.input<Enum>> {
+  return z.preprocess(
+    (value: z.input<Enum>) =>
+      typeof value === 'string' ? value.trim().toLowerCase() : value,
+    schema,
+  );
+}
+
 export function createListSchema<Item extends z.ZodType>(
   item: Item,
 ): z.ZodObject<{

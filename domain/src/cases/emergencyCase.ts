@@ -1,5 +1,9 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../api/primitives';
+import {
+  createEnumInputSchema,
+  idSchema,
+  timestampSchema,
+} from '../api/primitives';
 
 export const EMERGENCY_TYPES = ['police', 'fire', 'medical'] as const;
 
@@ -20,7 +24,7 @@ export const caseParamsSchema = z.object({ caseId: idSchema });
 export const caseRequestSchema = z
   .object({
     locationId: idSchema,
-    type: caseTypeSchema,
+    type: createEnumInputSchema(caseTypeSchema),
     practice: z.boolean().default(false),
   })
   // Only a person event opens a real alarm case.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createEnumInputSchema,
   createListSchema,
   eventParamsSchema,
   idSchema,
@@ -12,7 +13,7 @@ import { labelSchema } from './labels';
 const feedQuerySchema = pageQuerySchema.extend({
   location: idSchema.optional(),
   device: idSchema.optional(),
-  label: labelSchema.optional(),
+  label: createEnumInputSchema(labelSchema).optional(),
   missed: z.union([z.boolean(), z.stringbool()]).optional(),
 });
 export type FeedQuery = z.infer<typeof feedQuerySchema>;

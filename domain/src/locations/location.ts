@@ -17,8 +17,9 @@ function isIanaTimeZone(timeZone: string): boolean {
   } catch {
     return false;
   }
-  // Newer engines also accept fixed offsets, which ignore daylight saving.
-  return /^[a-z]/i.test(timeZone);
+  // Engines also accept offsets and abbreviations, which are ambiguous or ignore daylight saving.
+  const isAbbreviation = /^(?!UTC|GMT)[a-z]{3}$/i.test(timeZone);
+  return /^[a-z]/i.test(timeZone) && !isAbbreviation;
 }
 
 export const locationInputSchema = z.object({

@@ -8,6 +8,8 @@ import {
   setMode,
 } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
+import { waitUntil } from '../../../test/support/waitUntil';
+import { lockLocations } from './locationQueries';
 
 const server = await useTestServer();
 
@@ -42,6 +44,8 @@ describe('locations', () => {
     ['name', 'x'.repeat(41)],
     ['timeZone', 'Mars/Olympus'],
     ['timeZone', '+05:00'],
+    ['timeZone', 'PST'],
+    ['timeZone', 'est'],
     ['countryCode', 'ZZ'],
   ])('names the field when %s is %j', async (field, value) => {
     const owner = await server.signIn();
@@ -53,10 +57,43 @@ describe('locations', () => {
     });
   });
 
+  it('reads null as an omitted field', async () => {
+    const response = await (
+      await server.signIn()
+    ).send('createLocation', {
+      body: { ...LOCATION_INPUT, dispatchAddress: null },
+    });
+    expect(await response.json()).toMatchObject({ dispatchAddress: '' });
+  });
+
   it("takes a deleted location's devices off the hub", async () => {
     const { owner, locationId, hub } = await createHousehold(server);
     await owner.call('deleteLocation', { params: { locationId } });
     await expect.poll(() => hub.configs).toEqual([]);
+  });
+
+  it('repeats a transaction that a deadlock has aborted', async () => {
+    const owner = await server.signIn();
+    const [first, second] = [
+      await createLocation(owner),
+      await createLocation(owner),
+    ];
+    let attemptCount = 0;
+    let lockCount = 0;
+    const lockInOrder = (firstId: string, secondId: string) =>
+      server.context.db.runTransaction(async tx => {
+        if (++attemptCount <= 2) {
+          await lockLocations(tx, [firstId]);
+          lockCount++;
+          await waitUntil('both hold a lock', () => lockCount === 2);
+          await lockLocations(tx, [secondId]);
+        }
+      });
+    await Promise.all([
+      lockInOrder(first.id, second.id),
+      lockInOrder(second.id, first.id),
+    ]);
+    expect(attemptCount).toBe(3);
   });
 
   it('pages through the history without gaps', async () => {
