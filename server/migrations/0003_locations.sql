@@ -25,10 +25,12 @@ CREATE TABLE memberships (
   user_id uuid REFERENCES users ON DELETE CASCADE,
   role text NOT NULL CHECK (role IN ('owner', 'member')),
   invited_email text NOT NULL,
-  inviter_name text NOT NULL,
+  -- Set while the invitation is pending, so that it ends with its sender's membership.
+  inviter_id uuid CHECK ((inviter_id IS NULL) = (user_id IS NOT NULL)),
   creation_order bigint GENERATED ALWAYS AS IDENTITY,
   UNIQUE (location_id, invited_email),
-  UNIQUE (user_id, location_id)
+  UNIQUE (user_id, location_id),
+  FOREIGN KEY (inviter_id, location_id) REFERENCES memberships (user_id, location_id) ON DELETE CASCADE
 );
 CREATE INDEX ON memberships (invited_email) WHERE user_id IS NULL;
 

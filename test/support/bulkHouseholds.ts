@@ -42,8 +42,8 @@ function buildInsert(households: BulkHousehold[], now: Date) {
         ("modeIds"->>'disarmed')::uuid
       FROM household
     ), new_memberships AS (
-      INSERT INTO memberships (location_id, user_id, role, invited_email, inviter_name)
-      SELECT "locationId", "userId", 'owner', email, 'Owner' FROM household
+      INSERT INTO memberships (location_id, user_id, role, invited_email)
+      SELECT "locationId", "userId", 'owner', email FROM household
     ), new_modes AS (
       INSERT INTO modes (id, location_id, name, kind)
       SELECT mode.value::uuid, "locationId", ${JSON.stringify(BUILT_IN_MODE_NAMES)}::json->>mode.key, mode.key

@@ -36,23 +36,26 @@ export function updateDisplayName(
   );
 }
 
-export interface AccountResources {
-  ownedLocationIds: string[];
-  joinedLocationIds: string[];
-  hubIds: string[];
-}
-
-export function selectAccountResources(
+export function selectAccountLocations(
   db: Queryable,
   userId: string,
-): Promise<AccountResources> {
+): Promise<{ ownedLocationIds: string[]; joinedLocationIds: string[] }> {
   return db.queryOne(sql`
     SELECT
       ARRAY(SELECT id::text FROM locations WHERE owner_id = ${userId}) AS "ownedLocationIds",
       ARRAY(
         SELECT l.id::text FROM memberships m JOIN locations l ON l.id = m.location_id
-        WHERE m.user_id = ${userId} AND l.owner_id <> m.user_id) AS "joinedLocationIds",
-      ARRAY(SELECT id::text FROM hubs WHERE owner_id = ${userId}) AS "hubIds"`);
+        WHERE m.user_id = ${userId} AND l.owner_id <> m.user_id) AS "joinedLocationIds"`);
+}
+
+export async function selectOwnedHubIds(
+  db: Queryable,
+  userId: string,
+): Promise<string[]> {
+  const rows = await db.query<{ id: string }>(
+    sql`SELECT id FROM hubs WHERE owner_id = ${userId}`,
+  );
+  return rows.map(row => row.id);
 }
 
 export async function deleteUser(db: Queryable, userId: string): Promise<void> {

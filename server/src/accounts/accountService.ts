@@ -10,12 +10,16 @@ import type { Context } from '../core/context';
 import { ApiError } from '../core/errors';
 import { removeHubDevices } from '../devices/deviceService';
 import { recordHistory } from '../history/historyService';
+import { lockHubs } from '../hubs/hubQueries';
 import { lockLocations } from '../locations/locationQueries';
 import { removeLocations } from '../locations/locationService';
+import { transferHubs } from '../pairing/hubTransferService';
+import { lockSubscription } from '../plans/planQueries';
 import {
   deleteUser,
   findUserByEmail,
-  selectAccountResources,
+  selectAccountLocations,
+  selectOwnedHubIds,
   updateDisplayName,
 } from './accountQueries';
 
@@ -40,7 +44,7 @@ export async function renameUser(
   return user;
 }
 
-/** The user's hubs become unclaimed, so their devices leave other owners' locations too. */
+/** A hub that serves only another user's locations passes to that user. The others become unclaimed. */
 export function deleteAccount(
   { db, clock }: Context,
   caller: UserCaller,
@@ -48,15 +52,12 @@ export function deleteAccount(
   const { userId, displayName } = caller;
   const now = clock.now();
   return db.runTransaction(async tx => {
-    const { ownedLocationIds, joinedLocationIds, hubIds } =
-      await selectAccountResources(tx, userId);
+    await lockSubscription(tx, userId);
+    const { ownedLocationIds, joinedLocationIds } =
+      await selectAccountLocations(tx, userId);
     await lockLocations(tx, [...ownedLocationIds, ...joinedLocationIds]);
-    await removeLocations(tx, ownedLocationIds);
-    for (const hubId of hubIds) {
-      await removeHubDevices(tx, hubId, displayName, now);
-      tx.publish(hubConfigChanged, { hubId });
-    }
     for (const locationId of joinedLocationIds) {
+      await transferHubs(tx, userId, locationId);
       await recordHistory(
         tx,
         { locationId, displayName },
@@ -65,6 +66,13 @@ export function deleteAccount(
         now,
       );
       tx.publish(locationChanged, { locationId, topics: ['members'] });
+    }
+    const hubIds = await selectOwnedHubIds(tx, userId);
+    await lockHubs(tx, hubIds);
+    await removeLocations(tx, ownedLocationIds);
+    for (const hubId of hubIds) {
+      await removeHubDevices(tx, hubId, displayName, now);
+      tx.publish(hubConfigChanged, { hubId });
     }
     await deleteUser(tx, userId);
     tx.publish(accessRevoked, { userId });

@@ -14,6 +14,7 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
 import { ApiError, requireFound } from '../core/errors';
 import { recordHistory } from '../history/historyService';
+import { lockHubs } from '../hubs/hubQueries';
 import { lockHubLocations } from '../locations/locationQueries';
 import { runLocationTransaction } from '../locations/locationTransaction';
 import {
@@ -203,6 +204,7 @@ export async function removeHubDevices(
   now: Date,
 ): Promise<void> {
   await lockHubLocations(tx, hubId);
+  await lockHubs(tx, [hubId]);
   for (const device of await selectHubDevices(tx, hubId, now)) {
     await removeLockedDevice(tx, device, displayName, now);
   }

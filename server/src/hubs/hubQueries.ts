@@ -1,6 +1,6 @@
 import type { DeviceConfig } from '@lintel/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Queryable } from '../core/db/database';
+import type { Queryable, Transaction } from '../core/db/database';
 
 /** One socket of one hub. */
 export interface HubConnectionKey {
@@ -11,6 +11,16 @@ export interface HubConnectionKey {
 export interface DisconnectedHub {
   ownerId: string | null;
   locationIds: string[];
+}
+
+/** Status reports lock a hub and then its devices, so a deletion of devices must do the same. */
+export async function lockHubs(
+  tx: Transaction,
+  hubIds: string[],
+): Promise<void> {
+  await tx.query(
+    sql`SELECT 1 FROM hubs WHERE id = ANY(${hubIds}) ORDER BY id FOR NO KEY UPDATE`,
+  );
 }
 
 export function markHubConnected(

@@ -87,7 +87,6 @@ export function createLocation(
       userId,
       email,
       role: 'owner',
-      inviterName: displayName,
     });
     await recordHistory(
       tx,

@@ -1,10 +1,10 @@
 import type { Context } from '../core/context';
 import { defineJob } from '../core/jobs/jobRunner';
-import { selectInvitations } from './memberQueries';
+import { findInvitation } from './memberQueries';
 
+/** It holds no address, because a job that has failed for good is kept. */
 interface InvitationMailPayload {
   invitationId: string;
-  email: string;
 }
 
 export const invitationMailJob =
@@ -13,15 +13,14 @@ export const invitationMailJob =
 /** Sends nothing when the invitation has been answered or withdrawn meanwhile. */
 export async function sendInvitationMail(
   { db, mailer, config }: Context,
-  { invitationId, email }: InvitationMailPayload,
+  { invitationId }: InvitationMailPayload,
 ): Promise<void> {
-  const invitation = (await selectInvitations(db, email)).find(
-    ({ id }) => id === invitationId,
-  );
+  const invitation = await findInvitation(db, invitationId);
   if (!invitation) {
     return;
   }
-  const summary = `${invitation.inviterName} invited you to ${invitation.locationName} on Lintel`;
+  const { email, inviterName, locationName } = invitation;
+  const summary = `${inviterName} invited you to ${locationName} on Lintel`;
   await mailer.sendMail({
     to: email,
     subject: summary,

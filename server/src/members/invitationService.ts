@@ -19,12 +19,12 @@ import { selectLocation } from '../locations/locationQueries';
 import { runLocationTransaction } from '../locations/locationTransaction';
 import { invitationMailJob } from './invitationMail';
 import {
+  activateMembership,
   deleteMembership,
   findPendingMembership,
   insertMembership,
   selectInvitations,
   selectMemberships,
-  updateMembership,
 } from './memberQueries';
 import { publishMembershipChange, ROLE_PHRASES } from './memberService';
 
@@ -62,11 +62,10 @@ export async function inviteMember(
       userId: null,
       email,
       role,
-      inviterName: caller.displayName,
+      inviterId: caller.userId,
     });
     await enqueueJob(tx, invitationMailJob, {
       invitationId: membership.id,
-      email,
     });
     await recordHistory(
       tx,
@@ -124,7 +123,7 @@ export function acceptInvitation(
     invitationId,
     async (tx, membership, now) => {
       const { locationId } = membership;
-      await updateMembership(tx, { ...membership, userId });
+      await activateMembership(tx, membership.id, userId);
       await recordHistory(
         tx,
         { locationId, displayName },

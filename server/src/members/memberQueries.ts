@@ -8,7 +8,8 @@ interface NewMembership {
   userId: string | null;
   email: string;
   role: Role;
-  inviterName: string;
+  /** Set only for a pending invitation. */
+  inviterId?: string;
 }
 
 const MEMBERSHIP_COLUMNS = sql`
@@ -26,20 +27,31 @@ export function selectMemberships(
 
 export function insertMembership(
   db: Queryable,
-  { locationId, userId, email, role, inviterName }: NewMembership,
+  { locationId, userId, email, role, inviterId }: NewMembership,
 ): Promise<Membership> {
   return db.queryOne(sql`
-    INSERT INTO memberships (location_id, user_id, invited_email, role, inviter_name)
-    VALUES (${locationId}, ${userId}, ${email}, ${role}, ${inviterName})
+    INSERT INTO memberships (location_id, user_id, invited_email, role, inviter_id)
+    VALUES (${locationId}, ${userId}, ${email}, ${role}, ${inviterId})
     RETURNING ${MEMBERSHIP_COLUMNS}`);
 }
 
-export async function updateMembership(
+export async function activateMembership(
   db: Queryable,
-  { id, userId, role }: Membership,
+  membershipId: string,
+  userId: string,
 ): Promise<void> {
   await db.query(
-    sql`UPDATE memberships SET user_id = ${userId}, role = ${role} WHERE id = ${id}`,
+    sql`UPDATE memberships SET user_id = ${userId}, inviter_id = NULL WHERE id = ${membershipId}`,
+  );
+}
+
+export async function updateMemberRole(
+  db: Queryable,
+  membershipId: string,
+  role: Role,
+): Promise<void> {
+  await db.query(
+    sql`UPDATE memberships SET role = ${role} WHERE id = ${membershipId}`,
   );
 }
 
@@ -60,11 +72,24 @@ export function findPendingMembership(
     WHERE id = ${membershipId} AND invited_email = ${email} AND user_id IS NULL`);
 }
 
+const INVITATION_COLUMNS = sql`m.id, l.name AS "locationName", u.display_name AS "inviterName", m.role`;
+
+const PENDING_INVITATIONS = sql`
+  memberships m JOIN locations l ON l.id = m.location_id
+  JOIN users u ON u.id = m.inviter_id AND m.user_id IS NULL`;
+
+export function findInvitation(
+  db: Queryable,
+  membershipId: string,
+): Promise<(Invitation & { email: string }) | null> {
+  return db.queryOptional(sql`
+    SELECT ${INVITATION_COLUMNS}, m.invited_email AS email FROM ${PENDING_INVITATIONS} WHERE m.id = ${membershipId}`);
+}
+
 export function buildInvitationsSelect(email: string): Sql {
   return sql`
-    SELECT m.id, l.name AS "locationName", m.inviter_name AS "inviterName", m.role
-    FROM memberships m JOIN locations l ON l.id = m.location_id
-    WHERE m.invited_email = ${email} AND m.user_id IS NULL ORDER BY m.creation_order`;
+    SELECT ${INVITATION_COLUMNS} FROM ${PENDING_INVITATIONS}
+    WHERE m.invited_email = ${email} ORDER BY m.creation_order`;
 }
 
 export function selectInvitations(

@@ -9,9 +9,13 @@ import { recordHistory } from '../history/historyService';
 import { selectLocation } from '../locations/locationQueries';
 import { runLocationTransaction } from '../locations/locationTransaction';
 import {
+  reportHubTransfers,
+  transferHubs,
+} from '../pairing/hubTransferService';
+import {
   deleteMembership,
   selectMemberships,
-  updateMembership,
+  updateMemberRole,
 } from './memberQueries';
 
 export const ROLE_PHRASES: Record<Role, string> = {
@@ -52,11 +56,24 @@ async function getEditableMembership(
   return membership;
 }
 
+async function revokeHubControl(
+  tx: Transaction,
+  { userId, locationId, role }: Membership,
+  now: Date,
+): Promise<void> {
+  if (userId && role === 'owner') {
+    const hubs = await transferHubs(tx, userId, locationId);
+    await reportHubTransfers(tx, userId, hubs, now);
+  }
+}
+
 async function revokeMembership(
   tx: Transaction,
   membership: Membership,
+  now: Date,
 ): Promise<void> {
   const { id, userId, locationId } = membership;
+  await revokeHubControl(tx, membership, now);
   await deleteMembership(tx, id);
   await publishMembershipChange(tx, membership);
   if (userId) {
@@ -85,7 +102,10 @@ export function setMemberRole(
       now,
     );
     const membership = { ...stored, role };
-    await updateMembership(tx, membership);
+    await updateMemberRole(tx, membershipId, role);
+    if (role === 'member') {
+      await revokeHubControl(tx, stored, now);
+    }
     await recordHistory(
       tx,
       caller,
@@ -110,7 +130,7 @@ export function removeMember(
       ({ id }) => id === membershipId,
       now,
     );
-    await revokeMembership(tx, membership);
+    await revokeMembership(tx, membership, now);
     const text = membership.userId
       ? `Removed ${membership.displayName}`
       : `Withdrew the invitation to ${membership.invitedEmail}`;
@@ -123,15 +143,13 @@ export function leaveLocation(
   caller: LocationCaller,
 ): Promise<void> {
   return runLocationTransaction(context, caller.locationId, async (tx, now) => {
-    await revokeMembership(
+    const membership = await getEditableMembership(
       tx,
-      await getEditableMembership(
-        tx,
-        caller,
-        ({ userId }) => userId === caller.userId,
-        now,
-      ),
+      caller,
+      ({ userId }) => userId === caller.userId,
+      now,
     );
+    await revokeMembership(tx, membership, now);
     await recordHistory(tx, caller, 'member', 'Left the household', now);
   });
 }

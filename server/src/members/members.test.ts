@@ -1,9 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import sql, { raw } from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
+import {
+  createMonitoredHousehold,
+  getLatestCase,
+} from '../../../test/support/cases';
+import { connectPhone, reportEvent } from '../../../test/support/events';
 import {
   addMember,
   createHousehold,
   createLocation,
+  insertHubWithDevices,
+  listDevices,
 } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
 
@@ -103,6 +111,17 @@ describe('roles', () => {
     ).rejects.toThrow('always stays its owner');
   });
 
+  it("withdraws a removed owner's pending invitations", async () => {
+    const { owner, member, params } = await createSharedHome('owner');
+    const invitee = await server.signIn();
+    await member.call('inviteMember', {
+      params,
+      body: { email: invitee.user.email, role: 'owner' },
+    });
+    await owner.call('removeMember', { params });
+    expect((await invitee.call('listInvitations')).items).toEqual([]);
+  });
+
   it('lets a member leave', async () => {
     const { member, params } = await createSharedHome('member');
     await member.call('leaveLocation', { params });
@@ -110,7 +129,100 @@ describe('roles', () => {
   });
 });
 
+describe("a second owner's hub", () => {
+  async function createHomeWithSecondHub() {
+    const [owner, secondOwner] = [await server.signIn(), await server.signIn()];
+    const location = await createLocation(owner);
+    const { id } = await addMember(owner, location, secondOwner, 'owner');
+    const { hubId } = await insertHubWithDevices(
+      server,
+      secondOwner,
+      location,
+      [{}, {}],
+    );
+    return {
+      owner,
+      secondOwner,
+      location,
+      params: { locationId: location.id, membershipId: id },
+      readHub: () =>
+        server.context.db.queryOne(
+          sql`SELECT owner_id AS "ownerId" FROM hubs WHERE id = ${hubId}`,
+        ),
+    };
+  }
+
+  it.each([
+    ['removeMember', 'owner'],
+    ['setMemberRole', 'owner'],
+    ['leaveLocation', 'secondOwner'],
+    ['deleteAccount', 'secondOwner'],
+  ] as const)(
+    "passes to the location's creator on %s, with its cameras",
+    async (routeName, actor) => {
+      const home = await createHomeWithSecondHub();
+      await home[actor].send(routeName, {
+        params: home.params,
+        body: { role: 'member' },
+      });
+      expect(await home.readHub()).toEqual({ ownerId: home.owner.user.id });
+      expect(await listDevices(home.owner, home.location)).toHaveLength(2);
+    },
+  );
+
+  it('stays theirs when it also serves their own location, and the creator is told', async () => {
+    const { owner, secondOwner, location, params, readHub } =
+      await createHomeWithSecondHub();
+    const [device] = await listDevices(owner, location);
+    const ownLocation = await createLocation(secondOwner);
+    await server.context.db.query(
+      sql`UPDATE devices SET location_id = ${ownLocation.id} WHERE id = ${device!.id}`,
+    );
+    await owner.call('removeMember', { params });
+    expect(await readHub()).toEqual({ ownerId: secondOwner.user.id });
+    const pushes = await (await connectPhone(owner)).listPushes();
+    expect(pushes.map(push => push.title)).toContain(
+      `${secondOwner.user.displayName} still owns a hub at Maple Street`,
+    );
+  });
+});
+
 describe('account deletion', () => {
+  async function listTablesMatching(pattern: string) {
+    const { db } = server.context;
+    const tables = await db.query<{ name: string }>(sql`
+      SELECT schemaname || '.' || tablename AS name FROM pg_tables
+      WHERE schemaname IN ('public', 'graphile_worker')`);
+    const matches = await Promise.all(
+      tables.map(({ name }) =>
+        db.query(
+          sql`SELECT ${name} AS name FROM ${raw(name)} item WHERE item::text ~ ${pattern} LIMIT 1`,
+        ),
+      ),
+    );
+    return matches.flat();
+  }
+
+  it('leaves no row that names the user, their location or their camera', async () => {
+    const home = await createMonitoredHousehold(server);
+    const { owner, locationId, deviceId } = home;
+    await reportEvent(home);
+    await owner.call('cancelCase', {
+      params: (await getLatestCase(home)).params,
+    });
+    const pattern = [
+      owner.user.id,
+      owner.user.displayName,
+      locationId,
+      deviceId,
+    ].join('|');
+    expect(await listTablesMatching(pattern)).not.toEqual([]);
+
+    await owner.call('deleteAccount');
+    await server.runSweeps();
+    expect(await listTablesMatching(pattern)).toEqual([]);
+  });
+
   it("removes the owner's locations for their members", async () => {
     const { owner, location } = await createHousehold(server);
     const member = await server.signIn();

@@ -40,11 +40,15 @@ export function findOwnedHub(
   );
 }
 
-export async function countUnclaimedHubs(db: Queryable): Promise<number> {
-  const { count } = await db.queryOne<{ count: number }>(
-    sql`SELECT count(*)::integer FROM hubs WHERE owner_id IS NULL`,
-  );
-  return count;
+/** Keeps the newest `maxCount` unclaimed hubs, and returns the deleted ones. */
+export function deleteExcessUnclaimedHubs(
+  db: Queryable,
+  maxCount: number,
+): Promise<{ hubId: string }[]> {
+  return db.query(sql`
+    DELETE FROM hubs WHERE owner_id IS NULL AND id = ANY(ARRAY(
+      SELECT id FROM hubs WHERE owner_id IS NULL ORDER BY created_at DESC OFFSET ${maxCount}))
+    RETURNING id AS "hubId"`);
 }
 
 /** Does nothing when either token is already registered. */

@@ -1,10 +1,10 @@
 import { addMilliseconds, HOUR_MS, type HubRegistration } from '@lintel/domain';
+import { hubConfigChanged } from '../core/changes';
 import type { Context } from '../core/context';
-import { ApiError } from '../core/errors';
 import type { RateLimit } from '../core/rateLimiter';
 import { hashToken } from '../core/tokens';
 import {
-  countUnclaimedHubs,
+  deleteExcessUnclaimedHubs,
   deleteUnclaimedHubs,
   insertHub,
 } from './pairingQueries';
@@ -22,23 +22,24 @@ export const REGISTRATION_LIMIT: RateLimit = {
 
 /** Anyone can register, so the rate, the total and the lifetime of unclaimed hubs are limited. */
 export async function registerHub(
-  { db, clock, rateLimiter }: Context,
+  { db, bus, clock, rateLimiter }: Context,
   { token, claimToken, ...registration }: HubRegistration,
   clientAddress: string,
 ): Promise<void> {
   await rateLimiter.consume(REGISTRATION_LIMIT, clientAddress);
-  if ((await countUnclaimedHubs(db)) >= MAX_UNCLAIMED_HUBS) {
-    throw new ApiError(
-      'unavailable',
-      'Too many hubs are waiting to be paired. Try again later.',
-    );
-  }
   const hub = {
     ...registration,
     tokenHash: hashToken(token),
     claimTokenHash: hashToken(claimToken),
   };
   await insertHub(db, hub, clock.now());
+  // Refusing the new hub instead would let hubs that stay connected block all pairing.
+  for (const deletedHub of await deleteExcessUnclaimedHubs(
+    db,
+    MAX_UNCLAIMED_HUBS,
+  )) {
+    bus.publish(hubConfigChanged, deletedHub);
+  }
 }
 
 export function purgeUnclaimedHubs({ db, clock }: Context): Promise<void> {
