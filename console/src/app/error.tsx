@@ -3,6 +3,10 @@
 import type { ReactNode } from 'react';
 import { ErrorState } from '../components/ui/QueryContent';
 
-export default function ErrorPage({ error }: { error: Error }): ReactNode {
-  return <ErrorState error={error} onRetry={() => location.reload()} />;
+const PAGE_ERROR = new Error(
+  'The page has stopped working. Retry to reload it.',
+);
+
+export default function ErrorPage(): ReactNode {
+  return <ErrorState error={PAGE_ERROR} onRetry={() => location.reload()} />;
 }

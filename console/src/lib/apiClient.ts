@@ -21,8 +21,8 @@ export class ApiError extends Error {
   }
 }
 
-function createConnectionError(): Error {
-  return new Error(
+function throwConnectionError(): never {
+  throw new Error(
     'The server did not answer. Check the connection and try again.',
   );
 }
@@ -42,12 +42,11 @@ export async function callApi<Name extends RouteName>(
     },
     body: 'body' in request ? JSON.stringify(request.body) : undefined,
     signal,
-  }).catch(() => {
-    throw createConnectionError();
-  });
+  }).catch(throwConnectionError);
 
   if (response.ok) {
-    return (route.response && (await response.json())) as RouteResponse<
+    return (route.response &&
+      (await response.json().catch(throwConnectionError))) as RouteResponse<
       Routes[Name]
     >;
   }
@@ -58,5 +57,8 @@ export async function callApi<Name extends RouteName>(
   const body = errorResponseSchema.safeParse(
     await response.json().catch(() => null),
   ).data;
-  throw body ? new ApiError(body.error) : createConnectionError();
+  if (!body) {
+    throwConnectionError();
+  }
+  throw new ApiError(body.error);
 }
