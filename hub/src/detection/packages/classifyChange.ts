@@ -1,7 +1,6 @@
 import {
   fitSquare,
   getCoverage,
-  getIou,
   getLongSide,
   type Box,
   type Size,
@@ -15,13 +14,12 @@ import type { Snapshot } from './sceneChanges';
 const CROP_SIDE_RATIO = 1.3;
 const MIN_PACKAGE_SCORE = 0.6;
 /** Between the picture with the package and the picture without it. */
-const MIN_SCORE_DIFFERENCE = 0.4;
+const MIN_SCORE_DIFFERENCE = 0.5;
 /** Above this, only the light has changed. */
-const MAX_CORRELATION = 0.85;
-const MIN_PERSON_SCORE = 0.45;
+const MAX_CORRELATION = 0.75;
+const MIN_OBJECT_SCORE = 0.5;
 const MIN_PERSON_COVERAGE = 0.5;
-const MIN_OTHER_OBJECT_SCORE = 0.6;
-const MIN_OTHER_OBJECT_IOU = 0.5;
+const MIN_OBJECT_COVERAGE = 0.8;
 
 interface PackageChange {
   removed: boolean;
@@ -46,10 +44,10 @@ async function isOtherObject(
   );
   return sightings.some(
     ({ box: objectBox, scores: { person, vehicle, animal } }) =>
-      (person >= MIN_PERSON_SCORE &&
+      (person >= MIN_OBJECT_SCORE &&
         getCoverage(box, objectBox) >= MIN_PERSON_COVERAGE) ||
-      (Math.max(vehicle, animal) >= MIN_OTHER_OBJECT_SCORE &&
-        getIou(box, objectBox) >= MIN_OTHER_OBJECT_IOU),
+      (Math.max(vehicle, animal) >= MIN_OBJECT_SCORE &&
+        getCoverage(box, objectBox) >= MIN_OBJECT_COVERAGE),
   );
 }
 

@@ -11,6 +11,7 @@ import {
 } from '../box';
 import type { Detector } from '../inference/detector';
 import type { Blob } from '../motion/blobs';
+import { correlateGrids } from '../motion/lumaGrid';
 import type { ObjectTrack } from '../objects/objectTrack';
 import { createTrackId, type Observation } from '../observation';
 import { classifyChange } from './classifyChange';
@@ -35,13 +36,20 @@ const MIN_CELL_COUNT = 24;
 const MAX_HEIGHT_RATIO = 1.8;
 const MIN_FILL_RATIO = 0.35;
 const MIN_SAME_CHANGE_IOU = 0.8;
+const MIN_STILL_CORRELATION = 0.9;
 
 /** A period in which people are in view. */
 interface Visit {
   /** The scene before the visit, with the packages that have been reported since. */
   reference: Snapshot;
+  /** The candidates of the previous check. */
+  pendingBoxes: Box[];
   /** Changes that are not packages. */
   rejectedBoxes: Box[];
+}
+
+function includesBox(boxes: Box[], box: Box): boolean {
+  return boxes.some(other => getIou(other, box) >= MIN_SAME_CHANGE_IOU);
 }
 
 /** Reports packages that appear or disappear where a person has just been. */
@@ -73,20 +81,29 @@ export class PackageWatcher {
     const movingPeople = people.filter(
       person => timeMs - person.movedAtMs < PERSON_REST_MS,
     );
-    const candidates = findSettledChanges(
+    const stillBoxes = findSettledChanges(
       { reference: visit.reference, previous, current },
       movingPeople.map(({ box }) => box),
     )
       .filter(change => this.isCandidate(change, current.grid.cellSizePx))
-      .filter(({ box }) =>
-        visit.rejectedBoxes.every(
-          rejected => getIou(rejected, box) < MIN_SAME_CHANGE_IOU,
-        ),
+      .map(change => change.box)
+      .filter(
+        box =>
+          correlateGrids(previous.grid, current.grid, box) >=
+          MIN_STILL_CORRELATION,
+      );
+    // Legs and shadows can match from one check to the next, but seldom twice.
+    const candidates = stillBoxes
+      .filter(
+        box =>
+          includesBox(visit.pendingBoxes, box) &&
+          !includesBox(visit.rejectedBoxes, box),
       )
       .slice(0, MAX_CANDIDATES_PER_CHECK);
+    visit.pendingBoxes = stillBoxes;
 
     const observations: Observation[] = [];
-    for (const { box } of candidates) {
+    for (const box of candidates) {
       const change = await classifyChange(
         detector,
         visit.reference,
@@ -122,7 +139,7 @@ export class PackageWatcher {
       !this.visit ||
       timeMs - this.visit.reference.frame.timeMs > MAX_VISIT_DURATION_MS
     ) {
-      this.visit = { reference, rejectedBoxes: [] };
+      this.visit = { reference, pendingBoxes: [], rejectedBoxes: [] };
     }
     return this.visit;
   }
