@@ -59,7 +59,9 @@ export async function reportEvent(
 }
 
 /** `api` calls the server as the household's hub. */
-export async function createHouseholdWithEvent(server: TestServer) {
+export async function createHouseholdWithEvent(
+  server: Pick<TestServer, 'url' | 'context' | 'signIn'>,
+) {
   const household = await createArmedHousehold(server);
   const { eventId } = await reportEvent(household);
   return { ...household, api: household.hub.api, eventId };
