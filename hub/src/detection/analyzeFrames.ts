@@ -3,13 +3,13 @@ import type { Detector } from './inference/detector';
 import type { Observation } from './observation';
 import { SceneAnalyzer } from './sceneAnalyzer';
 
-export interface AnalysisListener {
+interface AnalysisListener {
   /** Called once for each track and label, in the frame that confirms it. */
   onConfirm(observation: Observation, frame: Frame): void;
   onFrame?(frame: Frame, observations: Observation[]): void;
 }
 
-export interface AnalysisTotals {
+interface AnalysisTotals {
   frames: number;
   /** Runs of either model. */
   inferences: number;

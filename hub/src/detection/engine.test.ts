@@ -68,9 +68,9 @@ describe('a camera pipeline', () => {
 
   test('detects within three frames of being armed', async () => {
     const camera = startCamera(await startEngine(), { motion: false });
-    await camera.sendFrames(HALF_WALK);
+    await camera.sendFrames(WALK.slice(0, 23));
     camera.pipeline.setConfig(ARMED);
-    await camera.sendFrames(WALK.slice(18, 21));
+    await camera.sendFrames(WALK.slice(23, 26));
     expect(camera.events).toMatchObject([{ labels: ['person'] }]);
   });
 

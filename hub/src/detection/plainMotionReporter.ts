@@ -21,6 +21,8 @@ export class PlainMotionReporter {
   private readonly explainedMotions = new WeakSet<MotionTrack>();
   /** When each blob became salient. It is reported even if it has left the picture by the timeout. */
   private readonly pendingMotions = new Map<MotionTrack, number>();
+  /** Someone who is already walking when the camera is armed gets the full timeout too. */
+  private recognitionStartedAtMs = 0;
 
   observeMotion({
     motions,
@@ -43,9 +45,15 @@ export class PlainMotionReporter {
       }
     }
 
+    if (!awaitsRecognition) {
+      this.recognitionStartedAtMs = timeMs;
+    }
     const delayMs = awaitsRecognition ? RECOGNITION_TIMEOUT_MS : 0;
     const dueMotions = [...this.pendingMotions]
-      .filter(([, sinceMs]) => timeMs - sinceMs >= delayMs)
+      .filter(
+        ([, sinceMs]) =>
+          timeMs - Math.max(sinceMs, this.recognitionStartedAtMs) >= delayMs,
+      )
       .map(([motion]) => motion);
     dueMotions.forEach(motion => this.pendingMotions.delete(motion));
     return dueMotions

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { MINUTE_MS } from '@lintel/domain';
 import { writePrivateFile } from '../../storage/privateFile';
 
-export interface ModelFile {
+interface ModelFile {
   name: string;
   publisherBaseUrl: string;
   sha256: string;

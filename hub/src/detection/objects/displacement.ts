@@ -9,7 +9,7 @@ const BORDER_RATIO = 0.01;
  * `whole`: opposite edges moved, so the object did. `partial`: one edge moved, as when a body
  * changes its posture, but also when something hides part of a stationary object.
  */
-export type Displacement = 'none' | 'partial' | 'whole';
+type Displacement = 'none' | 'partial' | 'whole';
 
 type Interval = readonly [start: number, end: number];
 

@@ -25,7 +25,7 @@ const MIN_ANIMAL_WIDTH_RATIO = 0.55;
 const MAX_DISTANT_SIDE_PX = 56;
 const BORDER_MARGIN_PX = 4;
 
-export interface SceneContext extends Size {
+interface SceneContext extends Size {
   infrared: boolean;
   animalSeenRecently: boolean;
 }

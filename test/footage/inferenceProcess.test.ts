@@ -1,0 +1,32 @@
+import { expect, onTestFinished, test } from 'vitest';
+import {
+  listProcessTree,
+  readCommandLine,
+} from '../../bench/support/processUsage';
+import { MODEL_DIRECTORY } from '../../dev/paths';
+import { loadModelDetector } from '../../hub/src/detection';
+
+const BLANK_IMAGE = {
+  width: 8,
+  height: 8,
+  data: new Uint8ClampedArray(8 * 8 * 3),
+};
+
+test('a crash of the inference process rejects its request and closes the detector', async () => {
+  const detector = await loadModelDetector({ modelDirectory: MODEL_DIRECTORY });
+  onTestFinished(() => detector.close());
+  const child = listProcessTree(process.pid).find(
+    ({ pid, parentPid }) =>
+      parentPid === process.pid &&
+      readCommandLine(pid).some(argument =>
+        argument.endsWith('inferenceProcess.ts'),
+      ),
+  );
+
+  process.kill(child!.pid, 'SIGKILL');
+
+  await expect(detector.detectObjects(BLANK_IMAGE)).rejects.toThrow(
+    'The inference process',
+  );
+  await expect(detector.closed).resolves.toBeUndefined();
+});
