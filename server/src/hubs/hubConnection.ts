@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { HubToServerMessage, ServerToHubMessage } from '@lintel/domain';
+import {
+  HUB_PING_INTERVAL_MS,
+  type HubToServerMessage,
+  type ServerToHubMessage,
+} from '@lintel/domain';
 import type { WebSocket } from 'ws';
 import { ApiError } from '../core/errors';
 import type { Logger } from '../core/logger';
@@ -43,6 +47,10 @@ export class HubConnection {
   ) {
     this.stateQueue = new SocketQueue(socket, logger);
     this.eventQueue = new SocketQueue(socket, logger);
+    // A timer for each socket spreads the pings. One loop over all hubs would stall requests.
+    const pingTimer = setInterval(() => this.sendPing(), HUB_PING_INTERVAL_MS);
+    socket.on('pong', () => (this.isAwaitingPong = false));
+    socket.on('close', () => clearInterval(pingTimer));
   }
 
   sendMessage(message: ServerToHubMessage): void {
@@ -81,5 +89,14 @@ export class HubConnection {
 
   abortCommands(): void {
     this.replyHandlers.forEach(handleReply => handleReply(null));
+  }
+
+  private sendPing(): void {
+    if (this.isAwaitingPong) {
+      this.socket.terminate();
+    } else {
+      this.isAwaitingPong = true;
+      this.socket.ping();
+    }
   }
 }

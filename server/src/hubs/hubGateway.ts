@@ -68,7 +68,6 @@ export class HubGateway {
     socket.on('message', data =>
       this.receiveMessage(connection, data.toString()),
     );
-    socket.on('pong', () => (connection.isAwaitingPong = false));
     socket.on('close', () => this.removeConnection(connection));
     connection.stateQueue.enqueue(() =>
       this.limitConnectionWork(() => this.storeConnect(connection)),
@@ -85,17 +84,6 @@ export class HubGateway {
       connection.stateQueue.enqueue(() =>
         this.limitConnectionWork(() => this.sendConfig(connection)),
       );
-    }
-  }
-
-  pingHubs(): void {
-    for (const connection of this.connections.values()) {
-      if (connection.isAwaitingPong) {
-        connection.socket.terminate();
-      } else {
-        connection.isAwaitingPong = true;
-        connection.socket.ping();
-      }
     }
   }
 

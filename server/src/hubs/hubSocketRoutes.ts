@@ -1,5 +1,4 @@
 import {
-  HUB_PING_INTERVAL_MS,
   HUB_SOCKET_PATH,
   MAX_HUB_MESSAGE_BYTES,
   SECOND_MS,
@@ -62,9 +61,5 @@ export function registerHubSocket({
     intervalMs: 2 * SECOND_MS,
     run: () => hubs.retryFailedDisconnects(),
   });
-  const pingTimer = setInterval(() => hubs.pingHubs(), HUB_PING_INTERVAL_MS);
-  onClose(() => {
-    clearInterval(pingTimer);
-    return hubs.close();
-  });
+  onClose(() => hubs.close());
 }
