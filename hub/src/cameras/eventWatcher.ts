@@ -1,8 +1,11 @@
 import type { Logger } from 'pino';
 import { waitBeforeRetry } from '../backoff';
 import type { CameraListener, CameraSubscription } from './cameraDriver';
+import { CameraError } from './cameraError';
 
-const RECONNECT_BACKOFF = { initialDelayMs: 250, maxDelayMs: 10_000 };
+/** Bounds how long rings are missed after a doorbell has rebooted. */
+const UNREACHABLE_BACKOFF = { initialDelayMs: 250, maxDelayMs: 2000 };
+const REFUSED_BACKOFF = { initialDelayMs: 250, maxDelayMs: 10_000 };
 /** A watcher that ran this long was connected, so its failure starts a new backoff. */
 const STABLE_RUN_MS = 5000;
 
@@ -33,7 +36,10 @@ export function startEventWatchers(
       if (failureCount === 0 && !signal.aborted) {
         logger.warn({ err: error }, 'Camera event subscription ended');
       }
-      await waitBeforeRetry(failureCount++, RECONNECT_BACKOFF, signal);
+      const isUnreachable =
+        error instanceof CameraError && error.failure === 'unreachable';
+      const backoff = isUnreachable ? UNREACHABLE_BACKOFF : REFUSED_BACKOFF;
+      await waitBeforeRetry(failureCount++, backoff, signal);
     }
   }
 

@@ -1,33 +1,15 @@
 import type { CameraDescription, CameraLogin } from '@lintel/domain';
 import type { CameraConnection, CameraFeatures } from './cameraConnection';
 import { CameraError } from './cameraError';
-import type { Credentials } from './credentials';
 import { formatModelName } from './onvif/discovery';
 import { inspectOnvifDevice } from './onvif/inspectOnvifDevice';
-import { hasBackchannel, verifyVideoStream } from './rtsp/probeStream';
+import { hasBackchannel } from './rtsp/probeStream';
+import { filterWorkingStreams, selectStreams } from './streamSelection';
 import { probeVendorApi } from './vendors/vendors';
 
 export interface ProbedCamera {
   connection: CameraConnection;
   description: CameraDescription;
-}
-
-/** Returns the first two of `urls` that work. Without any, rejects with the first one's error. */
-async function selectStreams(
-  urls: string[],
-  credentials: Credentials,
-): Promise<Pick<CameraConnection, 'mainStreamUrl' | 'subStreamUrl'>> {
-  const results = await Promise.allSettled(
-    urls.map(url => verifyVideoStream(url, credentials)),
-  );
-  const [mainStreamUrl, subStreamUrl = null] = urls.filter(
-    (_url, index) => results[index]?.status === 'fulfilled',
-  );
-  if (!mainStreamUrl) {
-    const failure = results.find(result => result.status === 'rejected');
-    throw failure?.reason ?? new CameraError('streamNotFound', 'No profiles');
-  }
-  return { mainStreamUrl, subStreamUrl };
 }
 
 /** Finds a camera's streams and features. Rejects with a CameraError that names the cause. */
@@ -41,9 +23,9 @@ export async function probeCamera({
   const device = address.startsWith('rtsp')
     ? null
     : await inspectOnvifDevice(address, credentials);
-  const streams = await selectStreams(
-    device?.streamUrls ?? [address],
-    credentials,
+  const candidates = device?.streams ?? [{ url: address, pixelCount: 0 }];
+  const streams = selectStreams(
+    await filterWorkingStreams(candidates, credentials),
   );
   const [talk, vendor] = await Promise.all([
     hasBackchannel(streams.mainStreamUrl, credentials),

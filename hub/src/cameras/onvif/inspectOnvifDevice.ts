@@ -13,7 +13,11 @@ const FAILURES_BY_SPECIFICITY: CameraFailure[] = [
 ];
 
 const deviceInformationSchema = z.object({
-  manufacturer: z.coerce.string().default(''),
+  manufacturer: z.coerce
+    .string()
+    .default('')
+    // Some firmware reports the field's name as its value.
+    .transform(name => (name === 'Manufacturer' ? '' : name)),
   model: z.coerce.string().default(''),
   firmwareVersion: z.coerce.string().default(''),
 });
@@ -32,13 +36,18 @@ const profileSchema = z.object({
 });
 type Profile = z.infer<typeof profileSchema>;
 
+export interface VideoStream {
+  url: string;
+  pixelCount: number;
+}
+
 export interface OnvifDevice {
   deviceUrl: string;
   manufacturer: string;
   model: string;
   firmware: string;
   /** The streams of the first video source, from the highest resolution to the lowest. */
-  streamUrls: string[];
+  streams: VideoStream[];
   hasPanTilt: boolean;
   hasRingTopic: boolean;
 }
@@ -120,6 +129,27 @@ async function fetchStreamUri(
   return uri;
 }
 
+/** Skips a profile that the camera lists but refuses, such as a disabled third stream. */
+export async function fetchStreams(
+  client: OnvifClient,
+  profiles: Profile[],
+  deviceUrl: string,
+): Promise<VideoStream[]> {
+  const streams: VideoStream[] = [];
+  for (const profile of profiles) {
+    try {
+      const uri = await fetchStreamUri(client, profile.$.token);
+      const url = resolveStreamUrl(uri, deviceUrl);
+      streams.push({ url, pixelCount: countPixels(profile) });
+    } catch (error) {
+      if ((error as CameraError).failure !== 'onvifUnavailable') {
+        throw error;
+      }
+    }
+  }
+  return streams;
+}
+
 export async function inspectOnvifDevice(
   address: string,
   credentials: Credentials,
@@ -135,11 +165,7 @@ export async function inspectOnvifDevice(
       z.array(profileSchema),
     ),
   );
-  const streamUrls: string[] = [];
-  for (const profile of profiles) {
-    const uri = await fetchStreamUri(client, profile.$.token);
-    streamUrls.push(resolveStreamUrl(uri, deviceUrl));
-  }
+  const streams = await fetchStreams(client, profiles, deviceUrl);
   // The event service is optional.
   const eventProperties = await client
     .callOperation(camera => camera.getEventProperties(), z.unknown())
@@ -150,7 +176,7 @@ export async function inspectOnvifDevice(
     manufacturer,
     model,
     firmware: firmwareVersion,
-    streamUrls,
+    streams,
     // A fixed camera with a zoom lens also has a PTZConfiguration, but without pan-tilt spaces.
     hasPanTilt: /PanTilt/i.test(JSON.stringify(profiles[0]?.PTZConfiguration)),
     hasRingTopic: RING_TOPIC_PATTERN.test(JSON.stringify(eventProperties)),

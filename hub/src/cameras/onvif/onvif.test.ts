@@ -1,12 +1,17 @@
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
+import { CameraError } from '../cameraError';
 import { parseProbeMatch } from './discovery';
 import {
+  fetchStreams,
   listDeviceServiceUrls,
   resolveStreamUrl,
   selectVideoProfiles,
 } from './inspectOnvifDevice';
-import { isRingNotification } from './ringSubscription';
+import {
+  createNotificationReader,
+  isRingNotification,
+} from './ringSubscription';
 
 describe('listDeviceServiceUrls', () => {
   it("tries Reolink's port for a bare host", () => {
@@ -57,6 +62,42 @@ describe('selectVideoProfiles', () => {
       'first-1920',
       'first-640',
     ]);
+  });
+});
+
+describe('fetchStreams', () => {
+  it('skips a profile that the camera refuses', async () => {
+    const callOperation = vi
+      .fn()
+      .mockResolvedValueOnce({ uri: 'rtsp://camera.test/main' })
+      .mockRejectedValueOnce(new CameraError('onvifUnavailable'));
+    const profiles = [{ $: { token: 'main' } }, { $: { token: 'third' } }];
+
+    expect(
+      await fetchStreams({ callOperation }, profiles, 'http://camera.test'),
+    ).toMatchObject([{ url: 'rtsp://camera.test/main' }]);
+  });
+});
+
+describe('createNotificationReader', () => {
+  function createResettingReader() {
+    const callOperation = () =>
+      Promise.reject(new CameraError('unreachable', 'ECONNRESET'));
+    return createNotificationReader(
+      { callOperation },
+      new AbortController().signal,
+    );
+  }
+
+  it('treats a connection reset as an empty answer', async () => {
+    expect(await createResettingReader()()).toEqual([]);
+  });
+
+  it('rejects when the next pull is reset at once', async () => {
+    const readNotifications = createResettingReader();
+    await readNotifications();
+
+    await expect(readNotifications()).rejects.toThrow(/can't reach/);
   });
 });
 

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { z } from 'zod';
+import type { CameraError } from '../cameraError';
 import type { Credentials } from '../credentials';
 import type { EventWatcher } from '../eventWatcher';
 import { createOnvifClient, type OnvifClient } from './onvifClient';
@@ -13,6 +14,8 @@ const PULL_TIMEOUT_MS = 65_000;
 const RENEW_INTERVAL_MS = 30_000;
 /** Some cameras answer an empty pull at once. */
 const MIN_PULL_INTERVAL_MS = 100;
+/** Connection resets closer together than this mean that the subscription is lost. */
+const MIN_RESET_INTERVAL_MS = 2000;
 const UNSUBSCRIBE_TIMEOUT_MS = 1000;
 
 const ringNotificationSchema = z.object({
@@ -47,19 +50,44 @@ export function isRingNotification(notification: unknown): boolean {
   );
 }
 
+/**
+ * Some cameras close the connection of an idle pull. That counts as an empty answer, because
+ * a new subscription would lose the rings queued in this one.
+ */
+export function createNotificationReader(
+  client: OnvifClient,
+  signal: AbortSignal,
+): () => Promise<unknown[]> {
+  let resetAtMs = -Infinity;
+  return async () => {
+    try {
+      // The library pulls through Node's global agent, whose TCP keep-alive detects a dead camera.
+      const response = await client.callOperation(
+        camera => camera.pullMessages({ messageLimit: 50 }),
+        pullResponseSchema,
+        { timeoutMs: PULL_TIMEOUT_MS, signal },
+      );
+      return response.notificationMessage;
+    } catch (error) {
+      const isRepeated = performance.now() - resetAtMs < MIN_RESET_INTERVAL_MS;
+      if ((error as CameraError).detail !== 'ECONNRESET' || isRepeated) {
+        throw error;
+      }
+      resetAtMs = performance.now();
+      return [];
+    }
+  };
+}
+
 async function pullRings(
   client: OnvifClient,
   onRing: () => void,
   signal: AbortSignal,
 ): Promise<void> {
   let renewedAtMs = performance.now();
+  const readNotifications = createNotificationReader(client, signal);
   while (!signal.aborted) {
-    const { notificationMessage } = await client.callOperation(
-      camera => camera.pullMessages({ messageLimit: 50 }),
-      pullResponseSchema,
-      { timeoutMs: PULL_TIMEOUT_MS, signal },
-    );
-    if (notificationMessage.some(isRingNotification)) {
+    if ((await readNotifications()).some(isRingNotification)) {
       onRing();
     }
     if (performance.now() - renewedAtMs > RENEW_INTERVAL_MS) {

@@ -2,16 +2,16 @@ import alawmulaw from 'alawmulaw';
 import type { TalkChannel } from '../cameraDriver';
 import { CameraError } from '../cameraError';
 import type { Credentials } from '../credentials';
-import { createRtpPacketizer, type RtpPacketizer } from './rtpPacketizer';
+import { createRtpPacketizer } from './rtpPacketizer';
 import { RtspClient } from './rtspClient';
 import { getHeader } from './rtspMessage';
+import { createSampleBatcher } from './sampleBatcher';
 import { describeStream, type TrackFormat } from './streamTracks';
 
 export const BACKCHANNEL_HEADERS = {
   Require: 'www.onvif.org/ver20/backchannel',
 };
 
-const MAX_PACKET_SAMPLES = 160;
 /** Cameras end a session after 30 to 60 s without a request. */
 const KEEPALIVE_INTERVAL_MS = 15_000;
 
@@ -38,23 +38,6 @@ export function findBackchannelFormat(
       .filter(format => format.encoding === encoding)
       .map(format => ({ ...format, encode })),
   )[0];
-}
-
-function createSampleWriter(
-  client: RtspClient,
-  format: BackchannelFormat,
-  packetize: RtpPacketizer,
-): TalkChannel['writeSamples'] {
-  let timestamp = 0;
-  return samples => {
-    for (let start = 0; start < samples.length; start += MAX_PACKET_SAMPLES) {
-      const block = samples.subarray(start, start + MAX_PACKET_SAMPLES);
-      client.sendPacket(
-        packetize(format.encode(block), timestamp, timestamp === 0),
-      );
-      timestamp += block.length;
-    }
-  };
 }
 
 async function startSession(
@@ -85,11 +68,17 @@ async function startSession(
     sendSessionRequest('OPTIONS').catch(() => client.close());
   }, KEEPALIVE_INTERVAL_MS);
   const closed = client.closed.then(() => clearInterval(keepalive));
+  const batcher = createSampleBatcher((samples, timestamp) =>
+    client.sendPacket(
+      packetize(format.encode(samples), timestamp, timestamp === 0),
+    ),
+  );
 
   return {
-    writeSamples: createSampleWriter(client, format, packetize),
+    writeSamples: batcher.writeSamples,
     closed,
     async close() {
+      batcher.flushSamples();
       // Closing the socket also ends the session, so a failed TEARDOWN is harmless.
       await sendSessionRequest('TEARDOWN').catch(() => undefined);
       client.close();

@@ -39,6 +39,8 @@ export async function sendCameraRequest(
       dispatcher,
       method,
       signal,
+      // An event stream's headers can be withheld until its first event or heartbeat.
+      headersTimeout: idleTimeoutMs,
       bodyTimeout: idleTimeoutMs,
       body: JSON.stringify(json),
       headers: {

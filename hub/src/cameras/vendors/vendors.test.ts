@@ -16,6 +16,22 @@ describe('listVendorEndpoints', () => {
       'http://camera.test',
     ]);
   });
+
+  it.each([
+    ['', 'reolink'],
+    ['Hikvision', undefined],
+  ])(
+    "on Reolink's port, the manufacturer %j selects %s",
+    (manufacturer, expected) => {
+      const [endpoint] = listVendorEndpoints({
+        deviceUrl: 'http://camera.test:8000/onvif/device_service',
+        manufacturer,
+        model: 'RLC-811A',
+      });
+
+      expect(endpoint?.vendor).toBe(expected);
+    },
+  );
 });
 
 describe('createRingEventScanner', () => {

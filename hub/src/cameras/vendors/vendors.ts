@@ -25,10 +25,14 @@ export function listVendorEndpoints({
   'deviceUrl' | 'manufacturer' | 'model'
 >): VendorEndpoint[] {
   const { origin, hostname, port } = new URL(deviceUrl);
-  if (/amcrest|dahua/i.test(manufacturer)) {
+  if (/amcrest|dahua|lorex/i.test(manufacturer)) {
     return [{ vendor: 'dahua', origin }];
   }
-  if (/reolink/i.test(manufacturer + model)) {
+  // Some of Reolink's firmware names no manufacturer.
+  const isReolink = manufacturer
+    ? /reolink/i.test(manufacturer)
+    : port === REOLINK_ONVIF_PORT;
+  if (isReolink || /reolink/i.test(model)) {
     const origins =
       port === REOLINK_ONVIF_PORT
         ? [`https://${hostname}`, `http://${hostname}`]
