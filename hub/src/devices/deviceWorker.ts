@@ -43,7 +43,12 @@ export class DeviceWorker {
     this.deviceId = config.deviceId;
     this.logger = services.logger.child({ deviceId: this.deviceId });
     this.controls = new DeviceControls(driver, this.logger);
-    this.health = new StreamHealth(onStatusChange);
+    this.health = new StreamHealth(() => {
+      if (this.health.isOnline && driver.capabilities.siren) {
+        void this.controls.resetSiren();
+      }
+      onStatusChange();
+    });
     this.recorder = new EventRecorder(config, {
       frames: this.frames,
       spool: services.spool,
@@ -72,15 +77,18 @@ export class DeviceWorker {
     const { version, motion, record } = this.config;
     const { isOnline, failedStream } = this.health;
     const { spool, detection } = this.services;
+    const isDetectionFailed = motion && failedStream === 'analysis';
+    const isClipFailed =
+      record && (failedStream === 'recording' || !spool.isWritable);
     return {
       deviceId: this.deviceId,
       configVersion: version,
       online: isOnline,
       batteryPct: this.batteryPct,
-      motion: motion && failedStream !== 'analysis',
+      motion: motion && !isDetectionFailed,
       record,
-      recordingFailed:
-        record && (failedStream === 'recording' || !spool.isWritable),
+      // Without detection no event starts, so nothing is recorded either.
+      recordingFailed: isClipFailed || isDetectionFailed,
       objectDetectionAvailable: detection.isObjectDetectionAvailable(),
     };
   }
@@ -103,7 +111,11 @@ export class DeviceWorker {
     this.recorder.endEvent();
   }
 
-  private encodeThumbnail(): Promise<Buffer | null> {
+  private async encodeThumbnail(): Promise<Buffer | null> {
+    // A doorbell can ring while its video is down, when the latest frame is an old one.
+    if (!this.health.streams.analysis) {
+      return null;
+    }
     return this.pipeline.encodeBestFrame().catch((error: unknown) => {
       this.logger.error({ err: error }, 'Cannot encode a thumbnail');
       return null;

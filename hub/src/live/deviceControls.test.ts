@@ -69,3 +69,21 @@ test('does not report a light that the camera refused', async () => {
 
   expect(controls.getState().lightOn).toBe(false);
 });
+
+test('resets a siren of unknown state until the camera confirms it', async () => {
+  const { controls, driver } = createControls();
+  driver.setSiren.mockRejectedValueOnce(new Error('timeout'));
+  for (let count = 0; count < 3; count++) {
+    await controls.resetSiren();
+  }
+
+  expect(driver.setSiren.mock.calls).toEqual([[false], [false]]);
+});
+
+test('does not reset a siren that the user started', async () => {
+  const { controls, driver } = createControls();
+  await controls.setSiren(true);
+  await controls.resetSiren();
+
+  expect(driver.setSiren.mock.calls).toEqual([[true]]);
+});

@@ -12,7 +12,8 @@ const SIREN_STOP_RETRY_MS = 5000;
 /** Switches one camera's siren and light, in order, and stops the siren by itself. */
 export class DeviceControls {
   private readonly requests = new PQueue({ concurrency: 1 });
-  private sirenOn = false;
+  /** Null until the camera has confirmed a command. */
+  private sirenOn: boolean | null = null;
   private lightOn = false;
   private sirenDeadlineMs = 0;
   private stopTimer: NodeJS.Timeout | undefined;
@@ -27,7 +28,7 @@ export class DeviceControls {
       ? this.sirenDeadlineMs - performance.now()
       : 0;
     return {
-      sirenOn: this.sirenOn,
+      sirenOn: this.sirenOn ?? false,
       sirenRemainingSec: Math.ceil(Math.max(remainingMs, 0) / SECOND_MS),
       lightOn: this.lightOn,
     };
@@ -45,6 +46,24 @@ export class DeviceControls {
       this.sirenOn = on;
       if (!on) {
         this.cancelSirenStop();
+      }
+    });
+  }
+
+  /**
+   * Stops a siren that a hub started before it crashed or lost power: some cameras sound
+   * until they are told to stop. Does nothing once the siren's state is known.
+   */
+  resetSiren(): Promise<void> {
+    return this.requests.add(async () => {
+      if (this.sirenOn !== null || this.stopTimer) {
+        return;
+      }
+      try {
+        await this.driver.setSiren(false);
+        this.sirenOn = false;
+      } catch (error) {
+        this.logger.warn({ err: error }, 'Cannot reset the siren');
       }
     });
   }
