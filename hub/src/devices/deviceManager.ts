@@ -12,6 +12,8 @@ import { createJsonFile, type JsonFile } from '../storage/jsonFile';
 import { CommandError } from '../uplink/commandRegistry';
 import { DeviceWorker, type DeviceServices } from './deviceWorker';
 
+const CONFIG_WRITE_RETRY_MS = 10_000;
+
 interface DeviceManagerOptions extends DeviceServices {
   dataDirectory: string;
   cameras: Pick<CameraRegistry, 'createDriver'>;
@@ -42,6 +44,7 @@ export class DeviceManager extends EventEmitter<{
   private readonly configFile: JsonFile<DeviceConfig[]>;
   private readonly unsubscribeFromDetection: () => void;
   private configs: DeviceConfig[] = [];
+  private writeRetryTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly options: DeviceManagerOptions) {
     super();
@@ -69,10 +72,7 @@ export class DeviceManager extends EventEmitter<{
 
   applyConfig(configs: DeviceConfig[]): Promise<void> {
     return this.updates.add(async () => {
-      // A full disk must not prevent arming.
-      await this.configFile.write(configs).catch((error: unknown) => {
-        this.options.logger.error({ err: error }, 'Cannot store the config');
-      });
+      await this.storeConfig(configs);
       await this.reconcileWorkers(configs);
     });
   }
@@ -110,7 +110,36 @@ export class DeviceManager extends EventEmitter<{
 
   close(): Promise<void> {
     this.unsubscribeFromDetection();
-    return this.updates.add(() => this.reconcileWorkers([]));
+    return this.updates.add(() => {
+      clearTimeout(this.writeRetryTimer);
+      return this.reconcileWorkers([]);
+    });
+  }
+
+  /**
+   * Never rejects, because a full disk must not prevent arming. It retries instead, or a
+   * restart without the server would resume an older mode.
+   */
+  private async storeConfig(configs: DeviceConfig[]): Promise<void> {
+    clearTimeout(this.writeRetryTimer);
+    try {
+      await this.configFile.write(configs);
+    } catch (error) {
+      this.options.logger.error({ err: error }, 'Cannot store the config');
+      await this.options.spool.checkWritable();
+      this.writeRetryTimer = setTimeout(
+        () => void this.retryStoreConfig(configs),
+        CONFIG_WRITE_RETRY_MS,
+      );
+    }
+  }
+
+  private retryStoreConfig(configs: DeviceConfig[]): Promise<void> {
+    return this.updates.add(async () => {
+      if (configs === this.configs) {
+        await this.storeConfig(configs);
+      }
+    });
   }
 
   private async reconcileWorkers(configs: DeviceConfig[]): Promise<void> {

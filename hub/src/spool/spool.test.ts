@@ -86,3 +86,12 @@ test('evicts while a delivered event is still being removed', async () => {
 
   expect(spool.listEvents()).toEqual([latest]);
 });
+
+test('keeps a running event although no space can be freed', async () => {
+  const { spool, recordEvent } = await openTestSpool({ maxBytes: 1 });
+
+  const event = await recordEvent({ ended: false });
+  await spool.close();
+
+  expect(spool.listEvents()).toEqual([event]);
+});

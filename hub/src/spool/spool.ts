@@ -1,16 +1,14 @@
 import { EventEmitter } from 'node:events';
-import { mkdir, readdir, rm } from 'node:fs/promises';
+import { mkdir, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { StartTime } from '../recording/eventClock';
-import { writePrivateFile } from '../storage/privateFile';
+import { DiskMonitor } from './diskMonitor';
 import { EventDirectory, type EventRecord } from './eventDirectory';
 import { SpooledEvent, type StoredReport } from './spooledEvent';
 
 /** Counted for each event's directory and record, which also bounds the number of events. */
 const EVENT_OVERHEAD_BYTES = 64 * 1024;
-const WRITE_CHECK_INTERVAL_MS = 5_000;
-const WRITE_CHECK_BYTES = 1024 * 1024;
 
 interface SpoolOptions {
   directory: string;
@@ -25,14 +23,25 @@ export class Spool extends EventEmitter<{
   event: [SpooledEvent];
   writableChange: [];
 }> {
-  isWritable = true;
+  private readonly disk: DiskMonitor;
   private readonly events = new Set<SpooledEvent>();
   private mediaBytes = 0;
   private eviction: Promise<void> | null = null;
-  private writeCheckTimer: NodeJS.Timeout | undefined;
 
   constructor(private readonly options: SpoolOptions) {
     super();
+    this.disk = new DiskMonitor(options.directory, options.logger, () =>
+      this.emit('writableChange'),
+    );
+  }
+
+  get isWritable(): boolean {
+    return this.disk.isWritable;
+  }
+
+  /** Updates `isWritable` with a test write. */
+  checkWritable(): Promise<void> {
+    return this.disk.checkWritable();
   }
 
   /** Loads the events of earlier runs, and ends those that a crash interrupted. */
@@ -85,7 +94,7 @@ export class Spool extends EventEmitter<{
   async close(): Promise<void> {
     await Promise.all(this.listEvents().map(event => event.flushWrites()));
     await this.eviction;
-    clearTimeout(this.writeCheckTimer);
+    await this.disk.close();
   }
 
   private async loadEvent(name: string): Promise<SpooledEvent | null> {
@@ -113,13 +122,9 @@ export class Spool extends EventEmitter<{
     directory: EventDirectory,
     record: EventRecord,
   ): SpooledEvent {
-    return new SpooledEvent(directory, record, error => {
-      if (this.isWritable) {
-        this.options.logger.error({ err: error }, 'Cannot write to the spool');
-        this.setWritable(false);
-        this.scheduleWriteCheck();
-      }
-    });
+    return new SpooledEvent(directory, record, error =>
+      this.disk.reportWriteError(error),
+    );
   }
 
   private isOverLimit(): boolean {
@@ -145,8 +150,10 @@ export class Spool extends EventEmitter<{
         await this.removeEvent(removedEvent);
         continue;
       }
+      // A running event stays: on a read-only disk no space is freed, and its alert must still be sent.
       const event =
-        events.find(({ chunkCount }) => chunkCount > 0) ?? events[0];
+        events.find(({ chunkCount }) => chunkCount > 0) ??
+        events.find(({ report }) => report.ended);
       if (!event) {
         return;
       }
@@ -156,22 +163,5 @@ export class Spool extends EventEmitter<{
         ? event.removeClip()
         : this.removeEvent(event));
     }
-  }
-
-  private setWritable(isWritable: boolean): void {
-    this.isWritable = isWritable;
-    this.emit('writableChange');
-  }
-
-  private scheduleWriteCheck(): void {
-    const directory = join(this.options.directory, 'write-check');
-    this.writeCheckTimer = setTimeout(() => {
-      writePrivateFile(join(directory, 'data'), Buffer.alloc(WRITE_CHECK_BYTES))
-        .then(() => rm(directory, { recursive: true }))
-        .then(
-          () => this.setWritable(true),
-          () => this.scheduleWriteCheck(),
-        );
-    }, WRITE_CHECK_INTERVAL_MS).unref();
   }
 }
