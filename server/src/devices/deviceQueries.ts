@@ -19,8 +19,14 @@ export type NewDevice = Pick<
   | 'capabilities'
 >;
 
+const HAS_DESIRED_VERSION = sql`d.reported_version IS NOT DISTINCT FROM d.desired_version`;
+
+/** The hub runs a mode with motion on, but cannot analyze the video. Expects `devices` as `d`. */
+export const IS_DETECTION_FAILED = sql`((${HAS_DESIRED_VERSION}
+  AND d.desired_config @> '{"motion": true}' AND d.reported_state @> '{"motion": false}') IS TRUE)`;
+
 /** Expects `devices` as `d`. */
-export const IS_CONFIRMED = sql`(d.online AND d.reported_version IS NOT DISTINCT FROM d.desired_version)`;
+export const IS_CONFIRMED = sql`(d.online AND ${HAS_DESIRED_VERSION} AND NOT ${IS_DETECTION_FAILED})`;
 
 function buildDevicesSelect(condition: Sql, now: Date): Sql {
   return sql`

@@ -39,6 +39,14 @@ describe('arming', () => {
     });
   });
 
+  it('reports a camera whose video the hub cannot analyze as unconfirmed', async () => {
+    const { owner, location, hub, deviceId } = await createHousehold(server);
+    hub.setDeviceStatus(deviceId, { motion: false });
+    expect(await setMode(owner, location, 'away')).toMatchObject({
+      unconfirmedDevices: [{ id: deviceId }],
+    });
+  });
+
   it('lists the devices of a disconnected hub as offline', async () => {
     const { owner, location, hub } = await createHousehold(server);
     await hub.close();

@@ -263,6 +263,7 @@ describe('settings and status', () => {
   test.each([
     [{ online: false }, 'camerasOffline'],
     [{ objectDetectionAvailable: false }, 'noDetection'],
+    [{ motion: false }, 'noDetection'],
   ])(
     'a camera with %o is reported once as not protecting, and so is its recovery',
     async (deviceStatus, problem) => {

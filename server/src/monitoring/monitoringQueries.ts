@@ -5,6 +5,7 @@ import type {
 } from '@lintel/domain';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Queryable, Transaction } from '../core/db/database';
+import { IS_DETECTION_FAILED } from '../devices/deviceQueries';
 
 /** Joins the MonitoringStatus as `status`. Expects `locations` as `l` and `monitoring_settings` as `s`. */
 function buildStatusJoin(now: Date): Sql {
@@ -14,7 +15,8 @@ function buildStatusJoin(now: Date): Sql {
       SELECT CASE
         WHEN count(*) = 0 THEN 'noCameras'
         WHEN NOT bool_or(d.online) THEN 'camerasOffline'
-        WHEN NOT bool_or(d.online AND d.reported_state @> '{"objectDetectionAvailable": true}') THEN 'noDetection'
+        WHEN NOT bool_or(d.online AND NOT ${IS_DETECTION_FAILED}
+          AND d.reported_state @> '{"objectDetectionAvailable": true}') THEN 'noDetection'
       END AS problem
       FROM devices d
       JOIN mode_device_rules r ON r.device_id = d.id AND r.motion
