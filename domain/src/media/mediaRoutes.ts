@@ -20,7 +20,7 @@ const mediaUrlSchema = z.object({
 });
 export type MediaUrl = z.infer<typeof mediaUrlSchema>;
 
-/** Uploads are idempotent. 404 and 410 tell the hub to discard the upload; 5xx to keep it. */
+/** Uploads are idempotent. On 404 the hub reports the event again, on 410 it discards the upload, and on 5xx it retries. */
 export const mediaRoutes = {
   getMediaUrl: defineRoute({
     method: 'GET',

@@ -50,6 +50,12 @@ export class EventAnnouncer extends EventEmitter<{
     this.sendPendingReports();
   }
 
+  /** For an event that the server no longer knows. It then stores or discards the event. */
+  announceAgain(event: SpooledEvent): void {
+    this.acknowledgedRevisions.delete(event);
+    this.announce(event);
+  }
+
   private sendPendingReports(): void {
     if (!this.uplink.isConnected) {
       return;

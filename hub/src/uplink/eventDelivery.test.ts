@@ -119,6 +119,28 @@ test.each([
   expect(listChunkIndexes()).toEqual(expectedIndexes);
 });
 
+test('sends an event and its media again when the server has lost it', async () => {
+  const {
+    uplink,
+    mediaClient,
+    recordEvent,
+    listChunkIndexes,
+    waitUntilSpoolIsEmpty,
+  } = await startDelivery();
+  mediaClient.completeClip.mockRejectedValueOnce(
+    new UploadError(routes.completeClip, 404),
+  );
+  uplink.isConnected = false;
+  const { report } = await recordEvent({ chunks: CHUNKS });
+  uplink.isConnected = true;
+  uplink.emit('connect');
+  await waitUntilSpoolIsEmpty();
+
+  expect(uplink.reports).toMatchObject([report, report]);
+  expect(mediaClient.uploadThumbnail).toHaveBeenCalledTimes(2);
+  expect(listChunkIndexes()).toEqual([0, 1, 0, 1]);
+});
+
 test('uploads nothing of an event that the server discards', async () => {
   const { uplink, mediaClient, recordEvent, waitUntilSpoolIsEmpty } =
     await startDelivery();

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@lintel/domain';
+import { ERROR_STATUS, MINUTE_MS } from '@lintel/domain';
 import PQueue from 'p-queue';
 import type { Logger } from 'pino';
 import { waitBeforeRetry } from '../backoff';
@@ -6,7 +6,7 @@ import type { EventClock } from '../recording/eventClock';
 import type { Spool } from '../spool/spool';
 import type { SpooledEvent } from '../spool/spooledEvent';
 import { EventAnnouncer } from './eventAnnouncer';
-import type { MediaClient } from './mediaClient';
+import { hasUploadStatus, type MediaClient } from './mediaClient';
 import { MediaUpload } from './mediaUpload';
 import type { Uplink } from './uplink';
 
@@ -61,6 +61,9 @@ export function startEventDelivery({
     } catch (error) {
       if (delivery.failureCount === 0 && !signal.aborted) {
         logger.warn({ err: error, eventId: event.report.id }, 'Upload failed');
+      }
+      if (hasUploadStatus(error, [ERROR_STATUS.notFound])) {
+        announcer.announceAgain(event);
       }
       await waitBeforeRetry(delivery.failureCount++, UPLOAD_BACKOFF, signal);
     }

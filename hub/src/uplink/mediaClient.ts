@@ -13,6 +13,10 @@ export class UploadError extends Error {
   }
 }
 
+export function hasUploadStatus(error: unknown, statuses: number[]): boolean {
+  return error instanceof UploadError && statuses.includes(error.status);
+}
+
 export interface MediaClient {
   uploadSnapshot(deviceId: string, jpeg: Buffer): Promise<void>;
   uploadThumbnail(eventId: string, jpeg: Buffer): Promise<void>;

@@ -1,20 +1,20 @@
 import { ERROR_STATUS } from '@lintel/domain';
 import type { Logger } from 'pino';
 import type { SpooledEvent } from '../spool/spooledEvent';
-import { UploadError, type MediaClient } from './mediaClient';
+import { hasUploadStatus, type MediaClient } from './mediaClient';
 
-const PERMANENT_STATUSES: number[] = [
+const PERMANENT_STATUSES = [
   ERROR_STATUS.validation,
-  ERROR_STATUS.notFound,
   ERROR_STATUS.gone,
   ERROR_STATUS.tooLarge,
   ERROR_STATUS.unprocessable,
 ];
 
 function isPermanentFailure(error: unknown): boolean {
-  return error instanceof UploadError
-    ? PERMANENT_STATUSES.includes(error.status)
-    : (error as NodeJS.ErrnoException).code === 'ENOENT';
+  return (
+    hasUploadStatus(error, PERMANENT_STATUSES) ||
+    (error as NodeJS.ErrnoException).code === 'ENOENT'
+  );
 }
 
 /**
@@ -79,10 +79,10 @@ export class MediaUpload {
   /** Rethrows `error` unless a retry cannot succeed. */
   private handleFailure(error: unknown): void {
     if (
-      error instanceof UploadError &&
-      error.status === ERROR_STATUS.conflict
+      hasUploadStatus(error, [ERROR_STATUS.notFound, ERROR_STATUS.conflict])
     ) {
-      // The server lacks an earlier chunk, as after a restore from backup.
+      // The server lacks the event or an earlier chunk, as after a restore from backup.
+      this.thumbnailRevision = 0;
       this.chunkCount = 0;
     }
     if (!isPermanentFailure(error)) {
