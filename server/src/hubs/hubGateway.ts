@@ -4,7 +4,7 @@ import {
   hubToServerMessageSchema,
   parseSocketMessage,
 } from '@lintel/domain';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import type { WebSocket } from 'ws';
 import { userChanged } from '../core/changes';
 import type { Context } from '../core/context';
@@ -27,6 +27,8 @@ type ReportHandler<Type extends ReportType> = (
 export class HubGateway {
   /** Caps connect and disconnect work at half the pool, so a mass reconnect leaves room for requests. */
   readonly limitConnectionWork;
+  /** Keeps the pool's queue short, so that a burst of reports does not time out users' requests. */
+  private readonly reportLimits: Record<ReportType, LimitFunction>;
   private readonly connections = new Map<string, HubConnection>();
   private readonly handlers = new Map<
     ReportType,
@@ -37,9 +39,9 @@ export class HubGateway {
   private isClosed = false;
 
   constructor(private readonly context: Context) {
-    this.limitConnectionWork = pLimit(
-      Math.floor(context.config.DATABASE_POOL_SIZE / 2),
-    );
+    const poolSize = context.config.DATABASE_POOL_SIZE;
+    this.limitConnectionWork = pLimit(Math.floor(poolSize / 2));
+    this.reportLimits = { status: pLimit(poolSize), event: pLimit(poolSize) };
   }
 
   get connectionCount(): number {
@@ -118,7 +120,9 @@ export class HubGateway {
           ? connection.stateQueue
           : connection.eventQueue;
       queue.enqueue(() =>
-        this.handlers.get(message.type)?.(connection, message as never),
+        this.reportLimits[message.type](() =>
+          this.handlers.get(message.type)?.(connection, message as never),
+        ),
       );
     } else {
       connection.receiveReply(message);
