@@ -3,7 +3,7 @@ import type { ServerProcess } from '../../support/serverProcess';
 import { retryUntilSuccess } from './retry';
 import type { System } from './system';
 
-export interface Fault {
+interface Fault {
   kind: string;
   inject(): unknown;
   repair(): unknown;

@@ -11,8 +11,6 @@ import { waitUntil } from '../../support/waitUntil';
 
 const START_TIMEOUT_MS = 120_000;
 
-export type PostgresCluster = Awaited<ReturnType<typeof startPostgresCluster>>;
-
 async function readOutput(command: string, ...args: string[]) {
   return (await runCommand(command, args)).stdout.trim();
 }
