@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export interface BackoffPolicy {
+interface BackoffPolicy {
   initialDelayMs: number;
   maxDelayMs: number;
 }

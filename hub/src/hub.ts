@@ -20,7 +20,7 @@ import { startEventDelivery } from './uplink/eventDelivery';
 import { createMediaClient } from './uplink/mediaClient';
 import { Uplink } from './uplink/uplink';
 
-export interface HubDependencies {
+interface HubDependencies {
   serverUrl: string;
   dataDirectory: string;
   spoolMaxBytes: number;

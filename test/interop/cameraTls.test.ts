@@ -4,7 +4,9 @@ import { connect } from 'node:net';
 import { pipeline } from 'node:stream';
 import { createServer } from 'node:tls';
 import { expect, it, onTestFinished } from 'vitest';
+import { addCredentialsToUrl } from '../../hub/src/cameras/credentials';
 import { probeCamera } from '../../hub/src/cameras/probeCamera';
+import { probeTracks } from '../../hub/src/capture/captureArguments';
 import { startTestCamera } from '../support/cameras';
 
 const OPENSSL_ARGS =
@@ -34,6 +36,15 @@ it('probes an rtsps stream', async () => {
     mainStreamUrl: address,
     features: { talk: true },
   });
+});
+
+it('opens an rtsps stream in FFmpeg', async ({ signal }) => {
+  const { login, mainStreamUrl } = await startTestCamera();
+  const url = addCredentialsToUrl(await startTlsProxy(mainStreamUrl), login);
+
+  const { video } = await probeTracks(url, signal);
+
+  expect(video?.codec_name).toBe('h264');
 });
 
 it('probes an ONVIF camera over HTTPS', async () => {

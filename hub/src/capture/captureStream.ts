@@ -45,7 +45,11 @@ export function captureStream({
     signal,
     reportProgress,
   }: StreamAttempt): Promise<void> {
-    const tracks = await probeTracks(url, signal);
+    const tracks = await probeTracks(url, signal).catch((error: unknown) => {
+      // The camera is down, so its audio track did not cause the previous failure.
+      skipsAudio = false;
+      throw error;
+    });
     const audio = skipsAudio ? undefined : tracks.audio;
     // If this attempt delivers no video, the next one rules the audio track out as the cause.
     skipsAudio = audio !== undefined;

@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -6,7 +6,7 @@ import { buffer } from 'node:stream/consumers';
 const RETAINED_LOG_LINE_COUNT = 5;
 const SOCKET_TIMEOUT_US = 20_000_000;
 
-export interface FfmpegProcess {
+interface FfmpegProcess {
   stdin: Writable;
   stdout: Readable;
   /** `pipe:3`. */
@@ -15,15 +15,27 @@ export interface FfmpegProcess {
   exited: Promise<void>;
 }
 
+let rtspDemuxerHelp: string | undefined;
+
+/**
+ * FFmpeg 9 verifies certificates by default, and cameras' are self-signed. Older versions
+ * do not verify them, and exit when given the option.
+ */
+function getTlsArguments(): string[] {
+  rtspDemuxerHelp ??= execFileSync(
+    'ffmpeg',
+    ['-hide_banner', '-h', 'demuxer=rtsp'],
+    { encoding: 'utf8' },
+  );
+  return rtspDemuxerHelp.includes('-tls_verify') ? ['-tls_verify', '0'] : [];
+}
+
 export function getRtspInputArguments(url: string): string[] {
-  // The socket timeout also ends a stalled FFmpeg whose hub was killed.
   return [
-    '-rtsp_transport',
-    'tcp',
-    '-timeout',
-    `${SOCKET_TIMEOUT_US}`,
-    '-i',
-    url,
+    // The socket timeout also ends a stalled FFmpeg whose hub was killed.
+    ...['-rtsp_transport', 'tcp', '-timeout', `${SOCKET_TIMEOUT_US}`],
+    ...(url.startsWith('rtsps:') ? getTlsArguments() : []),
+    ...['-i', url],
   ];
 }
 
@@ -47,10 +59,11 @@ export function startFfmpeg(
   function addLogLine(line: string): void {
     logLines = [...logLines, redactUrls(line)].slice(-RETAINED_LOG_LINE_COUNT);
   }
-  createInterface({ input: child.stderr }).on('line', addLogLine);
   // Only the message is kept: the error object lists the arguments, including the URL.
   child.on('error', error => addLogLine(error.message));
+  // These throw when the hub is out of file descriptors, so they follow the `error` listener.
   child.stdin.on('error', error => addLogLine(error.message));
+  createInterface({ input: child.stderr }).on('line', addLogLine);
 
   const exited = new Promise<void>((resolve, reject) => {
     child.on('close', (code, signalName) => {
