@@ -18,15 +18,22 @@ export function CameraControls({
   enabled,
   compact,
 }: CameraControlsProps): ReactElement {
-  const { sirenOn, sirenRemainingSec, lightOn, toggleSiren, toggleLight } =
-    useDeviceControls(device, enabled);
+  const {
+    sirenOn,
+    sirenRemainingSec,
+    lightOn,
+    isStale,
+    toggleSiren,
+    toggleLight,
+  } = useDeviceControls(device, enabled);
+  const stopLabel = isStale ? 'Stop' : `Stop · ${sirenRemainingSec} s`;
   const saveSnapshot = useSaveSnapshot(device.name);
   return (
     <>
       {device.capabilities.siren && (
         <ControlButton
           icon={sirenOn ? 'stop' : 'campaign'}
-          label={sirenOn ? `Stop · ${sirenRemainingSec} s` : 'Siren'}
+          label={sirenOn ? stopLabel : 'Siren'}
           accessibilityLabel={sirenOn ? 'Stop siren' : 'Siren'}
           fill={sirenOn ? 'dangerFill' : undefined}
           compact={compact}

@@ -1,6 +1,7 @@
 import type { Device, Location } from '@lintel/domain';
 import { type ReactElement, useEffect } from 'react';
 import { useArming } from '../../hooks/modes/useArming';
+import { useIsMonitoringActive } from '../../hooks/monitoring/useMonitoring';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { describeMode } from '../../utils/modes/describeMode';
 import {
@@ -28,9 +29,7 @@ export function ModePicker({
   const onlyLocation = locations.length === 1 ? locations[0] : undefined;
   const currentChoiceId = findCurrentChoice(locations)?.id;
   const pendingMode = attempts.find(({ status }) => status === 'pending')?.mode;
-  const isMonitored = locations.every(
-    ({ monitoringEnabled, entitled }) => monitoringEnabled && entitled,
-  );
+  const isMonitored = useIsMonitoringActive(onlyLocation);
 
   // For one location, the mode button is enough to show a plain success.
   const showsResults = attempts.some(

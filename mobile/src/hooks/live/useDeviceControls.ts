@@ -18,6 +18,8 @@ const UNKNOWN_STATE: ControlState = {
 };
 
 interface DeviceControls extends ControlState {
+  /** The last poll failed, so `sirenRemainingSec` has stopped counting. */
+  isStale: boolean;
   toggleSiren: AsyncAction;
   toggleLight: AsyncAction;
 }
@@ -33,9 +35,8 @@ export function useDeviceControls(
   const setLight = useApiCall(liveService.endpoints.setLight);
   const params = { deviceId: device.id };
 
-  const state =
-    liveService.endpoints.getControls.useQueryState({ params }).currentData ??
-    UNKNOWN_STATE;
+  const { currentData: state = UNKNOWN_STATE, error } =
+    liveService.endpoints.getControls.useQueryState({ params });
   liveService.endpoints.getControls.useQuerySubscription(
     { params },
     {
@@ -74,5 +75,5 @@ export function useDeviceControls(
     storeState(await setLight({ params, body: { on: !state.lightOn } })),
   );
 
-  return { ...state, toggleSiren, toggleLight };
+  return { ...state, isStale: error !== undefined, toggleSiren, toggleLight };
 }

@@ -1,8 +1,10 @@
 import type {
+  Location,
   Monitoring,
   MonitoringSettings,
   MonitoringStatus,
 } from '@lintel/domain';
+import { skipToken } from '@reduxjs/toolkit/query/react';
 import { monitoringService } from '../../api/services/monitoringService';
 import { type QueryResult, useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
@@ -25,6 +27,16 @@ export function useMonitoringStatus(
   return monitoringService.useGetMonitoringStatusQuery({
     params: { locationId },
   });
+}
+
+/** True only once the server says that monitoring is on and can see. */
+export function useIsMonitoringActive(location: Location | undefined): boolean {
+  const { currentData } = monitoringService.useGetMonitoringStatusQuery(
+    location?.monitoringEnabled
+      ? { params: { locationId: location.id } }
+      : skipToken,
+  );
+  return currentData?.state === 'active';
 }
 
 export function useMonitoring(locationId: string): QueryResult<Monitoring> {
