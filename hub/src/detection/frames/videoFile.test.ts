@@ -35,7 +35,12 @@ test.concurrent.each([
   ['portrait.mkv', '-vf scale=64:1600,setsar=1', 52, 1280],
   ['odd size.avi', '-s 95x63 -vf setsar=1 -aspect 95:63 -c:v mjpeg', 96, 64],
   ['anamorphic.mp4', '-vf setsar=2', 192, 64],
-  ['variable rate.mkv', "-vf select='not(between(n,3,14))' -vsync vfr", 96, 64],
+  [
+    'variable rate.mkv',
+    "-vf select='not(between(n,3,14))' -fps_mode vfr",
+    96,
+    64,
+  ],
   ['front door 12:30 é.mp4', '-pix_fmt yuv420p', 96, 64],
 ])('decodes 2 s of %s to 10 frames', async (name, options, width, height) => {
   const path = await writeMedia(name, options);
@@ -49,7 +54,7 @@ test.concurrent.each([
 test('the live arguments absorb a timestamp jump of an hour', async () => {
   const path = await writeMedia(
     'jump.mkv',
-    "-vf setpts='PTS+gte(N,10)*3600/TB' -vsync vfr",
+    "-vf setpts='PTS+gte(N,10)*3600/TB' -fps_mode vfr",
   );
   const { stdout } = await runFfmpeg(
     '-i',

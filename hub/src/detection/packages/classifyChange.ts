@@ -16,7 +16,7 @@ const MIN_PACKAGE_SCORE = 0.6;
 /** Between the picture with the package and the picture without it. */
 const MIN_SCORE_DIFFERENCE = 0.5;
 /** Above this, only the light has changed. */
-const MAX_CORRELATION = 0.75;
+const MAX_CORRELATION = 0.85;
 const MIN_OBJECT_SCORE = 0.5;
 const MIN_PERSON_COVERAGE = 0.5;
 const MIN_OBJECT_COVERAGE = 0.8;
