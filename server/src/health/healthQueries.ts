@@ -47,18 +47,21 @@ export function insertNewProblems(
     tx,
     sql`
       INSERT INTO health_problems (kind, location_id, device_id)
-      SELECT 'locationOffline', location_id, NULL::uuid FROM devices
-      GROUP BY location_id HAVING NOT bool_or(online) AND max(last_seen_at) <= ${offlineBefore}
+      WITH checked AS (
+        SELECT d.*, (SELECT bool_or(online) FROM devices WHERE location_id = d.location_id) AS location_online
+        FROM devices d WHERE needs_health_check
+      )
+      SELECT 'locationOffline', location_id, NULL::uuid FROM checked WHERE NOT location_online
+      GROUP BY location_id HAVING max(last_seen_at) <= ${offlineBefore}
       UNION ALL
-      SELECT 'deviceOffline', location_id, id FROM devices d
-      WHERE NOT online AND last_seen_at <= ${offlineBefore}
-        AND EXISTS (SELECT FROM devices other WHERE other.location_id = d.location_id AND other.online)
+      SELECT 'deviceOffline', location_id, id FROM checked d
+      WHERE NOT online AND last_seen_at <= ${offlineBefore} AND location_online
         AND NOT EXISTS (
           SELECT FROM health_problems p WHERE p.location_id = d.location_id AND p.kind = 'locationOffline')
       UNION ALL
-      SELECT 'batteryLow', location_id, id FROM devices WHERE online AND battery_pct <= ${LOW_BATTERY_PCT}
+      SELECT 'batteryLow', location_id, id FROM checked WHERE online AND battery_pct <= ${LOW_BATTERY_PCT}
       UNION ALL
-      SELECT 'recordingFailed', location_id, id FROM devices d WHERE online AND ${IS_RECORDING_FAILED}
+      SELECT 'recordingFailed', location_id, id FROM checked d WHERE online AND ${IS_RECORDING_FAILED}
       EXCEPT
       SELECT kind, location_id, device_id FROM health_problems`,
   );

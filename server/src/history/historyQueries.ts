@@ -29,3 +29,38 @@ export function selectHistoryEntries(
     FROM history_entries WHERE location_id = ${locationId} AND creation_order < ${beforeOrder}
     ORDER BY creation_order DESC LIMIT ${limit}`);
 }
+
+/** Returns the number deleted. */
+export async function deleteOldHistoryEntries(
+  db: Queryable,
+  createdBefore: Date,
+  limit: number,
+): Promise<number> {
+  const rows = await db.query(sql`
+    DELETE FROM history_entries WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM history_entries WHERE created_at < ${createdBefore}
+      ORDER BY created_at LIMIT ${limit} FOR UPDATE SKIP LOCKED))
+    RETURNING 1`);
+  return rows.length;
+}
+
+/**
+ * Returns the number deleted. A location keeps its last change to a mode other than `away`,
+ * however old, because `findAlarmFacts` counts the armed time from the change that follows it.
+ */
+export async function deleteOldModeChanges(
+  db: Queryable,
+  supersededBefore: Date,
+  limit: number,
+): Promise<number> {
+  const rows = await db.query(sql`
+    DELETE FROM mode_changes WHERE ctid = ANY(ARRAY(
+      SELECT ctid FROM mode_changes c
+      WHERE changed_at < ${supersededBefore} AND (changed_at, id) < (
+        SELECT changed_at, id FROM mode_changes
+        WHERE location_id = c.location_id AND changed_at < ${supersededBefore} AND mode_kind <> 'away'
+        ORDER BY changed_at DESC, id DESC LIMIT 1)
+      ORDER BY changed_at DESC LIMIT ${limit} FOR UPDATE SKIP LOCKED))
+    RETURNING 1`);
+  return rows.length;
+}

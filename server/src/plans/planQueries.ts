@@ -94,9 +94,14 @@ export function selectAccountPlans(
   offset: number,
   limit: number,
 ): Promise<(SubscriptionRow & { email: string; displayName: string })[]> {
-  return db.query(sql`
+  const matches = sql`
     SELECT ${SUBSCRIPTION_COLUMNS}, u.email, u.display_name AS "displayName"
     FROM subscriptions s JOIN users u ON u.id = s.user_id
-    WHERE strpos(lower(u.email || ' ' || u.display_name), lower(${search})) > 0
-    ORDER BY s.upgrade_requested_at NULLS LAST, u.email OFFSET ${offset} LIMIT ${limit}`);
+    WHERE strpos(lower(u.email || ' ' || u.display_name), lower(${search})) > 0`;
+  // Each branch follows an index, so that a page does not sort every account.
+  return db.query(sql`
+    (${matches} AND s.upgrade_requested_at IS NOT NULL)
+    UNION ALL
+    (${matches} AND s.upgrade_requested_at IS NULL ORDER BY u.email LIMIT ${offset + limit})
+    ORDER BY "upgradeRequestedAt" NULLS LAST, email OFFSET ${offset} LIMIT ${limit}`);
 }
