@@ -19,6 +19,7 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { signInByMail } from '../../dev/api/apiClient';
+import { SocketQueue } from '../../server/src/http/socketQueue';
 import { MAX_BUFFERED_BYTES_PER_OWNER } from '../../server/src/media/uploadReceiver';
 import { getEvent } from '../support/events';
 import { LOCATION_INPUT } from '../support/household';
@@ -124,6 +125,17 @@ describe('size limits', () => {
     socket.send(Buffer.alloc(maxBytes + 1));
     expect((await once(socket, 'close'))[0]).toBe(MESSAGE_TOO_BIG_CLOSE_CODE);
   });
+});
+
+it('pauses a socket with a full queue again after something else has resumed it', async () => {
+  const socket = new WebSocket(server.url + APP_SOCKET_PATH);
+  await once(socket, 'open');
+  const queue = new SocketQueue(socket, server.context.logger);
+  for (let count = 0; count < 100; count++) {
+    socket.resume();
+    queue.enqueue(() => {});
+  }
+  expect(socket.isPaused).toBe(true);
 });
 
 describe('malformed requests', () => {

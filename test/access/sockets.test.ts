@@ -4,6 +4,7 @@ import {
   appToServerMessageSchema,
   CLOSE_CODE,
   HUB_SOCKET_PATH,
+  type HubToRelayMessage,
   hubToRelayMessageSchema,
   hubToServerMessageSchema,
   MINUTE_MS,
@@ -71,22 +72,62 @@ async function expectReplyToBeIgnored(
   expect(await controls).toEqual(result);
 }
 
-async function expectRelayToNeedStart(
-  { otherHome }: Scenario,
-  message: object,
-) {
-  const relay = createHubSocket(RELAY_SOCKET_PATH, otherHome.hubToken);
-  await once(relay, 'open');
-  relay.send(JSON.stringify(message));
-  await expect.poll(() => relay.readyState).toBe(relay.CLOSED);
-}
-
 const LIVE_PART = {
   id: 0,
   segmentNumber: 0,
-  durationSec: 1,
+  durationSec: 10,
   isIndependent: true,
+  endsSegment: true,
 };
+
+async function startRelay(
+  hubToken: string,
+  stream: { streamId: string; deviceId: string; codecs: string },
+) {
+  const relay = createHubSocket(RELAY_SOCKET_PATH, hubToken);
+  await once(relay, 'open');
+  async function sendMessage(message: HubToRelayMessage) {
+    relay.send(JSON.stringify(message));
+    await flushSocket(relay);
+  }
+  await sendMessage({
+    ...stream,
+    type: 'start',
+    width: 16,
+    height: 9,
+    peakBitsPerSec: 1,
+    partTargetSec: LIVE_PART.durationSec,
+    initSegment: '',
+    parts: [LIVE_PART],
+    firstPushedPartId: 0,
+  });
+  return { socket: relay, sendMessage };
+}
+
+/** The owner watches a stream whose id and device another household's hub has claimed first. */
+async function startContestedStream({ home, otherHome, ids }: Scenario) {
+  const hub = await connectScriptedHub(server.url, home.hubToken);
+  const streamId = randomUUID();
+  const stream = { streamId, deviceId: ids.deviceId };
+  const foreignRelay = await startRelay(otherHome.hubToken, {
+    ...stream,
+    codecs: 'foreign',
+  });
+  const ownRelay = await startRelay(home.hubToken, {
+    ...stream,
+    codecs: 'own',
+  });
+  const session = home.owner.call('startLiveSession', {
+    params: ids,
+    body: {},
+  });
+  hub.send({
+    type: 'commandResult',
+    id: (await hub.waitForMessage('command')).id,
+    result: { streamId },
+  });
+  return { ...(await session), streamId, foreignRelay, ownRelay };
+}
 
 /** One check for each message type that a client can send. */
 const MESSAGE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
@@ -188,53 +229,34 @@ const MESSAGE_CHECKS: Record<string, (scenario: Scenario) => Promise<void>> = {
       message: 'Failed',
     }),
 
-  async start({ home, otherHome, ids }) {
-    const hub = await connectScriptedHub(server.url, home.hubToken);
-    const streamId = randomUUID();
-    for (const [token, codecs] of [
-      [otherHome.hubToken, 'foreign'],
-      [home.hubToken, 'own'],
-    ]) {
-      const relay = createHubSocket(RELAY_SOCKET_PATH, token!);
-      await once(relay, 'open');
-      const description = {
-        width: 16,
-        height: 9,
-        peakBitsPerSec: 1,
-        partTargetSec: 1,
-        initSegment: '',
-        parts: [LIVE_PART],
-        firstPushedPartId: 0,
-      };
-      relay.send(
-        JSON.stringify({
-          ...description,
-          type: 'start',
-          streamId,
-          deviceId: ids.deviceId,
-          codecs,
-        }),
-      );
-      await flushSocket(relay);
-    }
-    const session = home.owner.call('startLiveSession', {
-      params: ids,
-      body: {},
-    });
-    hub.send({
-      type: 'commandResult',
-      id: (await hub.waitForMessage('command')).id,
-      result: { streamId },
-    });
-    const playlist = await fetch((await session).playlistUrl);
-    expect(await playlist.text()).toContain('CODECS="own"');
+  async start(scenario) {
+    const { playlistUrl } = await startContestedStream(scenario);
+    expect(await (await fetch(playlistUrl)).text()).toContain('CODECS="own"');
   },
 
-  // These two name no stream, so they can only reach the one that their own socket started.
-  part: scenario =>
-    expectRelayToNeedStart(scenario, { type: 'part', part: LIVE_PART }),
-  snapshot: scenario =>
-    expectRelayToNeedStart(scenario, { type: 'snapshot', jpeg: null }),
+  async part(scenario) {
+    const { playlistUrl, streamId, foreignRelay } =
+      await startContestedStream(scenario);
+    await foreignRelay.sendMessage({
+      type: 'part',
+      part: { ...LIVE_PART, id: 1, segmentNumber: 1 },
+    });
+    // A stream that had part 1 would wait for part 2.
+    const response = await fetch(
+      new URL(`${streamId}/part-2.mp4`, playlistUrl),
+    );
+    expect(response.status).toBe(404);
+  },
+
+  async snapshot(scenario) {
+    const { snapshotUrl, foreignRelay, ownRelay } =
+      await startContestedStream(scenario);
+    const response = fetch(snapshotUrl);
+    await once(ownRelay.socket, 'message');
+    await foreignRelay.sendMessage({ type: 'snapshot', jpeg: btoa('foreign') });
+    await ownRelay.sendMessage({ type: 'snapshot', jpeg: btoa('own') });
+    expect(await (await response).text()).toBe('own');
+  },
 };
 
 it('has a check for every message type', () => {
