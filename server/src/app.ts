@@ -16,7 +16,7 @@ import { createMetrics, type Metrics } from './operations/metrics';
 
 const CORS_MAX_AGE_SEC = 7200;
 
-export interface Application {
+interface Application {
   handleRequest: Express;
   sockets: SocketRouter;
   metrics: Metrics;

@@ -39,7 +39,6 @@ export const reportedStateSchema = z.object({
   recordingFailed: z.boolean(),
   objectDetectionAvailable: z.boolean(),
 });
-export type ReportedState = z.infer<typeof reportedStateSchema>;
 
 export const deviceSchema = z.object({
   id: idSchema,

@@ -13,10 +13,10 @@ export const BUILT_IN_MODE_NAMES: Record<BuiltInModeKind, string> = {
   disarmed: 'Disarmed',
 };
 
-export const modeKindSchema = z.enum([...BUILT_IN_MODE_KINDS, 'custom']);
+const modeKindSchema = z.enum([...BUILT_IN_MODE_KINDS, 'custom']);
 export type ModeKind = z.infer<typeof modeKindSchema>;
 
-export const deviceRuleSchema = z.object({
+const deviceRuleSchema = z.object({
   deviceId: idSchema,
   motion: z.boolean(),
   record: z.boolean(),

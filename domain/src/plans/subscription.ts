@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
 
-export const tierSchema = z.enum(['none', 'trial', 'paid']);
+const tierSchema = z.enum(['none', 'trial', 'paid']);
 export type Tier = z.infer<typeof tierSchema>;
 
 export const subscriptionSchema = z.object({

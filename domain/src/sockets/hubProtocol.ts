@@ -26,7 +26,7 @@ export const deviceConfigSchema = z.object({
 });
 export type DeviceConfig = z.infer<typeof deviceConfigSchema>;
 
-export const deviceStatusSchema = reportedStateSchema.extend({
+const deviceStatusSchema = reportedStateSchema.extend({
   deviceId: idSchema,
   /** The `version` of the DeviceConfig that the hub has stored and runs. */
   configVersion: z.int32(),

@@ -6,7 +6,7 @@ export interface SignInAttempt {
   clientAddress: string;
 }
 
-export interface SignInLimit extends RateLimit {
+interface SignInLimit extends RateLimit {
   getKey(attempt: SignInAttempt): string;
 }
 

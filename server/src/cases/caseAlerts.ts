@@ -60,7 +60,7 @@ export function buildCaseAlerts(
   location: CaseLocation & { memberIds: string[] },
 ): NewAlert[] {
   const { kind, actor, text } = step;
-  // An attempt that was under way when the case ended must not replace the news of its end.
+  // An attempt that was in flight when the case ended must not replace the case's final notification.
   const isOutdated =
     !isCaseOpen(row) &&
     (kind === 'handOffReceived' || kind === 'handOffFailed');

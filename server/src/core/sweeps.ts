@@ -9,7 +9,7 @@ export interface Sweep {
   run(): Promise<boolean | void> | void;
 }
 
-export interface SweepRunner {
+interface SweepRunner {
   /** Runs every sweep to completion, in the order of registration. */
   runAll(): Promise<void>;
   stop(): Promise<void>;

@@ -5,7 +5,7 @@ import { type WebSocket, WebSocketServer } from 'ws';
 import { ApiError } from '../core/errors';
 import type { Logger } from '../core/logger';
 
-export interface SocketEndpoint<Caller> {
+interface SocketEndpoint<Caller> {
   /** Matches this path and any path below it. */
   path: string;
   maxMessageBytes: number;

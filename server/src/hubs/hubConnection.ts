@@ -9,7 +9,7 @@ import { ApiError } from '../core/errors';
 import type { Logger } from '../core/logger';
 import { sendJson, SocketQueue } from '../http/socketQueue';
 
-export type CommandReply = Extract<
+type CommandReply = Extract<
   HubToServerMessage,
   { type: 'commandResult' | 'commandError' }
 >;

@@ -14,7 +14,7 @@ import {
 const HEARTBEAT_INTERVAL_MS = 3000;
 const HEARTBEAT_TIMEOUT_MS = 15_000;
 
-/** Another server took this one for dead and marked its hubs disconnected. */
+/** Another server found this one's heartbeat expired and marked its hubs disconnected. */
 export const serverEvicted = defineChannel<{ serverId: string }>(
   'serverEvicted',
 );

@@ -65,7 +65,7 @@ export async function deleteExpiredFiles(
   return rows.length;
 }
 
-/** `isInUse` is true when an upload took its commit for failed although it had succeeded. */
+/** `isInUse` is true when an upload's commit succeeded but its response was lost. */
 export function claimTombstones(
   db: Queryable,
   limit: number,

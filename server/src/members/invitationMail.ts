@@ -2,7 +2,7 @@ import type { Context } from '../core/context';
 import { defineJob } from '../core/jobs/jobRunner';
 import { findInvitation } from './memberQueries';
 
-/** It holds no address, because a job that has failed for good is kept. */
+/** It holds no address, because a job that has failed permanently is kept. */
 interface InvitationMailPayload {
   invitationId: string;
 }

@@ -5,7 +5,7 @@ import { createJobLogger } from '../jobs/jobRunner';
 import type { Logger } from '../logger';
 import { PACKAGE_DIRECTORY } from '../packageDirectory';
 
-export const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
+const MIGRATIONS_DIRECTORY = path.join(PACKAGE_DIRECTORY, 'migrations');
 
 /** Safe when several servers start together: an advisory lock serializes them. */
 export async function migrateDatabase(
