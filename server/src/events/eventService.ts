@@ -25,12 +25,12 @@ export function addEventMedia(
   const thumbKey = buildThumbnailKey(event.id, thumbnailVersion);
   const isPlayable =
     event.clipState === 'uploading' || event.clipState === 'ready';
-  return {
-    ...event,
+  // `event` is already a copy, so a spread would copy every row twice.
+  return Object.assign(event, {
     clipKey: isPlayable ? buildClipKey(event.id) : null,
     thumbKey,
     thumbUrl: buildImageUrl(thumbKey),
-  };
+  });
 }
 
 export async function getEvent(

@@ -1,5 +1,5 @@
 import { createReadStream } from 'node:fs';
-import { access, mkdir, open, rm, writeFile } from 'node:fs/promises';
+import { access, mkdir, open, unlink, writeFile } from 'node:fs/promises';
 import { constants } from 'node:os';
 import path from 'node:path';
 import {
@@ -69,6 +69,15 @@ export function createDirectoryStorage(rootDirectory: string): MediaStorage {
         throw error;
       }
     },
-    deleteFile: name => rm(getPath(name), { force: true }),
+    async deleteFile(name) {
+      try {
+        // One system call, where `rm` makes three.
+        await unlink(getPath(name));
+      } catch (error) {
+        if (!hasErrorCode(error, 'ENOENT')) {
+          throw error;
+        }
+      }
+    },
   };
 }
