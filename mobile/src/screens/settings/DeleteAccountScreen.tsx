@@ -26,7 +26,7 @@ function DeletionSummary({ user }: { user: User }): ReactElement {
           icon="account-circle"
           tint="red"
           title={user.email}
-          subtitle="Your plan ends, your hubs are unpaired and all your phones are signed out"
+          subtitle="Your plan ends, your hubs leave your account and all your phones are signed out"
         />
         {locations.map(({ id, name, ownerId }) => (
           <Row
