@@ -25,6 +25,7 @@ const MIN_VIEW_WEIGHT = 0.25;
 const CERTAIN_EVIDENCE = 2;
 const MOVEMENT_TIMEOUT_MS = SECOND_MS;
 const SIGHTING_TIMEOUT_MS = 3 * SECOND_MS;
+const MAX_PART_SIDE_RATIO = 0.5;
 const MAX_MISS_COUNT = 3;
 const MAX_EARLIER_BOX_COUNT = 15;
 
@@ -94,11 +95,7 @@ export class ObjectTrack {
     this.inspectionCount++;
     this.missCount = 0;
     this.sightedAtMs = timeMs;
-    if (
-      truncated &&
-      this.anchorBox &&
-      getMeanSide(box) < getMeanSide(this.box)
-    ) {
+    if (this.isPartialSighting(sighting)) {
       return;
     }
     this.inspectedAtMs = timeMs;
@@ -118,6 +115,19 @@ export class ObjectTrack {
     this.missCount++;
     this.inspectedAtMs = timeMs;
     this.evidence.applyDecay(this.getViewWeight());
+  }
+
+  /** A sighting of only a part, such as the head, must not shrink the box. */
+  private isPartialSighting({ box, evidence, truncated }: Sighting): boolean {
+    const sideRatio = getMeanSide(box) / getMeanSide(this.box);
+    if (truncated) {
+      return this.anchorBox !== null && sideRatio < 1;
+    }
+    return (
+      this.label !== null &&
+      getTopScore(evidence) === 0 &&
+      sideRatio < MAX_PART_SIDE_RATIO
+    );
   }
 
   private isMoving(field: MotionField): boolean {
