@@ -15,11 +15,7 @@ import {
   uploadClip,
 } from '../support/clips';
 import { startDeployment } from '../support/deployment';
-import {
-  createHouseholdWithEvent,
-  getEvent,
-  listEventIds,
-} from '../support/events';
+import { createHouseholdWithEvent, listEventIds } from '../support/events';
 import { useHomes } from '../support/useHomes';
 import { decodeFinishedClip, setConfirmedMode } from '../support/armedHome';
 import { inspectSpool } from '../support/spoolFiles';
