@@ -5,7 +5,7 @@ import { createHomeFactory } from '../support/homeFactory';
 import { setMode } from '../support/household';
 import { useTestServer } from '../support/useTestServer';
 
-const ALERT_TIMEOUT_MS = 60_000;
+const ALERT_TIMEOUT_MS = 25_000;
 const CAMERAS = [
   {
     name: 'Front Door',

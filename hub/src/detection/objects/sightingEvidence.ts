@@ -13,6 +13,7 @@ import type { Detection, LabelScores } from '../inference/detector';
 // to other things. The neutral score is higher where the model is known to err.
 const NEUTRAL_SCORE = 0.25;
 const UNUSUAL_SHAPE_NEUTRAL_SCORE = 0.65;
+const FRAGMENT_NEUTRAL_SCORE = 0.7;
 /** In infrared, the model takes any bright upright shape for a person, above all a small one. */
 const INFRARED_PERSON_NEUTRAL_SCORE = {
   near: 0.35,
@@ -23,6 +24,7 @@ const INFRARED_PERSON_NEUTRAL_SCORE = {
 const MAX_PERSON_WIDTH_RATIO = 1;
 const MIN_ANIMAL_WIDTH_RATIO = 0.55;
 const MAX_DISTANT_SIDE_PX = 56;
+const MAX_FRAGMENT_HEIGHT_RATIO = 0.4;
 const BORDER_MARGIN_PX = 4;
 
 interface SceneContext extends Size {
@@ -34,6 +36,15 @@ function getPersonNeutralScore(
   { box }: Detection,
   scene: SceneContext,
 ): number {
+  // The head or tail of an animal that is entering or leaving looks like a small upright figure.
+  const isCutAtSide =
+    box.left < BORDER_MARGIN_PX || box.right > scene.width - BORDER_MARGIN_PX;
+  if (
+    isCutAtSide &&
+    getHeight(box) < MAX_FRAGMENT_HEIGHT_RATIO * scene.height
+  ) {
+    return FRAGMENT_NEUTRAL_SCORE;
+  }
   if (!scene.infrared) {
     return NEUTRAL_SCORE;
   }
