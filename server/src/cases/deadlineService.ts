@@ -85,13 +85,14 @@ async function applyDueDeadline(
 export async function applyCaseDeadlines(context: Context): Promise<boolean> {
   const { db, clock, logger } = context;
   const now = clock.now();
-  const [rows, onDutyIds] = await Promise.all([
-    selectCasesWithDeadlines(
-      db,
-      addMilliseconds(now, -MAX_AUTOMATIC_HAND_OFF_AGE_MS),
-    ),
-    selectOnDutyStaffIds(db, now),
-  ]);
+  const rows = await selectCasesWithDeadlines(
+    db,
+    addMilliseconds(now, -MAX_AUTOMATIC_HAND_OFF_AGE_MS),
+  );
+  if (rows.length === 0) {
+    return false;
+  }
+  const onDutyIds = await selectOnDutyStaffIds(db, now);
   const dueRows = rows.filter(row =>
     findDueDeadline(context, row, onDutyIds, now),
   );

@@ -13,11 +13,16 @@ function convertClientError(error: unknown): ApiError | null {
   if (error instanceof ApiError) {
     return error;
   }
-  const { status, limit } = error as { status?: number; limit?: number };
+  const { status, type, limit } = error as {
+    status?: number;
+    type?: string;
+    limit?: number;
+  };
   if (status === 413) {
     return new ApiError('tooLarge', `The request body exceeds ${limit} bytes.`);
   }
-  if (status === 400) {
+  // A stream is unreadable when its client aborted during authorization.
+  if (status === 400 || type === 'stream.not.readable') {
     return new ApiError(
       'validation',
       'The URL is malformed or the body is incomplete.',

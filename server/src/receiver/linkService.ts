@@ -105,7 +105,7 @@ export async function transmitMessage(
 
 export async function sendHeartbeats(context: Context): Promise<void> {
   const { db, clock, config } = context;
-  if (config.RECEIVER_HEARTBEAT_SEC === 0) {
+  if (!config.RECEIVER_URL || config.RECEIVER_HEARTBEAT_SEC === 0) {
     return;
   }
   for (const link of await selectLinks(db, config)) {

@@ -22,7 +22,8 @@ export function registerReceiver({
   );
   addSweep({
     name: 'receiverSignals',
-    intervalMs: 250,
+    // Without a receiver, only signals from before its removal remain to be failed.
+    intervalMs: context.config.RECEIVER_URL ? 250 : 10 * SECOND_MS,
     run: () => deliverDueSignals(context),
   });
   addSweep({

@@ -12,6 +12,7 @@ import { runLocationTransaction } from '../locations/locationTransaction';
 import { updateCurrentModes } from '../modes/armingQueries';
 import { propagateModeChanges } from '../modes/armingService';
 import {
+  hasDueSchedule,
   type LocationSchedule,
   lockDueLocations,
   postponeSchedule,
@@ -113,8 +114,12 @@ async function selectComputableSchedules(
 }
 
 /** Fires one batch. Firing and advancing share a transaction, so each rule fires once. */
-export function fireDueSchedules(context: Context): Promise<boolean> {
+export async function fireDueSchedules(context: Context): Promise<boolean> {
   const { db, clock } = context;
+  // Most sweeps find nothing, and then need no transaction.
+  if (!(await hasDueSchedule(db, clock.now()))) {
+    return false;
+  }
   return db.runTransaction(async tx => {
     const locationIds = await lockDueLocations(tx, clock.now(), BATCH_SIZE);
     if (locationIds.length > 0) {

@@ -67,6 +67,16 @@ export async function updateScheduleEnabled(
   );
 }
 
+export async function hasDueSchedule(
+  db: Queryable,
+  now: Date,
+): Promise<boolean> {
+  const rows = await db.query(
+    sql`SELECT id FROM locations WHERE next_schedule_at <= ${now} LIMIT 1`,
+  );
+  return rows.length > 0;
+}
+
 export async function lockDueLocations(
   tx: Transaction,
   now: Date,
