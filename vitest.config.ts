@@ -3,6 +3,8 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     setupFiles: ['test/support/seedPropertyTests.ts'],
+    // Many tests wait for PostgreSQL or real-time video, so they use every core.
+    maxWorkers: '100%',
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
@@ -11,6 +13,8 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
+          // Loading the server's modules once a worker, not once a file, saves a second on each file.
+          isolate: false,
           include: [
             '{domain,server,hub,console}/src/**/*.test.ts',
             'dev/**/*.test.ts',

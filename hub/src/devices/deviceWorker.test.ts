@@ -9,12 +9,9 @@ import {
   vi,
 } from 'vitest';
 import { eventClock, openTestSpool } from '../../../test/support/testSpool';
-import { analyzeStream } from '../capture/analyzeStream';
-import { captureStream } from '../capture/captureStream';
+import * as analysis from '../capture/analyzeStream';
+import * as capture from '../capture/captureStream';
 import { DeviceWorker } from './deviceWorker';
-
-vi.mock('../capture/analyzeStream', () => ({ analyzeStream: vi.fn() }));
-vi.mock('../capture/captureStream', () => ({ captureStream: vi.fn() }));
 
 const CONFIG = {
   deviceId: randomUUID(),
@@ -25,9 +22,12 @@ const CONFIG = {
 
 beforeEach(() => {
   vi.useFakeTimers();
+  vi.spyOn(analysis, 'analyzeStream').mockResolvedValue();
+  vi.spyOn(capture, 'captureStream').mockResolvedValue();
 });
 afterEach(() => {
   vi.useRealTimers();
+  vi.restoreAllMocks();
 });
 
 function setStreamOnline(runStream, isOnline: boolean) {
@@ -49,8 +49,8 @@ async function startOnlineWorker() {
   const services = { spool, detection, eventClock, logger };
   const worker = new DeviceWorker(CONFIG, driver, services, () => {});
   onTestFinished(() => worker.close());
-  setStreamOnline(captureStream, true);
-  setStreamOnline(analyzeStream, true);
+  setStreamOnline(capture.captureStream, true);
+  setStreamOnline(analysis.analyzeStream, true);
   return { worker, driver, spool };
 }
 
@@ -62,7 +62,7 @@ test('stops a siren that an earlier run left on', async () => {
 
 test('reports an armed camera whose video cannot be analyzed as not recording', async () => {
   const { worker } = await startOnlineWorker();
-  setStreamOnline(analyzeStream, false);
+  setStreamOnline(analysis.analyzeStream, false);
   vi.advanceTimersByTime(15_000);
 
   expect(worker.getStatus()).toMatchObject({
@@ -79,7 +79,7 @@ test.each([
   'a ring while the video is online: %s has %i thumbnails',
   async (isOnline, thumbnailRevision) => {
     const { driver, spool } = await startOnlineWorker();
-    setStreamOnline(analyzeStream, isOnline);
+    setStreamOnline(analysis.analyzeStream, isOnline);
     driver.subscribeToEvents.mock.lastCall[0].onRing();
     await spool.close();
 
