@@ -104,8 +104,8 @@ body,
   }
 
   img {
-    width: 56px;
-    height: 56px;
+    width: 85px;
+    height: 48px;
     border-radius: 10px;
     object-fit: cover;
   }
