@@ -40,6 +40,41 @@ export function findBackchannelFormat(
   )[0];
 }
 
+/**
+ * Also sets up the camera's own tracks, whose packets are discarded. GStreamer's server
+ * puts a session into an error state when one of its sources has no receiver.
+ */
+async function setUpTracks(
+  client: RtspClient,
+  formats: TrackFormat[],
+  backchannel: TrackFormat,
+): Promise<{ sessionId: string | undefined; channel: number }> {
+  const cameraFormats = formats.filter(
+    ({ direction, mediaType }) =>
+      direction !== 'sendonly' && ['video', 'audio'].includes(mediaType),
+  );
+  const controlUrls = new Set(
+    [...cameraFormats, backchannel].map(format => format.controlUrl),
+  );
+  let sessionId: string | undefined;
+  let channel = 0;
+  for (const [index, controlUrl] of [...controlUrls].entries()) {
+    const requestedChannel = 2 * index;
+    const response = await client.sendRequest('SETUP', controlUrl, {
+      ...BACKCHANNEL_HEADERS,
+      Session: sessionId,
+      Transport: `RTP/AVP/TCP;unicast;interleaved=${requestedChannel}-${requestedChannel + 1}`,
+    });
+    sessionId = getHeader(response, 'session')?.split(';')[0] ?? sessionId;
+    // The camera may assign other channels than the requested ones.
+    const transport = getHeader(response, 'transport') ?? '';
+    channel = Number(
+      /interleaved=(\d+)/.exec(transport)?.[1] ?? requestedChannel,
+    );
+  }
+  return { sessionId, channel };
+}
+
 async function startSession(
   client: RtspClient,
   url: string,
@@ -49,18 +84,16 @@ async function startSession(
   if (!format) {
     throw new CameraError('unsupportedControl', 'No G.711 backchannel');
   }
-  const setup = await client.sendRequest('SETUP', format.controlUrl, {
-    ...BACKCHANNEL_HEADERS,
-    Transport: 'RTP/AVP/TCP;unicast;interleaved=0-1',
-  });
-  // The camera may assign other channels than the requested ones.
-  const [, channel = 0] =
-    /interleaved=(\d+)/.exec(getHeader(setup, 'transport') ?? '') ?? [];
-  const packetize = createRtpPacketizer(Number(channel), format.payloadType);
+  const { sessionId, channel } = await setUpTracks(
+    client,
+    stream.formats,
+    format,
+  );
+  const packetize = createRtpPacketizer(channel, format.payloadType);
   const sendSessionRequest = (method: string): Promise<unknown> =>
     client.sendRequest(method, stream.sessionUrl, {
       ...BACKCHANNEL_HEADERS,
-      Session: getHeader(setup, 'session')?.split(';')[0],
+      Session: sessionId,
     });
 
   await sendSessionRequest('PLAY');
