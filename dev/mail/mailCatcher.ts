@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
+import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
@@ -17,6 +18,24 @@ export interface MailCatcher {
 
 /** An SMTP server on loopback that keeps what it receives in memory. */
 export async function startMailCatcher(): Promise<MailCatcher> {
+  async function storeMail(
+    stream: Readable,
+    recipients: { address: string }[],
+  ): Promise<void> {
+    const { subject = '', text = '' } = await PostalMime.parse(
+      await buffer(stream),
+    );
+    const receivedAt = new Date().toISOString();
+    catcher.mails.push(
+      ...recipients.map(({ address }) => ({
+        to: address,
+        subject,
+        text,
+        receivedAt,
+      })),
+    );
+  }
+
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
@@ -27,19 +46,8 @@ export async function startMailCatcher(): Promise<MailCatcher> {
           ? Object.assign(new Error('Try again later'), { responseCode: 451 })
           : null,
       ),
-    async onData(stream, { envelope }, done) {
-      const { subject = '', text = '' } = await PostalMime.parse(
-        await buffer(stream),
-      );
-      for (const { address } of envelope.rcptTo) {
-        catcher.mails.push({
-          to: address,
-          subject,
-          text,
-          receivedAt: new Date().toISOString(),
-        });
-      }
-      done();
+    onData(stream, { envelope }, done) {
+      storeMail(stream, envelope.rcptTo).then(() => done(), done);
     },
   });
   // A sender that is killed mid-mail resets its connection.

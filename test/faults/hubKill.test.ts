@@ -62,7 +62,7 @@ async function decodeSpooledClip(eventId) {
 
 test('a home is armed and detecting after its server and its hub were killed', async () => {
   const getSnapshotKey = async () =>
-    (await listDevices(owner, hub.location))[0].snapshot.key;
+    (await listDevices(owner, hub.location))[0].snapshot?.key;
   await Promise.all([server.kill('SIGKILL'), hub.kill()]);
   await server.start();
   const snapshotKey = await getSnapshotKey();
