@@ -19,7 +19,8 @@ const CORS_MAX_AGE_SEC = 7200;
 interface Application {
   handleRequest: Express;
   sockets: SocketRouter;
-  metrics: Metrics;
+  /** Null without METRICS_PORT, because collecting has a cost. */
+  metrics: Metrics | null;
   sweeps: Sweep[];
   jobs: TaskList;
   /** Ends sockets and streams. */
@@ -31,7 +32,10 @@ export function createApplication(context: Context): Application {
   const hubs = new HubGateway(context);
   const apps = new AppGateway(context);
   const sockets = new SocketRouter(context.logger);
-  const metrics = createMetrics({ hubs, apps });
+  const metrics =
+    context.config.METRICS_PORT === undefined
+      ? null
+      : createMetrics({ hubs, apps });
   const sweeps: Sweep[] = [];
   const jobs: TaskList = {};
   const closeHandlers: (() => Promise<void> | void)[] = [];
@@ -40,9 +44,12 @@ export function createApplication(context: Context): Application {
   app.set('trust proxy', ['loopback', ...context.config.TRUSTED_PROXIES]);
   app.disable('etag');
   app.disable('x-powered-by');
-  app.use(metrics.measureRequest);
+  if (metrics) {
+    app.use(metrics.measureRequest);
+  }
+  // Helmet's other headers apply only to pages, so only the console sends them.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   // Any origin may call: credentials are bearer tokens and signatures, never cookies.
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ maxAge: CORS_MAX_AGE_SEC }));
 
   const host: FeatureHost = {

@@ -50,7 +50,7 @@ export async function startServer(
     application.sockets.handleUpgrade(request, stream, head),
   );
 
-  const metricsServer = createServer(application.metrics.handleScrape);
+  const metricsServer = createServer(application.metrics?.handleScrape);
   if (config.METRICS_PORT !== undefined) {
     await listen(metricsServer, '127.0.0.1', config.METRICS_PORT);
   }

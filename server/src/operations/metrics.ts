@@ -2,6 +2,9 @@ import express, { type Express, type RequestHandler } from 'express';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
 import { getRouteTemplate } from '../http/errorHandler';
 
+/** The default of 10 ms wakes an idle server a hundred times a second. */
+const LOOP_SAMPLE_INTERVAL_MS = 100;
+
 export interface Metrics {
   measureRequest: RequestHandler;
   /** Serves `GET /metrics`. It has its own loopback port, so the public proxy cannot reach it. */
@@ -12,7 +15,10 @@ export function createMetrics(
   gateways: Record<string, { connectionCount: number }>,
 ): Metrics {
   const registry = new Registry();
-  collectDefaultMetrics({ register: registry });
+  collectDefaultMetrics({
+    register: registry,
+    eventLoopMonitoringPrecision: LOOP_SAMPLE_INTERVAL_MS,
+  });
   const requestDuration = new Histogram({
     name: 'lintel_http_request_duration_seconds',
     help: 'Duration of HTTP requests.',

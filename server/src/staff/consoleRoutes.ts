@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import express, { type Response } from 'express';
+import helmet from 'helmet';
 import { ApiError } from '../core/errors';
 import { PACKAGE_DIRECTORY } from '../core/packageDirectory';
 import type { FeatureHost } from '../featureHost';
@@ -44,6 +45,7 @@ export function registerConsole({ context, router }: FeatureHost): void {
     }
   }
 
+  router.use('/console', helmet());
   router.use(
     '/console/_next/static',
     express.static(path.join(CONSOLE_OUTPUT_DIRECTORY, '_next/static'), {
