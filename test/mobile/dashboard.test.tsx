@@ -40,13 +40,11 @@ describe('tiles', () => {
 
   test('a snapshot from the socket replaces the picture', async () => {
     const { backend } = await renderWithFrontDoor({ snapshot: oldSnapshot });
-    await backend
-      .findSocket()!
-      .emitMessage({
-        type: 'snapshot',
-        deviceId: FRONT_DOOR.id,
-        snapshot: FRONT_DOOR.snapshot,
-      });
+    await backend.findSocket()!.emitMessage({
+      type: 'snapshot',
+      deviceId: FRONT_DOOR.id,
+      snapshot: FRONT_DOOR.snapshot,
+    });
     await flushUpdates();
     expect(within(getFrontDoorTile()).getByText('just now')).toBeOnTheScreen();
   });

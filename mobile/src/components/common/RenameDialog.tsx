@@ -31,7 +31,12 @@ export function RenameDialog({
     },
   });
   return (
-    <FormDialog title={title} submitLabel="Rename" form={form} onClose={onClose}>
+    <FormDialog
+      title={title}
+      submitLabel="Rename"
+      form={form}
+      onClose={onClose}
+    >
       <TextField
         control={form.control}
         name="name"
