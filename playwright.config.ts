@@ -1,13 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './test/support/chromium';
+import { WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
   globalSetup: './test/support/browser/globalSetup.ts',
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
-  // The tests mostly wait for real-time video, so they use every core.
-  workers: '100%',
+  workers: WORKER_COUNT,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

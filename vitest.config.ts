@@ -1,10 +1,10 @@
 import { defineConfig } from 'vitest/config';
+import { WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
   test: {
     setupFiles: ['test/support/seedPropertyTests.ts'],
-    // Many tests wait for PostgreSQL or real-time video, so they use every core.
-    maxWorkers: '100%',
+    maxWorkers: WORKER_COUNT,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: { poll: { timeout: 10_000 } },
