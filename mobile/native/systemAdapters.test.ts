@@ -24,6 +24,14 @@ describe('the session store', () => {
     expect(await keychainSessionStore.loadSession()).toBeNull();
   });
 
+  test('keeps pending revocations when the session is cleared', async () => {
+    await keychainSessionStore.savePendingRevocations([SESSION]);
+    await keychainSessionStore.clearSession();
+    expect(await keychainSessionStore.loadPendingRevocations()).toEqual([
+      SESSION,
+    ]);
+  });
+
   test('keeps the token on this phone', async () => {
     await keychainSessionStore.saveSession(SESSION);
     expect(

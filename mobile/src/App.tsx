@@ -1,5 +1,5 @@
 import type { AxiosAdapter } from 'axios';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -13,12 +13,13 @@ import { ConfirmProvider } from './components/common/ConfirmProvider';
 import { CrashBoundary } from './components/common/CrashBoundary';
 import { ThemeProvider } from './components/common/ThemeProvider';
 import { ToastHost } from './components/common/ToastHost';
+import { useRestoreSession } from './hooks/auth/useRestoreSession';
+import { useRetryRevocations } from './hooks/auth/useRevocations';
+import { useNetworkSync } from './hooks/useNetworkSync';
 import { ServicesContext } from './hooks/useServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { CrashScreen } from './screens/common/CrashScreen';
 import type { AppServices } from './services';
-import { networkChanged } from './store/slices/connectionSlice';
-import { sessionRestored } from './store/slices/sessionSlice';
 import { createAppStore } from './store/store';
 
 interface AppProps {
@@ -27,35 +28,26 @@ interface AppProps {
   httpAdapter?: AxiosAdapter;
 }
 
+/** The background work that runs with or without a session. */
+function AppEffects(): null {
+  useRestoreSession();
+  useNetworkSync();
+  useRetryRevocations();
+  return null;
+}
+
 export function App({ services, httpAdapter }: AppProps): ReactElement {
   const [store] = useState(() =>
     createAppStore({ services, httpClient: createHttpClient(httpAdapter) }),
   );
   const [persistor] = useState(() => persistStore(store));
 
-  useEffect(() => {
-    void services.sessionStore
-      .loadSession()
-      .catch((error: unknown) => {
-        services.crashReporter.reportError(error);
-        return null;
-      })
-      .then(session => store.dispatch(sessionRestored(session)));
-  }, [services, store]);
-
-  useEffect(
-    () =>
-      services.network.subscribe(hasNetwork =>
-        store.dispatch(networkChanged(hasNetwork)),
-      ),
-    [services, store],
-  );
-
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <Provider store={store}>
+            <AppEffects />
             <PersistGate persistor={persistor}>
               <ThemeProvider>
                 <ConfirmProvider>

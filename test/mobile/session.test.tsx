@@ -7,6 +7,7 @@ import {
   FRONT_DOOR,
   LAKE_CABIN,
   pressButton,
+  pressControl,
   renderApp,
   restartApp,
   SESSION,
@@ -103,6 +104,45 @@ describe('the end of a session', () => {
   test('stops push delivery', async () => {
     const { services } = await renderRevokedApp();
     expect(services.push.unregister).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('signing out while the server is unreachable', () => {
+  async function signOutOffline() {
+    const app = await renderApp();
+    await pressControl('tab', 'Settings');
+    app.backend.failRoute('signOut', 'unreachable');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+    const revokeSession = jest.fn();
+    app.backend.overrideRoute('signOut', revokeSession);
+    app.backend.clearFailures();
+    return { ...app, revokeSession };
+  }
+
+  test('revokes the session once, when the server answers again', async () => {
+    const { revokeSession } = await signOutOffline();
+    await advanceTime(30 * SECOND_MS);
+    await advanceTime(30 * SECOND_MS);
+    expect(revokeSession.mock.calls.map(([call]) => call)).toMatchObject([
+      SESSION,
+    ]);
+  });
+
+  test('revokes the session after a restart, without signing in', async () => {
+    const app = await signOutOffline();
+    await restartApp(app);
+    expect(app.revokeSession).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('Sign in or sign up')).toBeOnTheScreen();
+  });
+
+  test('deletes a token that the server already rejects', async () => {
+    const app = await signOutOffline();
+    const { sessionStore } = app.services;
+    expect(await sessionStore.loadPendingRevocations()).toEqual([SESSION]);
+    app.backend.failRoute('signOut', 'unauthenticated');
+    await restartApp(app);
+    expect(await sessionStore.loadPendingRevocations()).toEqual([]);
   });
 });
 

@@ -4,6 +4,7 @@ import type {
 } from '../../../mobile/src/services';
 
 const SESSION_KEY = 'session';
+const REVOCATIONS_KEY = 'pendingRevocations';
 
 export const storage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(key),
@@ -16,4 +17,8 @@ export const sessionStore: SessionStore = {
     JSON.parse(localStorage.getItem(SESSION_KEY) ?? 'null'),
   saveSession: session => storage.setItem(SESSION_KEY, JSON.stringify(session)),
   clearSession: () => storage.removeItem(SESSION_KEY),
+  loadPendingRevocations: async () =>
+    JSON.parse(localStorage.getItem(REVOCATIONS_KEY) ?? '[]'),
+  savePendingRevocations: sessions =>
+    storage.setItem(REVOCATIONS_KEY, JSON.stringify(sessions)),
 };

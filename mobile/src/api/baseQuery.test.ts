@@ -4,6 +4,7 @@ import { createTestServices } from '../../../test/mobile/standIns/testServices';
 import { sessionRestored, sessionStarted } from '../store/slices/sessionSlice';
 import { createAppStore } from '../store/store';
 import { createHttpClient } from './client';
+import { authService } from './services/authService';
 import { mediaService } from './services/mediaService';
 
 jest.useFakeTimers();
@@ -67,12 +68,23 @@ test('a failed call is recorded without its URL or token', async () => {
   ]);
 });
 
-test("a captive portal's page counts as an unreachable server", async () => {
-  const { callApi } = createSignedInStore(async config => ({
+describe("a captive portal's page counts as an unreachable server", () => {
+  const portalAdapter = async config => ({
     config,
     status: 200,
     headers: {},
     data: '<html>Accept the terms</html>',
-  }));
-  expect(await callApi()).toMatchObject({ error: { reason: 'unreachable' } });
+  });
+
+  test('on a route with a response body', async () => {
+    const { callApi } = createSignedInStore(portalAdapter);
+    expect(await callApi()).toMatchObject({ error: { reason: 'unreachable' } });
+  });
+
+  test('on a route without a response body', async () => {
+    const { store } = createSignedInStore(portalAdapter);
+    expect(
+      await store.dispatch(authService.endpoints.signOut.initiate(SESSION)),
+    ).toMatchObject({ error: { reason: 'unreachable' } });
+  });
 });

@@ -1,6 +1,12 @@
-import { buildRoutePath, type RouteName, routes } from '@lintel/domain';
+import {
+  buildRoutePath,
+  type Route,
+  type RouteName,
+  routes,
+} from '@lintel/domain';
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { AxiosError, type AxiosResponse } from 'axios';
+import type { StoredSession } from '../services';
 import type { RootState, ThunkExtra } from '../store/store';
 import { sessionEnded } from '../store/slices/sessionSlice';
 import { upsellOpened } from '../store/slices/upsellSlice';
@@ -13,13 +19,18 @@ export interface ApiRequest {
   query?: Record<string, unknown>;
   body?: { locationId?: string };
   timeoutMs?: number;
+  /** Defaults to the current session. */
+  session?: StoredSession;
 }
 
-/** A captive portal answers 200 with HTML, which must not reach the cache. */
-function assertJsonResponse(response: AxiosResponse): void {
-  if (typeof response.data !== 'object') {
+/** A captive portal or a proxy can answer 200 with HTML, which must not count as success. */
+function assertBodyType(route: Route, response: AxiosResponse): void {
+  const isExpectedType = route.response
+    ? typeof response.data === 'object'
+    : !response.data;
+  if (!isExpectedType) {
     throw new AxiosError(
-      'Response body is not JSON',
+      `Unexpected response body type for ${route.path}`,
       AxiosError.ERR_BAD_RESPONSE,
       response.config,
       response.request,
@@ -29,13 +40,13 @@ function assertJsonResponse(response: AxiosResponse): void {
 }
 
 export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
-  { routeName, params, query, body, timeoutMs },
+  { routeName, params, query, body, timeoutMs, session },
   api,
 ) => {
   const { httpClient, services } = api.extra as ThunkExtra;
   const getState = api.getState as () => RootState;
-  const { credentials } = getState().session;
-  const route = routes[routeName];
+  const credentials = session ?? getState().session.credentials;
+  const route: Route = routes[routeName];
 
   try {
     const response = await httpClient.request({
@@ -53,11 +64,8 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
       timeout: timeoutMs,
       signal: api.signal,
     });
-    if (!('response' in route)) {
-      return { data: null };
-    }
-    assertJsonResponse(response);
-    return { data: response.data };
+    assertBodyType(route, response);
+    return { data: route.response ? response.data : null };
   } catch (cause) {
     const error = convertToApiError(cause);
     const { status, reason } = error;

@@ -1,8 +1,11 @@
 import type { User } from '@lintel/domain';
 import { authService } from '../api/services/authService';
 import type { StoredSession } from '../services';
+import { revocationDeferred } from '../store/slices/revocationsSlice';
 import { sessionEnded } from '../store/slices/sessionSlice';
-import { type QueryResult, useApiCall } from './useApiCall';
+import { showToast } from '../utils/toast';
+import { useRequestRevocation } from './auth/useRevocations';
+import type { QueryResult } from './useApiCall';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Returns null while signed out. */
@@ -14,13 +17,20 @@ export function useProfile(): QueryResult<User> {
   return authService.useGetProfileQuery();
 }
 
-/** Returns a function that revokes the session and clears the account's data from the phone. */
+/** Returns a function that revokes the session and clears the account's data from the phone. It works offline too. */
 export function useSignOut(): () => Promise<void> {
   const dispatch = useAppDispatch();
-  const revokeSession = useApiCall(authService.endpoints.signOut);
+  const credentials = useCredentials();
+  const requestRevocation = useRequestRevocation();
   return async () => {
-    // Signing out must also work offline, so a failed revocation does not stop it.
-    await revokeSession().catch(() => undefined);
+    if (credentials && !(await requestRevocation(credentials))) {
+      dispatch(revocationDeferred(credentials));
+      showToast(
+        'warning',
+        'Signed out on this phone',
+        'Lintel tells your server the next time the app is open and online.',
+      );
+    }
     dispatch(sessionEnded('signedOut'));
   };
 }

@@ -9,6 +9,9 @@ export interface SessionStore {
   loadSession(): Promise<StoredSession | null>;
   saveSession(session: StoredSession): Promise<void>;
   clearSession(): Promise<void>;
+  /** Sessions that ended on this phone and that their server has yet to revoke. */
+  loadPendingRevocations(): Promise<StoredSession[]>;
+  savePendingRevocations(sessions: StoredSession[]): Promise<void>;
 }
 
 /** Unencrypted storage for preferences and the cached Dashboard. */

@@ -1,10 +1,18 @@
 import { changeTopicSchema } from '@lintel/domain';
-import { createListenerMiddleware, type Middleware } from '@reduxjs/toolkit';
+import {
+  createListenerMiddleware,
+  isAnyOf,
+  type Middleware,
+} from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { dashboardService } from '../api/services/dashboardService';
 import type { AppServices } from '../services';
 import { networkChanged } from './slices/connectionSlice';
 import { imagesEvicted } from './slices/imagesSlice';
+import {
+  revocationCompleted,
+  revocationDeferred,
+} from './slices/revocationsSlice';
 import { sessionEnded, sessionStarted } from './slices/sessionSlice';
 import type { RootState } from './store';
 
@@ -33,6 +41,12 @@ export function createListeners(services: AppServices): Middleware {
         services.mediaFiles.pruneCachedImages([]),
       ]);
     },
+  });
+
+  startListening({
+    matcher: isAnyOf(revocationDeferred, revocationCompleted),
+    effect: (_action, { getState }) =>
+      services.sessionStore.savePendingRevocations(getState().revocations),
   });
 
   startListening({

@@ -16,6 +16,7 @@ import { connectionSlice } from './slices/connectionSlice';
 import { dashboardSlice } from './slices/dashboardSlice';
 import { imagesSlice } from './slices/imagesSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
+import { revocationsSlice } from './slices/revocationsSlice';
 import { sessionSlice } from './slices/sessionSlice';
 import { upsellSlice } from './slices/upsellSlice';
 
@@ -28,6 +29,7 @@ const reducers = {
   dashboard: dashboardSlice.reducer,
   images: imagesSlice.reducer,
   preferences: preferencesSlice.reducer,
+  revocations: revocationsSlice.reducer,
   session: sessionSlice.reducer,
   upsell: upsellSlice.reducer,
 };

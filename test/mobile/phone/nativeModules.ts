@@ -4,16 +4,18 @@ import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { fileEntries, fileSystemModule } from './fileSystemModule';
 
-let keychainItem: { username: string; password: string } | false = false;
+const keychainItems = new Map<string, { username: string; password: string }>();
 
 export const keychainModule = {
-  getGenericPasswordForOptions: jest.fn(async () => keychainItem),
+  getGenericPasswordForOptions: jest.fn(
+    async ({ service }) => keychainItems.get(service) ?? false,
+  ),
   setGenericPasswordForOptions: jest.fn(async (options, username, password) => {
-    keychainItem = { username, password };
+    keychainItems.set(options.service, { username, password });
     return options;
   }),
-  resetGenericPasswordForOptions: jest.fn(async () => {
-    keychainItem = false;
+  resetGenericPasswordForOptions: jest.fn(async ({ service }) => {
+    keychainItems.delete(service);
   }),
 };
 
@@ -74,6 +76,6 @@ for (const [name, nativeModule] of Object.entries(modules)) {
 }
 
 beforeEach(() => {
-  keychainItem = false;
+  keychainItems.clear();
   fileEntries.clear();
 });

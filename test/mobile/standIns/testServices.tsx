@@ -15,11 +15,15 @@ import { SESSION } from './fixtures';
 import { createScriptedPush } from './scriptedPush';
 
 function createSessionStore(session: StoredSession | null) {
+  let pendingRevocations: StoredSession[] = [];
   return {
     loadSession: async () => session,
     saveSession: async (nextSession: StoredSession) =>
       void (session = nextSession),
     clearSession: async () => void (session = null),
+    loadPendingRevocations: async () => pendingRevocations,
+    savePendingRevocations: async (sessions: StoredSession[]) =>
+      void (pendingRevocations = sessions),
   };
 }
 

@@ -1,3 +1,4 @@
+import type { StoredSession } from '../../services';
 import { baseApi, defineMutation, defineQuery } from '../baseApi';
 
 export const authService = baseApi.injectEndpoints({
@@ -13,7 +14,9 @@ export const authService = baseApi.injectEndpoints({
     ),
     createPasskey: defineMutation(build, 'createPasskey', ['account']),
     registerPushToken: defineMutation(build, 'registerPushToken', []),
-    signOut: defineMutation(build, 'signOut', []),
+    signOut: build.mutation<null, StoredSession>({
+      query: session => ({ routeName: 'signOut', session }),
+    }),
     getProfile: defineQuery(build, 'getProfile', ['account']),
   }),
 });
