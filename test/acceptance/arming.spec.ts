@@ -54,7 +54,8 @@ test('check 3: arming all locations with one blocked gives a success and a failu
     .filter({ hasText: 'Lake Cabin' });
   await expect(mapleResult).toContainText('Armed.');
   await expect(cabinResult).toContainText('No answer. Not confirmed.');
-  await expect(getModeButton(page)).toContainText('Mixed');
+  // By label, because the open sheet hides the Dashboard from role queries.
+  await expect(page.getByLabel(/^Mode: /)).toContainText('Mixed');
 
   await page.unrouteAll();
   await cabinResult.getByRole('button', { name: 'Retry' }).click();

@@ -1,5 +1,5 @@
 import { CLOSE_CODE, SECOND_MS } from '@lintel/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import {
   advanceTime,
@@ -9,6 +9,7 @@ import {
   flushUpdates,
   FRONT_DOOR,
   getMode,
+  LAKE_CABIN,
   MAPLE_STREET,
   openScreen,
   pressButton,
@@ -93,12 +94,56 @@ describe('dialogs', () => {
     );
   });
 
+  test("VoiceOver's escape gesture declines a confirmation", async () => {
+    await openDeviceDialog('Remove device');
+    fireEvent(screen.getByText('Remove Front Door?'), 'accessibilityEscape');
+    await flushUpdates();
+    expect(screen.queryByText('Remove Front Door?')).toBeNull();
+  });
+
   test('a confirmation closes when the session ends', async () => {
     const { backend } = await openDeviceDialog('Remove device');
     await backend.findSocket()!.emitClose(CLOSE_CODE.unauthenticated);
     await flushUpdates();
     expect(screen.queryByText('Remove Front Door?')).toBeNull();
   });
+});
+
+describe('the screen behind a sheet', () => {
+  function isHiddenFromTalkBack(element) {
+    return (
+      element !== null &&
+      (element.props['aria-hidden'] === true ||
+        isHiddenFromTalkBack(element.parent))
+    );
+  }
+
+  async function openModePicker() {
+    await renderApp();
+    const modeButton = screen.getByLabelText(/^Mode: /);
+    await pressButton(/^Mode: /);
+    return modeButton;
+  }
+
+  test('is hidden from TalkBack', async () => {
+    const modeButton = await openModePicker();
+    expect(isHiddenFromTalkBack(modeButton)).toBe(true);
+  });
+
+  test('is accessible again once the sheet has closed', async () => {
+    const modeButton = await openModePicker();
+    await pressButton('Close');
+    expect(isHiddenFromTalkBack(modeButton)).toBe(false);
+  });
+});
+
+test("Monitoring does not offer one location's contacts for editing under another", async () => {
+  const { backend } = await renderApp();
+  backend.state.monitoring.contacts = [{ name: 'Alex', phone: '212 555 0123' }];
+  await openScreen('Monitoring', { locationId: MAPLE_STREET.id });
+  backend.failLocation(LAKE_CABIN.id);
+  await openScreen('Monitoring', { locationId: LAKE_CABIN.id });
+  expect(screen.queryByText('212 555 0123')).toBeNull();
 });
 
 describe('a notification about a device that is not cached', () => {

@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
+import { SheetHost } from '../components/common/SheetHost';
 import { UpsellDialog } from '../components/common/UpsellDialog';
 import { useCredentials } from '../hooks/useSession';
 import { useAppSelector } from '../hooks/useStore';
@@ -38,7 +38,7 @@ export function RootNavigator(): ReactElement | null {
       theme={navigationTheme}
       onReady={() => setIsReady(true)}
     >
-      <PortalProvider>
+      <SheetHost>
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -61,7 +61,7 @@ export function RootNavigator(): ReactElement | null {
             <Stack.Screen name="SignIn" component={SignInScreen} />
           )}
         </Stack.Navigator>
-      </PortalProvider>
+      </SheetHost>
       <UpsellDialog />
       {isSignedIn && isReady && <SessionEffects />}
     </NavigationContainer>

@@ -186,3 +186,28 @@ test('History loads older entries on request', async () => {
   expect(screen.getAllByText(/^(Today|Yesterday)$/)).toHaveLength(2);
   expect(screen.queryByText('Show older')).toBeNull();
 });
+
+test.each([
+  ['schedule', 'Deleted the rule at 22:00', 'Deleted the rule at 10:00 PM'],
+  ['mode', 'Created the mode After 22:00', 'Created the mode After 22:00'],
+] as const)(
+  'on a 12-hour phone, History shows the %s entry "%s" as "%s"',
+  async (category, text, expectedText) => {
+    const { backend } = await renderApp();
+    backend.overrideRoute('listHistory', () => ({
+      items: [
+        {
+          id: createId(),
+          at: createTimestamp(0),
+          category,
+          actorName: 'Sam',
+          text,
+        },
+      ],
+    }));
+
+    await openScreen('History', LOCATION_PARAMS);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  },
+);

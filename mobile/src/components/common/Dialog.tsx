@@ -8,7 +8,7 @@ interface DialogProps {
   title?: string;
   /** Defaults to `title`. */
   accessibilityLabel?: string;
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onClose(): void;
   children: ReactNode;
 }

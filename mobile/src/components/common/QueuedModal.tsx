@@ -31,7 +31,7 @@ function useIsFirstInQueue(): boolean {
 
 interface QueuedModalProps {
   accessibilityLabel?: string;
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onClose(): void;
   children: ReactNode;
 }
@@ -63,7 +63,10 @@ export function QueuedModal({
       aria-label={accessibilityLabel}
       onRequestClose={onClose}
     >
-      <Animated.View style={[styles.content, FADE_IN_ANIMATION]}>
+      <Animated.View
+        onAccessibilityEscape={onClose}
+        style={[styles.content, FADE_IN_ANIMATION]}
+      >
         {children}
       </Animated.View>
     </Modal>

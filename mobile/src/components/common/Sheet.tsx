@@ -14,6 +14,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { IconButton } from './IconButton';
+import { useHiddenBackground } from './SheetHost';
 import { Text } from './Text';
 
 const EXIT_ANIMATION = FadeOut.duration(150);
@@ -63,6 +64,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactElement {
   );
 
   useBackButton(onClose);
+  useHiddenBackground();
   useAnnouncement(title);
 
   // Not BottomSheetModal: it outlives its owner, and can stay open if it is resized while closing.
@@ -132,9 +134,9 @@ const useStyles = createThemedStyles(colors => ({
   },
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     paddingLeft: spacing.lg,
     paddingRight: 6,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
 }));

@@ -4,6 +4,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './DayHeading';
 export * from './DestructiveButton';
 export * from './DetailRow';
 export * from './Dialog';

@@ -1,5 +1,5 @@
 import type { Device, Location } from '@lintel/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useDevice } from '../../hooks/useDevices';
 import { useLocation } from '../../hooks/useLocations';
 import { EmptyState, NotFoundScreen } from '../common';
@@ -25,7 +25,8 @@ export function DeviceGate({
   const device = useDevice(deviceId);
   const location = useLocation(device?.locationId);
   if (device && location) {
-    return children({ device, location });
+    // Navigating to the open screen replaces `deviceId` without remounting it.
+    return <Fragment key={deviceId}>{children({ device, location })}</Fragment>;
   }
   return (
     <NotFoundScreen title={title}>

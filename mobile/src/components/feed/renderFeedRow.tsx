@@ -1,23 +1,12 @@
-import { type CameraEvent, MINUTE_MS } from '@lintel/domain';
+import type { CameraEvent } from '@lintel/domain';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../theme';
 import type { FeedRow } from '../../utils/feed/feedRows';
 import { joinDetails } from '../../utils/text';
-import { formatDay } from '../../utils/time';
-import { SignedPicture, Text } from '../common';
+import { DayHeading, SignedPicture } from '../common';
 import { EventCard } from './EventCard';
-
-function DayHeading({ dayStartMs }: { dayStartMs: number }): ReactElement {
-  const nowMs = useNow(MINUTE_MS);
-  return (
-    <Text role="heading" variant="secondaryStrong" color="textMuted">
-      {formatDay(dayStartMs, nowMs)}
-    </Text>
-  );
-}
 
 const FeedEventCard = memo(function FeedEventCardContent({
   event,

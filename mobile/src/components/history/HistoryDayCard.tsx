@@ -1,13 +1,12 @@
-import { type HistoryEntry, MINUTE_MS } from '@lintel/domain';
+import type { HistoryEntry } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { HistoryDay } from '../../hooks/history/useHistory';
-import { useNow } from '../../hooks/useNow';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../theme';
+import { parseTimeOfDay } from '../../utils/routines/timeOfDay';
 import { joinDetails } from '../../utils/text';
-import { formatDay } from '../../utils/time';
-import { Card, type IconAppearance, Row, Text } from '../common';
+import { Card, DayHeading, type IconAppearance, Row } from '../common';
 
 const CATEGORY_APPEARANCES: Record<HistoryEntry['category'], IconAppearance> = {
   mode: { icon: 'shield', tint: 'blue' },
@@ -19,26 +18,38 @@ const CATEGORY_APPEARANCES: Record<HistoryEntry['category'], IconAppearance> = {
   location: { icon: 'home', tint: 'gray' },
 };
 
+/** The server ends the text of an entry about a schedule rule with the rule's "HH:mm". */
+const RULE_TIME_PATTERN = /\d\d:\d\d$/;
+
+function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
+  const { formatTime } = useTimeFormat();
+  const { category, text, at, actorName } = entry;
+  const title =
+    category === 'schedule'
+      ? text.replace(RULE_TIME_PATTERN, time =>
+          formatTime(parseTimeOfDay(time)),
+        )
+      : text;
+  return (
+    <Row
+      accessible
+      {...CATEGORY_APPEARANCES[category]}
+      title={title}
+      subtitle={joinDetails(formatTime(at), actorName)}
+    />
+  );
+}
+
 export function HistoryDayCard({
   dayStartMs,
   entries,
 }: HistoryDay): ReactElement {
-  const nowMs = useNow(MINUTE_MS);
-  const { formatTime } = useTimeFormat();
   return (
     <View style={styles.day}>
-      <Text role="heading" variant="secondaryStrong" color="textMuted">
-        {formatDay(dayStartMs, nowMs)}
-      </Text>
+      <DayHeading dayStartMs={dayStartMs} />
       <Card variant="rows">
         {entries.map(entry => (
-          <Row
-            key={entry.id}
-            accessible
-            {...CATEGORY_APPEARANCES[entry.category]}
-            title={entry.text}
-            subtitle={joinDetails(formatTime(entry.at), entry.actorName)}
-          />
+          <HistoryRow key={entry.id} entry={entry} />
         ))}
       </Card>
     </View>

@@ -1,5 +1,5 @@
 import type { Location } from '@lintel/domain';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useLocation } from '../../hooks/useLocations';
 import { EmptyState, NotFoundScreen } from '../common';
 
@@ -18,7 +18,8 @@ export function LocationGate({
 }: LocationGateProps): ReactElement {
   const location = useLocation(locationId);
   if (location) {
-    return children(location);
+    // Navigating to the open screen replaces `locationId` without remounting it.
+    return <Fragment key={locationId}>{children(location)}</Fragment>;
   }
   return (
     <NotFoundScreen title={title}>

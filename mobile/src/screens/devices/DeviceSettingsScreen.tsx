@@ -104,10 +104,8 @@ function DeviceSettings({ device, location }: DeviceProps): ReactElement {
 export function DeviceSettingsScreen({
   route,
 }: ScreenProps<'DeviceSettings'>): ReactElement {
-  const { deviceId } = route.params;
   return (
-    // A tapped notification can replace `deviceId` on the open screen.
-    <DeviceGate key={deviceId} deviceId={deviceId} title="Device settings">
+    <DeviceGate deviceId={route.params.deviceId} title="Device settings">
       {props => <DeviceSettings {...props} />}
     </DeviceGate>
   );

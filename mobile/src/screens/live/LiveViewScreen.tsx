@@ -7,10 +7,8 @@ import { darkTheme, ThemeContext } from '../../theme';
 export function LiveViewScreen({
   route,
 }: ScreenProps<'LiveView'>): ReactElement {
-  const { deviceId } = route.params;
   return (
-    // Returning here from another device's settings changes `deviceId`.
-    <DeviceGate key={deviceId} deviceId={deviceId} title="Live view">
+    <DeviceGate deviceId={route.params.deviceId} title="Live view">
       {({ device }) => (
         <ThemeContext value={darkTheme}>
           <LiveView device={device} />
