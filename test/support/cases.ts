@@ -10,6 +10,7 @@ import { addStaffMember } from '../../server/src/staff/staffService';
 import { openStaffSession } from '../../server/src/staff/staffSessionService';
 import { createArmedHousehold } from './events';
 import type { TestServer } from './testServer';
+import { waitUntil } from './waitUntil';
 
 interface OwnedLocation {
   owner: UserClient;
@@ -65,7 +66,7 @@ export async function createMonitoredHousehold(
   return household;
 }
 
-/** Returns the id of the device's only zone. */
+/** Returns the id of the device's only zone, once the hub has confirmed it. */
 export async function createZone({
   owner,
   deviceId,
@@ -82,6 +83,11 @@ export async function createZone({
     params: { deviceId },
     body: { zones: [{ name: 'Porch', polygon }] },
   });
+  await waitUntil('the hub confirms the zone', async () =>
+    (await owner.call('getDashboard')).devices.some(
+      device => device.id === deviceId && device.confirmed,
+    ),
+  );
   return items[0]!.id;
 }
 

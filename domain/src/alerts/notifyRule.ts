@@ -17,7 +17,7 @@ export interface NotifyRuleEvent {
   ageMs: number;
   /** The device's `notify` rule in the mode that was active at the event's start. */
   modeNotifies: boolean;
-  /** False without a plan. */
+  /** False without a plan, and when the hub did not test the event against the current zones. */
   hasZones: boolean;
 }
 

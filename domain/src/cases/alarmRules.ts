@@ -17,7 +17,9 @@ export interface PersonDetection {
   /** Time from the person's appearance to a member's next disarm, which a late event can already have. */
   disarmDelayMs: number | null;
   placement: Placement;
+  /** False when the hub did not test the event against the current zones. */
   deviceHasZones: boolean;
+  /** False on a camera without zones. */
   insideZone: boolean;
 }
 

@@ -2,18 +2,19 @@ import type { MonitoringSettings, PersonDetection } from '@lintel/domain';
 import sql from 'sql-template-tag';
 import type { Transaction } from '../core/db/database';
 
-export interface PersonEvent {
+export interface PersonEvent extends Pick<
+  PersonDetection,
+  'deviceHasZones' | 'insideZone'
+> {
   eventId: string;
   locationId: string;
   deviceId: string;
   startedAt: Date;
-  /** False on a camera without zones. */
-  insideZone: boolean;
 }
 
 export interface AlarmFacts
   extends
-    Omit<PersonDetection, 'insideZone'>,
+    Omit<PersonDetection, keyof PersonEvent>,
     Pick<MonitoringSettings, 'exitDelaySec' | 'zonesOnly'> {
   deviceName: string;
   /** The case that an earlier report of the event joined. */
@@ -37,7 +38,6 @@ export function findAlarmFacts(
     WHERE location_id = d.location_id AND changed_at > ${startedAt} AND mode_kind = 'disarmed' AND source = 'user')`;
   return tx.queryOptional(sql`
     SELECT d.name AS "deviceName", d.placement,
-      EXISTS (SELECT 1 FROM zones WHERE device_id = d.id) AS "deviceHasZones",
       s.exit_delay_sec AS "exitDelaySec", s.zones_only AS "zonesOnly",
       date_part('epoch', person.appeared_at - ${armedAt}) * 1000 AS "armedDurationMs",
       date_part('epoch', ${disarmedAt} - person.appeared_at) * 1000 AS "disarmDelayMs",

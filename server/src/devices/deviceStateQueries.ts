@@ -32,7 +32,8 @@ export function updateDesiredConfigs(
       WHERE l.id = ANY(${locationIds})
       ORDER BY d.id FOR NO KEY UPDATE OF d
     ), updated AS (
-      UPDATE devices d SET desired_config = desired.config, desired_version = d.desired_version + 1
+      UPDATE devices d SET desired_config = desired.config, desired_version = d.desired_version + 1,
+        zones_confirmed_at = CASE WHEN d.desired_config->'zones' = desired.config->'zones' THEN d.zones_confirmed_at END
       FROM desired WHERE d.id = desired.id AND d.desired_config IS DISTINCT FROM desired.config
       RETURNING d.hub_id
     )
@@ -66,7 +67,9 @@ export function updateReportedStates(
     ), updated AS (
       UPDATE devices d SET reported_version = r."configVersion", reported_state = r.state,
         online = r.online, battery_pct = r."batteryPct",
-        last_seen_at = CASE WHEN d.online OR r.online THEN ${now} ELSE d.last_seen_at END
+        last_seen_at = CASE WHEN d.online OR r.online THEN ${now} ELSE d.last_seen_at END,
+        zones_confirmed_at = coalesce(
+          d.zones_confirmed_at, CASE WHEN r."configVersion" = d.desired_version THEN ${now}::timestamptz END)
       FROM locked JOIN json_to_recordset(${JSON.stringify(reports)})
         AS r("deviceId" uuid, "configVersion" integer, online boolean, "batteryPct" smallint, state jsonb)
         ON r."deviceId" = locked.id

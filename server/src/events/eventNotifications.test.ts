@@ -5,6 +5,7 @@ import {
   SECOND_MS,
 } from '@lintel/domain';
 import { describe, expect, test } from 'vitest';
+import { createZone } from '../../../test/support/cases';
 import {
   buildDetections,
   connectPhone,
@@ -82,16 +83,7 @@ test("one user's preference does not silence another user", async () => {
 describe('zones', () => {
   async function createHomeWithZone() {
     const home = await createHome();
-    const polygon = [
-      { x: 0, y: 0 },
-      { x: 0.5, y: 0 },
-      { x: 0.5, y: 1 },
-    ];
-    const { items } = await home.owner.call('replaceZones', {
-      params: { deviceId: home.deviceId },
-      body: { zones: [{ name: 'Porch', polygon }] },
-    });
-    return { ...home, zoneIds: [items[0]!.id] };
+    return { ...home, zoneIds: [await createZone(home)] };
   }
 
   test('a person who entered no zone makes an event and no push', async () => {

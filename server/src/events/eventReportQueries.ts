@@ -40,6 +40,8 @@ export interface ReportState {
   modeNotifies: boolean;
   /** Empty without a plan. */
   zones: { id: string; name: string }[];
+  /** The hub had confirmed `zones` by the event's start. */
+  areZonesConfirmed: boolean;
   recipients: RecipientRow[];
 }
 
@@ -105,7 +107,7 @@ export function findReportState(
       l.name AS "locationName", l.monitoring_enabled AS "monitoringEnabled", mode.name AS "modeName",
       (SELECT notify FROM mode_device_rules WHERE mode_id = mode.id AND device_id = d.id)
         IS NOT FALSE AS "modeNotifies",
-      ${toJsonArray(zones)} AS zones,
+      ${toJsonArray(zones)} AS zones, (d.zones_confirmed_at <= event.started_at) IS TRUE AS "areZonesConfirmed",
       ${toJsonArray(buildRecipientsSelect(now))} AS recipients
     FROM devices d
     JOIN locations l ON l.id = d.location_id

@@ -48,11 +48,11 @@ async function applyReport(
   );
   const person = detections.find(({ label }) => label === 'person');
   if (person && event.monitoringEnabled) {
-    const { id: eventId, deviceId } = event;
+    const { id: eventId, deviceId, hasZones: deviceHasZones } = event;
     const insideZone = person.zoneIds.length > 0;
     await handlePersonEvent(
       tx,
-      { eventId, locationId, deviceId, startedAt, insideZone },
+      { eventId, locationId, deviceId, startedAt, deviceHasZones, insideZone },
       now,
     );
   }
@@ -87,7 +87,7 @@ export async function storeEventReport(
         ...state,
         detections: normalizeDetections(report.detections, state.entitled),
         packageRemoved: report.packageRemoved && state.entitled,
-        hasZones: state.zones.length > 0,
+        hasZones: state.areZonesConfirmed && state.zones.length > 0,
       };
       await applyReport(tx, event, now);
     }
