@@ -10,6 +10,7 @@ export * from './cases';
 export * from './dashboard/dashboardRoutes';
 export * from './devices/device';
 export * from './durations';
+export * from './environment';
 export * from './events';
 export * from './live';
 export * from './locations/history';

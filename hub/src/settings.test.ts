@@ -23,13 +23,20 @@ test('normalizes settings as people type them', () => {
 
 test.each([
   ['SERVER_URL', undefined],
-  ['SERVER_URL', 'http://lintel.example.com'],
   ['DATA_DIR', ''],
+])('reports %s as missing when it is %j', (name, value) => {
+  expect(() => parseSettings({ ...ENVIRONMENT, [name]: value })).toThrow(
+    `${name} is not set.`,
+  );
+});
+
+test.each([
+  ['SERVER_URL', 'http://lintel.example.com'],
   ['SPOOL_MAX_MB', '4 GB'],
   ['MODEL_BASE_URL', 'models'],
   ['LOG_LEVEL', 'verbose'],
-])('names %s when it is %j', (name, value) => {
+])('reports %s as invalid when it is %j', (name, value) => {
   expect(() => parseSettings({ ...ENVIRONMENT, [name]: value })).toThrow(
-    `Invalid setting ${name}:`,
+    `${name} is invalid.`,
   );
 });

@@ -1,5 +1,9 @@
 import { join, resolve } from 'node:path';
-import { serverUrlSchema } from '@lintel/domain';
+import {
+  logLevelSchema,
+  parseEnvironment,
+  serverUrlSchema,
+} from '@lintel/domain';
 import { z } from 'zod';
 
 const MEBIBYTE = 1024 * 1024;
@@ -21,11 +25,7 @@ const environmentSchema = z.object({
     .int(SPOOL_SIZE_MESSAGE)
     .min(64, SPOOL_SIZE_MESSAGE)
     .default(4096),
-  LOG_LEVEL: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
-    .default('info'),
+  LOG_LEVEL: logLevelSchema,
 });
 
 interface HubSettings {
@@ -37,22 +37,8 @@ interface HubSettings {
   logLevel: string;
 }
 
-/** Throws an error with one line for each invalid variable. An empty variable counts as unset. */
 export function parseSettings(environment: NodeJS.ProcessEnv): HubSettings {
-  const entries = Object.entries(environment).map(([name, value]) => [
-    name,
-    value?.trim() || undefined,
-  ]);
-  const { data, error } = environmentSchema.safeParse(
-    Object.fromEntries(entries),
-  );
-  if (error) {
-    const lines = error.issues.map(
-      ({ path, message }) => `Invalid setting ${path.join('.')}: ${message}`,
-    );
-    throw new Error(lines.join('\n'));
-  }
-
+  const data = parseEnvironment(environmentSchema, environment);
   return {
     serverUrl: data.SERVER_URL,
     dataDirectory: data.DATA_DIR,

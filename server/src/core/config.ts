@@ -1,4 +1,8 @@
-import { serverUrlSchema } from '@lintel/domain';
+import {
+  logLevelSchema,
+  parseEnvironment,
+  serverUrlSchema,
+} from '@lintel/domain';
 import { z } from 'zod';
 import { RECEIVER_SETTINGS } from './receiverSettings';
 
@@ -55,11 +59,7 @@ const configSchema = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   TRIAL_DAYS: z.coerce.number().int().min(0).max(3650).default(30),
-  LOG_LEVEL: z
-    .string()
-    .toLowerCase()
-    .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
-    .default('info'),
+  LOG_LEVEL: logLevelSchema,
   ...RECEIVER_SETTINGS,
   PASSKEY_ORIGINS: createCommaListSchema(serverUrlSchema),
   IOS_APP_IDS: createCommaListSchema(z.string()),
@@ -77,29 +77,14 @@ const configSchema = z.object({
 
 export type Config = z.infer<typeof configSchema>;
 
-/** Throws an error with one line for each missing or invalid setting. Values are never echoed. */
 export function parseConfig(
   environment: Record<string, string | undefined>,
 ): Config {
-  const settings = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [
-      name,
-      value?.trim() || undefined,
-    ]),
+  return parseEnvironment(
+    configSchema.refine(
+      config => config.RECEIVER_URL || !config.RECEIVER_BACKUP_URL,
+      { path: ['RECEIVER_URL'] },
+    ),
+    environment,
   );
-  const result = configSchema
-    .refine(config => config.RECEIVER_URL || !config.RECEIVER_BACKUP_URL, {
-      path: ['RECEIVER_URL'],
-    })
-    .safeParse(settings);
-  if (result.success) {
-    return result.data;
-  }
-  const lines = result.error.issues.map(({ path, message }) => {
-    const name = String(path[0]);
-    return settings[name]
-      ? `${name} is invalid. ${message}`
-      : `${name} is not set.`;
-  });
-  throw new Error(lines.join('\n'));
 }
