@@ -1,30 +1,34 @@
 import { defineConfig } from 'vitest/config';
 import { WORKER_COUNT } from './test/support/workerCount';
 
+const SHARED_OPTIONS = {
+  setupFiles: ['test/support/seedPropertyTests.ts'],
+  expect: { poll: { timeout: 10_000 } },
+};
+
 export default defineConfig({
   test: {
-    setupFiles: ['test/support/seedPropertyTests.ts'],
     maxWorkers: WORKER_COUNT,
-    testTimeout: 30_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 10_000 } },
     projects: [
       {
-        extends: true,
         test: {
+          ...SHARED_OPTIONS,
           name: 'unit',
           // Loading the server's modules once a worker, not once a file, saves a second on each file.
           isolate: false,
+          globalSetup: 'test/support/templateDatabase.ts',
           include: [
             '{domain,server,hub,console}/src/**/*.test.ts',
             'dev/**/*.test.ts',
             'test/{access,formats,integration}/**/*.test.ts',
           ],
+          testTimeout: 30_000,
+          hookTimeout: 60_000,
         },
       },
       ...['interop', 'faults', 'footage'].map(name => ({
-        extends: true as const,
         test: {
+          ...SHARED_OPTIONS,
           name,
           include: [`test/${name}/**/*.test.ts`],
           globalSetup:

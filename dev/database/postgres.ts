@@ -51,11 +51,15 @@ async function findLocalServerUrl(): Promise<string> {
   );
 }
 
-async function createDatabase(serverUrl: string, name: string): Promise<void> {
+async function createDatabase(
+  serverUrl: string,
+  name: string,
+  templateName = 'template0',
+): Promise<void> {
   try {
     await runStatement(
       serverUrl,
-      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+      `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${pg.escapeIdentifier(templateName)} ENCODING 'UTF8'`,
     );
   } catch (cause) {
     const { code } = cause as pg.DatabaseError;
@@ -94,17 +98,21 @@ export async function ensureDatabase(defaultName: string): Promise<string> {
   return url;
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
+  name: string;
   url: string;
   drop(): Promise<void>;
 }
 
-/** Creates an empty database beside DATABASE_URL, or on the local server. */
-export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
+/** Creates a database beside DATABASE_URL, or on the local server. It is empty, or a copy of `templateName`. */
+export async function createTemporaryDatabase(
+  templateName?: string,
+): Promise<TemporaryDatabase> {
   const serverUrl = await ensureDatabase('postgres');
   const name = `lintel_test_${randomBytes(6).toString('hex')}`;
-  await createDatabase(serverUrl, name);
+  await createDatabase(serverUrl, name, templateName);
   return {
+    name,
     url: withDatabaseName(serverUrl, name),
     drop: () => runStatement(serverUrl, `DROP DATABASE ${name}`),
   };

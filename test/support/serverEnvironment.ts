@@ -22,7 +22,9 @@ export async function createServerEnvironment(
   settings: Record<string, string> = {},
 ) {
   const [database, mail, mediaDirectory, port] = await Promise.all([
-    settings.DATABASE_URL ? null : createTemporaryDatabase(),
+    settings.DATABASE_URL
+      ? null
+      : createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME),
     startMailCatcher(),
     mkdtemp(path.join(tmpdir(), 'lintel-media-')),
     findRestartablePort(),
