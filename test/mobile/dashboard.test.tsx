@@ -217,7 +217,7 @@ describe('offers', () => {
 test('a snooze is shown until it is resumed', async () => {
   await renderApp();
   await pressButton('Snooze alerts');
-  await pressControl('radio', '1 hour');
+  await pressButton('1 hour, Until 1:00 PM');
   expect(screen.getByText(/snoozed until 1:00 PM/)).toBeOnTheScreen();
   await pressButton('Resume');
   expect(screen.queryByText(/snoozed until/)).toBeNull();

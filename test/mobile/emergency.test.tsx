@@ -113,6 +113,11 @@ describe('Emergency', () => {
     expect(screen.getByText(/needs a Lintel plan/)).toBeOnTheScreen();
   });
 
+  test('a disabled button does not ask for a hold', async () => {
+    await openEmergency(({ backend }) => expireTrial(backend.state));
+    expect(getHoldButton()).toHaveTextContent(/Not available/);
+  });
+
   test('the lack of an agent is shown before the hold, which stays enabled', async () => {
     await openEmergency(({ backend }) =>
       backend.overrideRoute('getResponderAvailability', () => ({
@@ -197,6 +202,12 @@ describe('Monitoring', () => {
     backend.failRoute('setMonitoring', 'timeout');
     await pressControl('switch', 'Monitor Maple Street');
     expect(screen.getByLabelText('Monitor Maple Street')).not.toBeChecked();
+  });
+
+  test('the notice of a missing address leads to the form', async () => {
+    await openMonitoring(state => (state.locations[0].dispatchAddress = ''));
+    await pressButton('Add address');
+    expect(screen.getByLabelText('Street address')).toBeOnTheScreen();
   });
 
   test('contacts can be reordered', async () => {

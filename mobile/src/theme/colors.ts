@@ -50,8 +50,7 @@ export const darkColors: Colors = {
   danger: '#F87171',
 };
 
-/** Pills, banners and icon squares use the same tints in both themes. */
-export const tints = {
+export const lightTints = {
   blue: { foreground: '#1D4ED8', background: '#DBEAFE' },
   green: { foreground: '#047857', background: '#D1FAE5' },
   orange: { foreground: '#9A3412', background: '#FED7AA' },
@@ -59,4 +58,13 @@ export const tints = {
   gray: { foreground: '#0F172A', background: '#E2E8F0' },
 };
 
-export type Tint = keyof typeof tints;
+export type Tints = typeof lightTints;
+export type Tint = keyof Tints;
+
+export const darkTints: Tints = {
+  blue: { foreground: '#93C5FD', background: '#1E3A6E' },
+  green: { foreground: '#6EE7B7', background: '#0F4A40' },
+  orange: { foreground: '#FDBA74', background: '#4D301B' },
+  red: { foreground: '#FCA5A5', background: '#571F29' },
+  gray: { foreground: '#E2E8F0', background: '#334155' },
+};

@@ -1,14 +1,30 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
-import { type Colors, darkColors, lightColors } from './colors';
+import {
+  type Colors,
+  darkColors,
+  darkTints,
+  lightColors,
+  lightTints,
+  type Tints,
+} from './colors';
 
 export interface Theme {
   isDark: boolean;
   colors: Colors;
+  tints: Tints;
 }
 
-export const lightTheme: Theme = { isDark: false, colors: lightColors };
-export const darkTheme: Theme = { isDark: true, colors: darkColors };
+export const lightTheme: Theme = {
+  isDark: false,
+  colors: lightColors,
+  tints: lightTints,
+};
+export const darkTheme: Theme = {
+  isDark: true,
+  colors: darkColors,
+  tints: darkTints,
+};
 
 export const ThemeContext = createContext(lightTheme);
 
@@ -19,9 +35,9 @@ export function useTheme(): Theme {
 /** Builds a style sheet once per theme, and returns a hook that selects the active one. */
 export function createThemedStyles<
   Styles extends StyleSheet.NamedStyles<Styles>,
->(buildStyles: (colors: Colors) => Styles): () => Styles {
-  const lightStyles = StyleSheet.create(buildStyles(lightColors));
-  const darkStyles = StyleSheet.create(buildStyles(darkColors));
+>(buildStyles: (colors: Colors, tints: Tints) => Styles): () => Styles {
+  const lightStyles = StyleSheet.create(buildStyles(lightColors, lightTints));
+  const darkStyles = StyleSheet.create(buildStyles(darkColors, darkTints));
   return function useStyles() {
     return useTheme().isDark ? darkStyles : lightStyles;
   };

@@ -13,9 +13,9 @@ export function formatDay(instant: Instant, now: Instant): string {
   return relativeName ?? format(instant, 'EEEE, MMMM d');
 }
 
-/** Returns "February 6". */
+/** Returns "February 6", with a no-break space. */
 export function formatDate(instant: Instant): string {
-  return format(instant, 'MMMM d');
+  return format(instant, 'MMMM\u00a0d');
 }
 
 const AGE_UNITS = [

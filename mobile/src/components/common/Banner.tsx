@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, tints } from '../../theme';
+import { radii, sizes, spacing, useTheme } from '../../theme';
 import type { ButtonAction } from './Button';
 import { Icon, type IconAppearance } from './Icon';
 import { Text } from './Text';
@@ -20,13 +20,11 @@ export function Banner({
   message,
   action,
 }: BannerProps): ReactElement {
-  const textStyle = { color: tints[tint].foreground };
+  const { background, foreground } = useTheme().tints[tint];
+  const textStyle = { color: foreground };
   return (
-    <View
-      role="alert"
-      style={[styles.banner, { backgroundColor: tints[tint].background }]}
-    >
-      <Icon name={icon} size={sizes.iconSmall} tint={tint} />
+    <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
+      <Icon name={icon} size={sizes.iconSmall} tintColor={foreground} />
       <View style={styles.content}>
         <View style={styles.text}>
           {title ? (
@@ -44,7 +42,10 @@ export function Banner({
             onPress={action.onPress}
             style={styles.action}
           >
-            <Text variant="secondaryStrong" style={textStyle}>
+            <Text
+              variant="secondaryStrong"
+              style={[textStyle, styles.actionLabel]}
+            >
               {action.label}
             </Text>
           </Touchable>
@@ -72,11 +73,12 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     paddingVertical: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     justifyContent: 'center',
     marginVertical: -spacing.md,
   },
+  actionLabel: { textDecorationLine: 'underline' },
 });

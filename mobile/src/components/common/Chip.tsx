@@ -61,7 +61,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 2,
     minHeight: 36,
-    paddingHorizontal: spacing.md - 1,
+    paddingHorizontal: 10,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,

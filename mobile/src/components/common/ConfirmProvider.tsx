@@ -5,8 +5,10 @@ import {
   useEffect,
   useState,
 } from 'react';
+import { StyleSheet } from 'react-native';
 import { ConfirmContext, type ConfirmOptions } from '../../hooks/useConfirm';
 import { useCredentials } from '../../hooks/useSession';
+import { spacing } from '../../theme';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
@@ -40,7 +42,9 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
       {children}
       {request && (
         <Dialog title={request.title} onClose={() => resolveRequest(false)}>
-          <Text color="textMuted">{request.message}</Text>
+          <Text color="textMuted" style={styles.message}>
+            {request.message}
+          </Text>
           <Button
             label={request.confirmLabel}
             variant={request.destructive ? 'danger' : 'primary'}
@@ -56,3 +60,5 @@ export function ConfirmProvider({ children }: PropsWithChildren): ReactElement {
     </ConfirmContext>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: spacing.sm } });

@@ -12,7 +12,9 @@ interface DetailRowProps {
 export function DetailRow({ label, value }: DetailRowProps): ReactElement {
   return (
     <View accessible style={styles.row}>
-      <Text color="textMuted">{label}</Text>
+      <Text color="textMuted" style={styles.label}>
+        {label}
+      </Text>
       <View style={styles.value}>
         {typeof value === 'string' ? (
           <Text align="right" style={styles.text}>
@@ -28,6 +30,7 @@ export function DetailRow({ label, value }: DetailRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.lg, paddingVertical: 2 },
+  label: { maxWidth: '55%' },
   value: {
     flex: 1,
     flexDirection: 'row',

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
@@ -21,9 +22,13 @@ export function Dialog({
   children,
 }: DialogProps): ReactElement {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <QueuedModal accessibilityLabel={accessibilityLabel} onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { paddingTop: insets.top }]}
+      >
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}

@@ -25,12 +25,7 @@ export function Field({
       <Text variant="secondaryStrong">{label}</Text>
       {children}
       {error ? (
-        <Text
-          role="alert"
-
-          variant="secondary"
-          color="danger"
-        >
+        <Text role="alert" variant="secondary" color="danger">
           {error}
         </Text>
       ) : null}
@@ -43,7 +38,9 @@ export function Field({
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 6 } });
+const styles = StyleSheet.create({
+  field: { gap: 6, marginBottom: spacing.xs },
+});
 
 /** The outline shared by text inputs and select controls. */
 export const useControlStyles = createThemedStyles(colors => ({

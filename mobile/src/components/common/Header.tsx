@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   },
   tab: { paddingLeft: spacing.lg },
   stack: { paddingLeft: 6 },
-  title: { flex: 1 },
+  title: { flex: 1, marginRight: spacing.sm },
 });

@@ -3,7 +3,7 @@ import {
   type MaterialIconsIconName,
 } from '@react-native-vector-icons/material-icons/static';
 import type { ReactElement } from 'react';
-import { type ColorName, sizes, type Tint, tints, useTheme } from '../../theme';
+import { type ColorName, sizes, type Tint, useTheme } from '../../theme';
 
 export type IconName = MaterialIconsIconName;
 
@@ -18,7 +18,7 @@ interface IconProps {
   size?: number;
   color?: ColorName;
   /** Overrides `color` for an icon on a tinted background. */
-  tint?: Tint;
+  tintColor?: string;
 }
 
 /** Decorative: the enclosing control carries the accessibility label. */
@@ -26,7 +26,7 @@ export function Icon({
   name,
   size = sizes.icon,
   color = 'text',
-  tint,
+  tintColor,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
@@ -34,7 +34,7 @@ export function Icon({
       aria-hidden
       name={name}
       size={size}
-      color={tint ? tints[tint].foreground : colors[color]}
+      color={tintColor ?? colors[color]}
     />
   );
 }

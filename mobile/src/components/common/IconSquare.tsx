@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, tints } from '../../theme';
+import { radii, useTheme } from '../../theme';
 import { Icon, type IconAppearance } from './Icon';
 
 interface IconSquareProps extends IconAppearance {
@@ -14,15 +14,16 @@ export function IconSquare({
   size = 48,
   round = false,
 }: IconSquareProps): ReactElement {
+  const { background, foreground } = useTheme().tints[tint];
   return (
     <View
       style={[
         styles.square,
         round && styles.round,
-        { width: size, height: size, backgroundColor: tints[tint].background },
+        { width: size, height: size, backgroundColor: background },
       ]}
     >
-      <Icon name={icon} size={size / 2} tint={tint} />
+      <Icon name={icon} size={size / 2} tintColor={foreground} />
     </View>
   );
 }

@@ -41,6 +41,8 @@ export function Input({
         placeholderTextColor={colors.textMuted}
         keyboardAppearance={isDark ? 'dark' : 'light'}
         style={[styles.input, props.multiline && styles.multiline]}
+        // On iOS a text view that scrolls itself leaves the caret behind the keyboard.
+        scrollEnabled={!props.multiline}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);
@@ -48,7 +50,7 @@ export function Input({
         }}
         {...props}
       />
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -66,5 +68,6 @@ const useStyles = createThemedStyles(colors => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  trailing: { marginRight: -spacing.md },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 }));

@@ -5,7 +5,7 @@ import { Sheet } from './Sheet';
 
 export interface Option<Value> extends Pick<
   RowProps,
-  'title' | 'subtitle' | 'icon' | 'tint'
+  'title' | 'subtitle' | 'maxSubtitleLines' | 'icon' | 'tint'
 > {
   value: Value;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, spacing, type Tint, tints } from '../../theme';
+import { lightTints, radii, spacing, type Tint } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -10,11 +10,12 @@ interface PillProps {
   icon?: IconName;
 }
 
+/** Light in both themes, because it is also drawn on pictures. */
 export function Pill({ label, tint, icon }: PillProps): ReactElement {
-  const { background, foreground } = tints[tint];
+  const { background, foreground } = lightTints[tint];
   return (
     <View style={[styles.pill, { backgroundColor: background }]}>
-      {icon && <Icon name={icon} size={14} tint={tint} />}
+      {icon && <Icon name={icon} size={14} tintColor={foreground} />}
       <Text
         variant="captionStrong"
         style={[styles.label, { color: foreground }]}

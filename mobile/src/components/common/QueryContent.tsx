@@ -6,6 +6,8 @@ import { Skeleton } from './Skeleton';
 interface QueryContentProps<Data> {
   query: QueryResult<Data>;
   skeletonHeights?: number[];
+  /** See `ErrorState`. */
+  compactError?: boolean;
   children(data: Data): ReactNode;
 }
 
@@ -13,13 +15,20 @@ interface QueryContentProps<Data> {
 export function QueryContent<Data>({
   query,
   skeletonHeights,
+  compactError,
   children,
 }: QueryContentProps<Data>): ReactNode {
   if (query.data !== undefined) {
     return children(query.data);
   }
   if (query.error && !query.isFetching) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return (
+      <ErrorState
+        error={query.error}
+        compact={compactError}
+        onRetry={query.refetch}
+      />
+    );
   }
   return <Skeleton heights={skeletonHeights} />;
 }

@@ -17,11 +17,20 @@ export interface RowProps extends AccessibilityProps {
   tint?: Tint;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
-  /** Truncates the title and the subtitle, which otherwise wrap. */
-  numberOfLines?: number;
+  /** Each truncates its text, which otherwise wraps. */
+  maxTitleLines?: number;
+  maxSubtitleLines?: number;
   destructive?: boolean;
   disabled?: boolean;
   onPress?(): void;
+}
+
+function Chevron(): ReactElement {
+  return (
+    <View style={styles.chevron}>
+      <Icon name="chevron-right" color="textMuted" />
+    </View>
+  );
 }
 
 export function Row({
@@ -33,47 +42,45 @@ export function Row({
   destructive = false,
   tint = destructive ? 'red' : 'blue',
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
+  trailing = onPress && <Chevron />,
   disabled,
-  numberOfLines,
+  maxTitleLines,
+  maxSubtitleLines,
   ...accessibilityProps
 }: RowProps): ReactElement {
   const content = (
     <>
       {icon && <IconSquare icon={icon} tint={tint} />}
-      <View style={styles.text}>
-        <Text
-          variant="bodyStrong"
-          numberOfLines={numberOfLines}
-          color={destructive ? 'danger' : 'text'}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
+      <View style={styles.body}>
+        <View style={styles.text}>
           <Text
-            numberOfLines={numberOfLines}
-            variant="secondary"
-            color="textMuted"
+            variant="bodyStrong"
+            numberOfLines={maxTitleLines}
+            color={destructive ? 'danger' : 'text'}
           >
-            {subtitle}
+            {title}
           </Text>
-        ) : null}
-        {warning ? (
-          <Text variant="secondary" color="warning">
-            {warning}
+          {subtitle ? (
+            <Text
+              numberOfLines={maxSubtitleLines}
+              variant="secondary"
+              color="textMuted"
+            >
+              {subtitle}
+            </Text>
+          ) : null}
+          {warning ? (
+            <Text variant="secondary" color="warning">
+              {warning}
+            </Text>
+          ) : null}
+        </View>
+        {value ? (
+          <Text variant="secondary" color="textMuted">
+            {value}
           </Text>
         ) : null}
       </View>
-      {value ? (
-        <Text
-          variant="secondary"
-          color="textMuted"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
       {trailing}
     </>
   );
@@ -107,6 +114,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  // The value wraps below the text when large type leaves no room beside it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingVertical: 3,
+  },
+  text: { flexGrow: 1, flexBasis: '55%' },
+  // The glyph fills a third of its box.
+  chevron: { marginHorizontal: -spacing.sm },
 });

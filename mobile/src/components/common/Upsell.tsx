@@ -3,18 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '../../hooks/useSession';
-import { sizes, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { Button } from './Button';
-import { Icon } from './Icon';
+import { FeatureList, PLAN_FEATURES } from './FeatureList';
 import { IconSquare } from './IconSquare';
 import { Text } from './Text';
-
-export const PLAN_FEATURES = [
-  '30 days of video history',
-  'Person, package, vehicle and animal alerts',
-  'Activity zones',
-  'Monitoring and emergency response',
-];
 
 interface UpsellProps {
   /** Names the feature: "Activity zones need a plan". */
@@ -58,14 +51,7 @@ export function Upsell({
         </Text>
       </View>
       <View style={styles.features}>
-        {PLAN_FEATURES.map(feature => (
-          <View key={feature} style={styles.feature}>
-            <Icon name="check-circle" size={sizes.iconSmall} color="success" />
-            <Text variant="secondary" style={styles.featureText}>
-              {feature}
-            </Text>
-          </View>
-        ))}
+        <FeatureList features={PLAN_FEATURES} />
       </View>
       {canUpgrade && <Button label="See plan" onPress={openPlan} />}
       <Button
@@ -86,6 +72,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginVertical: spacing.sm,
   },
-  feature: { flexDirection: 'row', gap: spacing.sm },
-  featureText: { flexShrink: 1 },
 });

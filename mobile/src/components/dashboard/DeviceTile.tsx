@@ -1,12 +1,32 @@
 import { type Device, LOW_BATTERY_PCT } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectIsDashboardCurrent } from '../../store/selectors';
+import { selectDevice, selectIsDashboardCurrent } from '../../store/selectors';
+import type { RootState } from '../../store/store';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
 import { Icon, Pill, Text, Touchable } from '../common';
 import { DeviceSnapshot } from './DeviceSnapshot';
+
+interface TileState extends Pick<
+  Device,
+  'id' | 'name' | 'online' | 'batteryPct'
+> {
+  isRecordingFailed: boolean;
+}
+
+/** Only the displayed fields, because the others change with each mode and heartbeat. */
+function selectTileState(state: RootState, deviceId: string): TileState | null {
+  const device = selectDevice(state, deviceId);
+  if (!device) {
+    return null;
+  }
+  const { id, name, online, batteryPct, reported } = device;
+  const isRecordingFailed = online && reported?.recordingFailed === true;
+  return { id, name, online, batteryPct, isRecordingFailed };
+}
 
 function BatteryLevel({ batteryPct }: { batteryPct: number }): ReactElement {
   const styles = useStyles();
@@ -21,16 +41,22 @@ function BatteryLevel({ batteryPct }: { batteryPct: number }): ReactElement {
   );
 }
 
-export const DeviceTile = memo(function DeviceTileContent({
-  device,
+export function DeviceTile({
+  deviceId,
 }: {
-  device: Device;
-}): ReactElement {
+  deviceId: string;
+}): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
   const isCurrent = useAppSelector(selectIsDashboardCurrent);
-  const { id: deviceId, name, online, batteryPct } = device;
-  const isRecordingFailed = online && device.reported?.recordingFailed;
+  const device = useAppSelector(
+    state => selectTileState(state, deviceId),
+    shallowEqual,
+  );
+  if (!device) {
+    return null;
+  }
+  const { name, online, batteryPct, isRecordingFailed } = device;
   const accessibilityLabel = [
     name,
     online ? 'online' : 'offline',
@@ -59,21 +85,23 @@ export const DeviceTile = memo(function DeviceTileContent({
         <View
           style={[styles.statusDot, online && isCurrent && styles.onlineDot]}
         />
-        <Text variant="secondaryStrong" numberOfLines={2} style={styles.name}>
-          {name}
-        </Text>
-        {!online && (
-          <Text variant="caption" color="textMuted">
-            Offline
+        <View style={styles.text}>
+          <Text variant="secondaryStrong" numberOfLines={2} style={styles.name}>
+            {name}
           </Text>
-        )}
-        {online && batteryPct !== null && (
-          <BatteryLevel batteryPct={batteryPct} />
-        )}
+          {!online && (
+            <Text variant="caption" color="textMuted">
+              Offline
+            </Text>
+          )}
+          {online && batteryPct !== null && (
+            <BatteryLevel batteryPct={batteryPct} />
+          )}
+        </View>
       </View>
     </Touchable>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   tile: {
@@ -108,6 +136,14 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.neutralAccent,
   },
   onlineDot: { backgroundColor: colors.successAccent },
-  name: { flex: 1 },
+  // The status wraps below a name that needs the whole width.
+  text: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  name: { flexGrow: 1, flexShrink: 1 },
   battery: { flexDirection: 'row', alignItems: 'center' },
 }));

@@ -48,7 +48,13 @@ export function DeviceStatus({ device, location }: DeviceProps): ReactElement {
             />
             <DetailRow
               label="Recording"
-              value={reported.recordingFailed ? 'Failed' : recordingSetting}
+              value={
+                reported.recordingFailed ? (
+                  <Pill label="Failed" tint="red" />
+                ) : (
+                  recordingSetting
+                )
+              }
             />
           </>
         )}

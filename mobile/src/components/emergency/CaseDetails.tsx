@@ -9,7 +9,8 @@ import {
   CASE_HEADLINES,
   explainCaseStatus,
 } from '../../utils/emergency/caseHeadline';
-import { Card, DetailRow, Row, Section, Text } from '../common';
+import { Card, Row, Section, Text } from '../common';
+import { AddressRow } from './AddressRow';
 import { getCaseFill } from './caseFill';
 import { CaseNotices } from './CaseNotices';
 import { CaseTimeline } from './CaseTimeline';
@@ -58,13 +59,15 @@ export function CaseDetails({
           </Card>
         </Section>
       )}
-      <Card>
-        <DetailRow label="Location" value={locationName} />
-        {dispatchAddress ? (
-          <DetailRow label="Address" value={dispatchAddress} />
-        ) : null}
-        <DetailRow label="Opened" value={formatDayAndTime(createdAt)} />
+      <Card variant="rows">
+        <AddressRow
+          locationName={locationName}
+          dispatchAddress={dispatchAddress}
+        />
       </Card>
+      <Text variant="caption" color="textMuted" align="center">
+        Opened: {formatDayAndTime(createdAt)}
+      </Text>
     </>
   );
 }

@@ -30,9 +30,11 @@ interface StepProps {
   state: keyof typeof STEP_ICONS;
   title: string;
   details: string;
+  /** What the agent or the server wrote. */
+  message?: string;
 }
 
-function Step({ state, title, details }: StepProps): ReactElement {
+function Step({ state, title, details, message }: StepProps): ReactElement {
   return (
     <View accessible role="listitem" style={styles.step}>
       {STEP_ICONS[state]}
@@ -43,6 +45,7 @@ function Step({ state, title, details }: StepProps): ReactElement {
         >
           {title}
         </Text>
+        {message ? <Text>{message}</Text> : null}
         <Text variant="secondary" color="textMuted">
           {details}
         </Text>
@@ -79,8 +82,8 @@ export function CaseTimeline({
           details={joinDetails(
             formatTimeWithSeconds(entry.at),
             index === 0 && isOwnRequest ? 'by you' : entry.actorName,
-            entry.kind === 'note' ? `“${entry.text}”` : entry.text,
           )}
+          message={entry.kind === 'note' ? `“${entry.text}”` : entry.text}
         />
       ))}
       {dispatchable && isCaseActionAllowed(emergencyCase, 'cancel') && (

@@ -1,12 +1,14 @@
 import { getEmergencyRestriction, type Location } from '@lintel/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useCreateCase } from '../../hooks/emergency/useCreateCase';
 import { useHasNoResponder } from '../../hooks/emergency/useHasNoResponder';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useAppSelector } from '../../hooks/useStore';
-import { Banner, Card, Row, Screen } from '../common';
+import { Banner, Card, Screen } from '../common';
+import { AddressRow } from './AddressRow';
 import { CallEmergencyButton } from './CallEmergencyButton';
 import { type EmergencyType, EmergencyTypePicker } from './EmergencyTypePicker';
 import { HoldButton } from './HoldButton';
@@ -37,6 +39,9 @@ const WARNINGS = {
   },
 };
 
+/** Below this height a whole address would push the hold button out of view. */
+const SHORT_SCREEN_HEIGHT_PT = 700;
+
 interface EmergencyRequestProps {
   location: Location;
   practice: boolean;
@@ -47,6 +52,7 @@ export function EmergencyRequest({
   practice,
 }: EmergencyRequestProps): ReactElement {
   const navigation = useNavigation();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT_PT;
   const isOffline = useIsOffline();
   const hasNetwork = useAppSelector(state => state.connection.hasNetwork);
   const hasNoResponder = useHasNoResponder();
@@ -76,6 +82,7 @@ export function EmergencyRequest({
   const isDisabled = restriction !== null || !hasNetwork;
   const warning =
     !practice &&
+    !restriction &&
     ((hasFailed && WARNINGS.failed) ||
       (!hasNetwork && WARNINGS.noNetwork) ||
       (isOffline && WARNINGS.noServer) ||
@@ -85,6 +92,7 @@ export function EmergencyRequest({
     <Screen
       title={practice ? 'Practice: Emergency' : 'Emergency'}
       scrollEnabled={!isHoldPressed}
+      showsOfflineBanner={!warning}
       footer={
         <CallEmergencyButton
           countryCode={location.countryCode}
@@ -93,12 +101,11 @@ export function EmergencyRequest({
       }
     >
       <Card variant="rows">
-        <Row
-          icon="location-on"
-          tint="red"
-          title={location.name}
-          numberOfLines={1}
-          subtitle={location.dispatchAddress || 'No street address'}
+        <AddressRow
+          locationName={location.name}
+          dispatchAddress={location.dispatchAddress}
+          maxTitleLines={1}
+          maxSubtitleLines={isShortScreen ? 1 : undefined}
         />
       </Card>
       {practice && (
@@ -111,11 +118,9 @@ export function EmergencyRequest({
       {restriction && (
         <RestrictionBanner location={location} restriction={restriction} />
       )}
-      {!restriction && warning && (
-        <Banner icon="error" tint="red" {...warning} />
-      )}
+      {warning && <Banner icon="error" tint="red" {...warning} />}
       <EmergencyTypePicker
-        value={type}
+        value={isDisabled ? null : type}
         disabled={isDisabled || request.isPending}
         onChange={setType}
       />

@@ -7,7 +7,7 @@ import {
   shadows,
   sizes,
   spacing,
-  tints,
+  useTheme,
 } from '../../theme';
 import { Icon, type IconName, Text, Touchable } from '../common';
 
@@ -23,7 +23,7 @@ const TYPE_APPEARANCES: Record<
 };
 
 interface EmergencyTypePickerProps {
-  value: EmergencyType;
+  value: EmergencyType | null;
   disabled: boolean;
   onChange(type: EmergencyType): void;
 }
@@ -34,6 +34,7 @@ export function EmergencyTypePicker({
   onChange,
 }: EmergencyTypePickerProps): ReactElement {
   const styles = useStyles();
+  const { tints } = useTheme();
   return (
     <View role="radiogroup" aria-label="Kind of help" style={styles.group}>
       {EMERGENCY_TYPES.map(type => {
@@ -52,11 +53,11 @@ export function EmergencyTypePicker({
             <Icon
               name={icon}
               size={sizes.iconLarge}
-              tint={isSelected ? 'red' : undefined}
+              tintColor={isSelected ? tints.red.foreground : undefined}
             />
             <Text
               variant="bodyStrong"
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={1.3}
               style={isSelected && styles.selectedName}
             >
               {name}
@@ -68,7 +69,7 @@ export function EmergencyTypePicker({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const useStyles = createThemedStyles((colors, tints) => ({
   group: { flexDirection: 'row', gap: spacing.md },
   option: {
     flex: 1,

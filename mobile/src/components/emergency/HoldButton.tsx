@@ -8,8 +8,9 @@ import {
   View,
 } from 'react-native';
 import { useConfirm } from '../../hooks/useConfirm';
-import { type ColorName, radii, spacing, useTheme } from '../../theme';
-import { Spinner, Text } from '../common';
+import { type ColorName, sizes, spacing } from '../../theme';
+import { Icon, Spinner, Text } from '../common';
+import { HoldFace } from './HoldFace';
 import { HoldRing } from './HoldRing';
 
 const HOLD_DURATION_SEC = 2;
@@ -36,7 +37,6 @@ export function HoldButton({
   onPressedChange,
   onComplete,
 }: HoldButtonProps): ReactElement {
-  const { colors } = useTheme();
   const confirm = useConfirm();
   const { width, height } = useWindowDimensions();
   const diameter = Math.min(width * 0.55, height * 0.26);
@@ -70,6 +70,30 @@ export function HoldButton({
     }
   }
 
+  function renderFace(): ReactElement {
+    if (isSending) {
+      return (
+        <HoldFace fill={fill} caption="Sending…">
+          <Spinner color="onFill" size="large" />
+        </HoldFace>
+      );
+    }
+    if (disabled) {
+      return (
+        <HoldFace fill="disabledFill" caption="Not available">
+          <Icon name="block" size={sizes.iconLarge} color="onFill" />
+        </HoldFace>
+      );
+    }
+    return (
+      <HoldFace fill={fill} caption={`${HOLD_DURATION_SEC} s to ${action}`}>
+        <Text variant="title" color="onFill" maxFontSizeMultiplier={1.2}>
+          Hold
+        </Text>
+      </HoldFace>
+    );
+  }
+
   return (
     <View style={styles.container}>
       <Pressable
@@ -89,23 +113,7 @@ export function HoldButton({
           isFilling={isHolding || isSending}
           durationMs={HOLD_DURATION_MS}
         />
-        <View
-          style={[
-            styles.face,
-            { backgroundColor: colors[disabled ? 'disabledFill' : fill] },
-          ]}
-        >
-          {isSending ? (
-            <Spinner color="onFill" size="large" />
-          ) : (
-            <Text variant="title" color="onFill" maxFontSizeMultiplier={1.2}>
-              Hold
-            </Text>
-          )}
-          <Text color="onFill" align="center" maxFontSizeMultiplier={1.2}>
-            {isSending ? 'Sending…' : `${HOLD_DURATION_SEC} s to ${action}`}
-          </Text>
-        </View>
+        {renderFace()}
       </Pressable>
       {!disabled && (
         <Text variant="secondary" color="textMuted">
@@ -122,14 +130,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-  },
-  face: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    margin: spacing.md,
-    padding: spacing.md,
-    borderRadius: radii.round,
-    userSelect: 'none',
   },
 });

@@ -36,10 +36,10 @@ export function OpenCaseCard({
       />
       <View style={styles.text}>
         <Text variant="card" color="onFill">
-          {title}
-        </Text>
-        <Text variant="secondary" color="onFill">
           {headline}
+        </Text>
+        <Text variant="secondary" color="onFill" numberOfLines={2}>
+          {title}
         </Text>
       </View>
       <Icon name="chevron-right" color="onFill" />

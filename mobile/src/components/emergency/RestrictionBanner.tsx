@@ -10,15 +10,16 @@ import { Banner, PlanBanner } from '../common';
 interface RestrictionBannerProps {
   location: Location;
   restriction: EmergencyRestriction;
+  message?: string;
 }
 
 export function RestrictionBanner({
   location,
   restriction,
+  message = EMERGENCY_RESTRICTION_MESSAGES[restriction],
 }: RestrictionBannerProps): ReactElement {
   const navigation = useNavigation();
   const locationId = location.id;
-  const message = EMERGENCY_RESTRICTION_MESSAGES[restriction];
 
   if (restriction === 'plan') {
     return <PlanBanner locationId={locationId} message={message} />;

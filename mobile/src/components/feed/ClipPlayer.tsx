@@ -38,7 +38,7 @@ export function ClipPlayer({ event, clipKey }: ClipPlayerProps): ReactElement {
       {status === 'loading' && <Spinner color="onFill" size="large" />}
       {status === 'failed' ? (
         <View role="alert" style={styles.failure}>
-          <Text color="onFill" align="center">
+          <Text color="onFill" align="center" maxFontSizeMultiplier={1.3}>
             {isUploading
               ? 'The rest of this clip has not arrived yet.'
               : 'This clip could not be played.'}

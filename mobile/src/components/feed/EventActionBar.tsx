@@ -25,7 +25,7 @@ function ActionButton({
       style={styles.button}
     >
       <IconSquare {...appearance} />
-      <Text variant="caption" align="center">
+      <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
     </Touchable>

@@ -39,7 +39,7 @@ export function EventCard({
         <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
-        <Text variant="caption" color="textMuted" numberOfLines={2}>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
           {details}
         </Text>
         <View style={styles.pills}>

@@ -30,6 +30,7 @@ export function EventFacts({ event }: { event: EventDetail }): ReactElement {
         />
         <DetailRow label="When" value={formatDayAndTime(event.startedAt)} />
         <DetailRow label="Where" value={event.locationName} />
+        <DetailRow label="Camera" value={event.deviceName} />
         <DetailRow label="Zone" value={event.zoneName ?? 'None'} />
         <DetailRow
           label="Duration"

@@ -50,6 +50,7 @@ export function FeedFilterBar({
           value: device.id,
           title: device.name,
           subtitle: locations.find(({ id }) => id === device.locationId)?.name,
+          maxSubtitleLines: 1,
           icon: DEVICE_ICONS[device.type],
         }))}
         value={filters.device}

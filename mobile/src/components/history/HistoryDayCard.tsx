@@ -35,6 +35,7 @@ function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
       accessible
       {...CATEGORY_APPEARANCES[category]}
       title={title}
+      maxSubtitleLines={1}
       subtitle={joinDetails(formatTime(at), actorName)}
     />
   );

@@ -27,6 +27,9 @@ export function LocationFields({ form }: { form: LocationForm }): ReactElement {
         placeholder="Street, city and postal code"
         autoComplete="street-address"
         autoCapitalize="words"
+        // The whole address must be visible for checking.
+        multiline
+        submitBehavior="blurAndSubmit"
         enterKeyHint="done"
       />
       <SelectField

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useMemberActions } from '../../hooks/members/useMembers';
 import { useProfile } from '../../hooks/useSession';
 import { joinDetails } from '../../utils/text';
-import { OptionSheet, Row } from '../common';
+import { Divider, OptionSheet, Row } from '../common';
 import { ROLE_OPTIONS } from './roleOptions';
 
 interface MemberRowProps {
@@ -42,6 +42,7 @@ export function MemberRow({ location, member }: MemberRowProps): ReactElement {
           onSelect={value => value !== member.role && roleChange.run(value)}
           onClose={() => setIsSheetOpen(false)}
         >
+          <Divider />
           <Row
             destructive
             icon="person-remove"

@@ -1,15 +1,7 @@
 import { MAX_EXIT_DELAY_SEC } from '@lintel/domain';
 import { type ReactElement, useState } from 'react';
 import type { MonitoringEditor } from '../../hooks/monitoring/useMonitoring';
-import { useDevices } from '../../hooks/useDevices';
-import {
-  Card,
-  DEVICE_ICONS,
-  OptionSheet,
-  Row,
-  Section,
-  SwitchRow,
-} from '../common';
+import { Card, OptionSheet, Row, Section, SwitchRow } from '../common';
 
 function formatExitDelay(delaySec: number): string {
   return delaySec === 0 ? 'None' : `${delaySec} s`;
@@ -24,16 +16,8 @@ export function AlarmOptions({
 }: {
   editor: MonitoringEditor;
 }): ReactElement {
-  const { locationId, monitoring, change } = editor;
-  const devices = useDevices(locationId);
+  const { monitoring, change } = editor;
   const [isDelaySheetOpen, setIsDelaySheetOpen] = useState(false);
-
-  function setDeviceMonitored(deviceId: string, isMonitored: boolean): void {
-    const otherIds = monitoring.excludedDeviceIds.filter(id => id !== deviceId);
-    void change.run({
-      excludedDeviceIds: isMonitored ? otherIds : [...otherIds, deviceId],
-    });
-  }
 
   return (
     <Section title="What opens an alarm">
@@ -53,20 +37,6 @@ export function AlarmOptions({
           onValueChange={zonesOnly => change.run({ zonesOnly })}
         />
       </Card>
-      {devices.length > 0 && (
-        <Card variant="rows">
-          {devices.map(({ id, name, type }) => (
-            <SwitchRow
-              key={id}
-              icon={DEVICE_ICONS[type]}
-              title={name}
-              value={!monitoring.excludedDeviceIds.includes(id)}
-              disabled={change.isPending}
-              onValueChange={isMonitored => setDeviceMonitored(id, isMonitored)}
-            />
-          ))}
-        </Card>
-      )}
       {isDelaySheetOpen && (
         <OptionSheet
           title="Exit delay"

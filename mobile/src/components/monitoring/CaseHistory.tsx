@@ -15,7 +15,7 @@ export function CaseHistory({
   const history = useCaseHistory(locationId);
   return (
     <Section title="Case history">
-      <QueryContent query={history} skeletonHeights={[64]}>
+      <QueryContent query={history} skeletonHeights={[64]} compactError>
         {cases => (
           <Card variant="rows">
             {cases.length === 0 && (

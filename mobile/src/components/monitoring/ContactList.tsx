@@ -1,10 +1,9 @@
 import { MAX_VERIFICATION_CONTACTS } from '@lintel/domain';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { MonitoringEditor } from '../../hooks/monitoring/useMonitoring';
-import { moveItem } from '../../utils/lists';
-import { Button, Card, ReorderButtons, Row, Section } from '../common';
+import { AddButton, Button, Card, Section } from '../common';
 import { ContactDialog } from './ContactDialog';
+import { ContactRow } from './ContactRow';
 
 export function ContactList({
   editor,
@@ -15,7 +14,6 @@ export function ContactList({
   const { contacts } = monitoring;
   const [dialog, setDialog] = useState<'new' | { index: number } | null>(null);
   const closeDialog = (): void => setDialog(null);
-  const hasSeveralContacts = contacts.length > 1;
 
   function removeContact(removedIndex: number): void {
     closeDialog();
@@ -29,40 +27,25 @@ export function ContactList({
       title="Who agents call"
       footnote="Agents call in this order to verify an alarm."
     >
-      <Card variant="rows">
-        {contacts.map(({ name, phone }, index) => (
-          <View key={index} style={styles.contact}>
-            <View style={styles.details}>
-              <Row
-                title={`${index + 1}. ${name}`}
-                subtitle={phone}
-                trailing={hasSeveralContacts ? null : undefined}
-                disabled={change.isPending}
-                onPress={() => setDialog({ index })}
-              />
-            </View>
-            {hasSeveralContacts && (
-              <ReorderButtons
-                name={name}
-                index={index}
-                itemCount={contacts.length}
-                disabled={change.isPending}
-                onMove={toIndex =>
-                  change.run({ contacts: moveItem(contacts, index, toIndex) })
-                }
-              />
-            )}
-          </View>
-        ))}
-        {contacts.length < MAX_VERIFICATION_CONTACTS && (
-          <Row
-            icon="person-add"
-            title="Add a contact"
-            disabled={change.isPending}
-            onPress={() => setDialog('new')}
-          />
-        )}
-      </Card>
+      {contacts.length > 0 && (
+        <Card variant="rows">
+          {contacts.map((contact, index) => (
+            <ContactRow
+              key={index}
+              editor={editor}
+              contact={contact}
+              index={index}
+              onPress={() => setDialog({ index })}
+            />
+          ))}
+        </Card>
+      )}
+      <AddButton
+        label="Add a contact"
+        isAtLimit={contacts.length >= MAX_VERIFICATION_CONTACTS}
+        limitMessage={`A location can have at most ${MAX_VERIFICATION_CONTACTS} contacts.`}
+        onPress={() => setDialog('new')}
+      />
       {dialog === 'new' && (
         <ContactDialog
           title="Add a contact"
@@ -83,7 +66,7 @@ export function ContactList({
           }
           onClose={closeDialog}
         >
-          {(hasSeveralContacts || !monitoring.enabled) && (
+          {(contacts.length > 1 || !monitoring.enabled) && (
             <Button
               label="Remove contact"
               variant="dangerOutline"
@@ -95,8 +78,3 @@ export function ContactList({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  contact: { flexDirection: 'row', alignItems: 'center' },
-  details: { flex: 1 },
-});

@@ -1,6 +1,6 @@
 import { getEmergencyRestriction, type Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
-import { Banner } from '../common';
+import { RestrictionBanner } from '../emergency/RestrictionBanner';
 
 export function DispatchLimitBanner({
   location,
@@ -16,9 +16,9 @@ export function DispatchLimitBanner({
       ? 'Outside the United States'
       : 'Without a street address';
   return (
-    <Banner
-      icon="info"
-      tint="orange"
+    <RestrictionBanner
+      location={location}
+      restriction={restriction}
       message={`${condition}, agents review alarms and call your contacts, but can’t send help.`}
     />
   );

@@ -9,6 +9,7 @@ import { Card, QueryContent, Row, Section } from '../common';
 import { AgentInformation } from './AgentInformation';
 import { AlarmOptions } from './AlarmOptions';
 import { ContactList } from './ContactList';
+import { MonitoredCameras } from './MonitoredCameras';
 import { MonitoringSwitch } from './MonitoringSwitch';
 import { describeMonitoringStatus } from './monitoringStatusText';
 
@@ -23,7 +24,12 @@ function SettingsSections({
   return (
     <>
       <MonitoringSwitch locationName={location.name} editor={editor} />
-      {monitoring.enabled && <AlarmOptions editor={editor} />}
+      {monitoring.enabled && (
+        <>
+          <AlarmOptions editor={editor} />
+          <MonitoredCameras editor={editor} />
+        </>
+      )}
       <ContactList editor={editor} />
       <AgentInformation editor={editor} />
     </>
@@ -33,7 +39,7 @@ function SettingsSections({
 function OwnerSettings({ location }: { location: Location }): ReactElement {
   const query = useMonitoring(location.id);
   return (
-    <QueryContent query={query} skeletonHeights={[132, 132, 132]}>
+    <QueryContent query={query} skeletonHeights={[132, 132, 132]} compactError>
       {monitoring => (
         <SettingsSections location={location} monitoring={monitoring} />
       )}
@@ -48,7 +54,7 @@ function MemberStatus({ location }: { location: Location }): ReactElement {
       title={location.name}
       footnote="Only an owner can change monitoring."
     >
-      <QueryContent query={query} skeletonHeights={[84]}>
+      <QueryContent query={query} skeletonHeights={[84]} compactError>
         {status => (
           <Card variant="rows">
             <Row {...describeMonitoringStatus(status)} />

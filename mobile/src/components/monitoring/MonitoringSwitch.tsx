@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { MonitoringEditor } from '../../hooks/monitoring/useMonitoring';
 import { useConfirm } from '../../hooks/useConfirm';
-import { Card, Row, SwitchRow } from '../common';
+import { Card, Divider, Row, SwitchRow } from '../common';
 import { ContactDialog } from './ContactDialog';
 import { describeMonitoringStatus } from './monitoringStatusText';
 
@@ -48,6 +48,7 @@ export function MonitoringSwitch({
           monitoring.enabled ? disableMonitoring : enableMonitoring
         }
       />
+      <Divider />
       <Row {...describeMonitoringStatus(monitoring)} />
       {isAskingForContact && (
         <ContactDialog

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRemoveHub } from '../../hooks/pairing/useHubs';
 import { useDevices } from '../../hooks/useDevices';
-import { Card, DEVICE_ICONS, Row, Spinner } from '../common';
+import { Card, DEVICE_ICONS, Divider, Row, Spinner } from '../common';
 import { HubRow } from './HubRow';
 
 export function HubCard({ hub }: { hub: Hub }): ReactElement {
@@ -13,6 +13,7 @@ export function HubCard({ hub }: { hub: Hub }): ReactElement {
   return (
     <Card variant="rows">
       <HubRow hub={hub} />
+      {devices.length > 0 && <Divider />}
       {devices.map(({ id: deviceId, type, name, model }) => (
         <Row
           key={deviceId}
@@ -22,6 +23,7 @@ export function HubCard({ hub }: { hub: Hub }): ReactElement {
           onPress={() => navigation.navigate('DeviceSettings', { deviceId })}
         />
       ))}
+      <Divider />
       <Row
         destructive
         icon="delete"

@@ -82,5 +82,5 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.primaryFill,
     backgroundColor: colors.primaryFill,
   },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
 }));

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useDevice } from '../../hooks/useDevices';
 import { describeDeviceKind } from '../../utils/devices/deviceText';
-import { Card, DEVICE_ICONS, Row, SwitchRow } from '../common';
+import { Card, DEVICE_ICONS, Divider, Row, SwitchRow } from '../common';
 
 const SETTINGS = [
   { name: 'motion', title: 'Detect motion' },
@@ -42,6 +42,7 @@ export function DeviceRuleCard({
         title={device.name}
         subtitle={describeDeviceKind(device)}
       />
+      <Divider />
       {SETTINGS.map(({ name, title }) => {
         const note = rule[name] && !rule.motion ? noteWithoutMotion : undefined;
         return (

@@ -12,8 +12,8 @@ export function ModesPanel({ location }: { location: Location }): ReactElement {
   return (
     <>
       <Text variant="secondary" color="textMuted">
-        A mode says which cameras at {location.name} detect motion, record and
-        notify. Switch modes on the Home tab.
+        A mode says which cameras detect motion, record and notify. Switch modes
+        on the Home tab.
       </Text>
       <Card variant="rows">
         {modes.map(mode => (

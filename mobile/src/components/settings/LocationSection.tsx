@@ -20,7 +20,9 @@ function LocationRow({ location }: { location: Location }): ReactElement {
       title={location.name}
       subtitle={joinDetails(
         ROLE_OPTIONS[location.role].title,
-        formatCount(devices.length, 'device'),
+        devices.length > 0
+          ? formatCount(devices.length, 'device')
+          : 'No devices',
       )}
       warning={
         problemCount > 0

@@ -56,7 +56,7 @@ export function NotificationSection(): ReactElement {
 
   return (
     <Section title="Notify me about">
-      <QueryContent query={query} skeletonHeights={[392]}>
+      <QueryContent query={query} skeletonHeights={[392]} compactError>
         {({ items: prefs }) => (
           <Card variant="rows">
             {prefs.map(pref => (

@@ -29,6 +29,7 @@ function ProfileRow(): ReactElement {
         icon="account-circle"
         title={user.displayName}
         subtitle={user.email}
+        maxSubtitleLines={1}
         accessibilityHint="Changes your name"
         onPress={() => setIsEditing(true)}
       />

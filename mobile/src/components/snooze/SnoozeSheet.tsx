@@ -1,41 +1,50 @@
-import { MAX_SNOOZE_MINUTES } from '@lintel/domain';
+import { MAX_SNOOZE_MINUTES, MINUTE_MS } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   type SnoozeTarget,
   useSnoozeActions,
 } from '../../hooks/snooze/useSnoozes';
+import { useNow } from '../../hooks/useNow';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/text';
-import { OptionSheet, Text } from '../common';
+import { Divider, Row, Sheet, Text } from '../common';
 
-const DURATION_OPTIONS = [30, 60, 4 * 60, 8 * 60, MAX_SNOOZE_MINUTES].map(
-  minutes => ({
-    value: minutes,
-    title:
-      minutes < 60
-        ? formatCount(minutes, 'minute')
-        : formatCount(minutes / 60, 'hour'),
-  }),
-);
+const DURATIONS_MINUTES = [30, 60, 4 * 60, 8 * 60, MAX_SNOOZE_MINUTES];
+
+function formatMinutes(minutes: number): string {
+  return minutes < 60
+    ? formatCount(minutes, 'minute')
+    : formatCount(minutes / 60, 'hour');
+}
 
 export function SnoozeSheet({
   onClose,
   ...target
 }: SnoozeTarget & { onClose(): void }): ReactElement {
   const { start } = useSnoozeActions(target);
+  const { formatUpcomingTime } = useTimeFormat();
+  const nowMs = useNow(MINUTE_MS);
   return (
-    <OptionSheet
-      title="Snooze alerts for"
-      options={DURATION_OPTIONS}
-      onSelect={start.run}
-      onClose={onClose}
-    >
+    <Sheet title="Snooze alerts for" onClose={onClose}>
+      {DURATIONS_MINUTES.map(minutes => (
+        <Row
+          key={minutes}
+          title={formatMinutes(minutes)}
+          subtitle={`Until ${formatUpcomingTime(nowMs + minutes * MINUTE_MS)}`}
+          onPress={() => {
+            onClose();
+            void start.run(minutes);
+          }}
+        />
+      ))}
+      <Divider />
       <Text variant="secondary" color="textMuted" style={styles.note}>
         Only your own alerts stop. Cameras keep recording, and doorbell rings
         and alarms still come through.
       </Text>
-    </OptionSheet>
+    </Sheet>
   );
 }
 

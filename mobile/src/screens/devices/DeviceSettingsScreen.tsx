@@ -1,21 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   Banner,
-  DestructiveButton,
   Card,
+  DestructiveButton,
   DetailRow,
   Row,
   Screen,
   Section,
-  Touchable,
 } from '../../components/common';
-import { DeviceSnapshot } from '../../components/dashboard/DeviceSnapshot';
 import {
   DeviceGate,
   type DeviceProps,
 } from '../../components/devices/DeviceGate';
+import { DevicePreview } from '../../components/devices/DevicePreview';
 import {
   NameRow,
   PlacementRow,
@@ -25,7 +23,6 @@ import { DeviceStatus } from '../../components/devices/DeviceStatus';
 import { SnoozeRow } from '../../components/snooze/SnoozeRow';
 import { useRemoveDevice } from '../../hooks/devices/useDeviceActions';
 import type { ScreenProps } from '../../navigation/types';
-import { radii } from '../../theme';
 import {
   describeDeviceKind,
   listDeviceProblems,
@@ -48,14 +45,7 @@ function DeviceSettings({ device, location }: DeviceProps): ReactElement {
           message={advice}
         />
       ))}
-      <Touchable
-        aria-label="Watch live"
-        onPress={() =>
-          navigation.navigate('LiveView', { deviceId }, { pop: true })
-        }
-      >
-        <DeviceSnapshot device={device} style={styles.picture} />
-      </Touchable>
+      <DevicePreview device={device} />
       <DeviceStatus device={device} location={location} />
       <Section
         title="Settings"
@@ -110,5 +100,3 @@ export function DeviceSettingsScreen({
     </DeviceGate>
   );
 }
-
-const styles = StyleSheet.create({ picture: { borderRadius: radii.card } });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Card, Row, Screen, Section } from '../../components/common';
+import { Card, Screen, Section } from '../../components/common';
+import { AddressRow } from '../../components/emergency/AddressRow';
 import { CallEmergencyButton } from '../../components/emergency/CallEmergencyButton';
 import { EmergencyRequest } from '../../components/emergency/EmergencyRequest';
 import { useLocation, useLocations } from '../../hooks/useLocations';
@@ -21,12 +22,11 @@ export function EmergencyScreen({
       <Section title="Where is help needed?">
         <Card variant="rows">
           {locations.map(({ id, name, dispatchAddress }) => (
-            <Row
+            <AddressRow
               key={id}
-              icon="location-on"
-              tint="red"
-              title={name}
-              subtitle={dispatchAddress}
+              locationName={name}
+              dispatchAddress={dispatchAddress}
+              maxSubtitleLines={2}
               onPress={() => navigation.setParams({ locationId: id })}
             />
           ))}

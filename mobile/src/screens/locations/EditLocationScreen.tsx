@@ -1,6 +1,10 @@
 import type { Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
-import { Button, Screen, SubmitButton } from '../../components/common';
+import {
+  DestructiveButton,
+  Screen,
+  SubmitButton,
+} from '../../components/common';
 import { LocationFields } from '../../components/locations/LocationFields';
 import { LocationGate } from '../../components/locations/LocationGate';
 import { useDeleteLocation } from '../../hooks/locations/useDeleteLocation';
@@ -24,13 +28,7 @@ function LocationEditor({ location }: { location: Location }): ReactElement {
   return (
     <Screen title={TITLE} footer={<SubmitButton label="Save" form={form} />}>
       <LocationFields form={form} />
-      <Button
-        label="Delete location"
-        variant="dangerOutline"
-        icon="delete"
-        loading={deletion.isPending}
-        onPress={deletion.run}
-      />
+      <DestructiveButton label="Delete location" action={deletion} />
     </Screen>
   );
 }

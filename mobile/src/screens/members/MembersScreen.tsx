@@ -25,8 +25,6 @@ function MemberList({ location }: { location: Location }): ReactElement {
         <>
           <Text variant="secondary" color="textMuted">
             These people see the cameras at {location.name} and get its alerts.
-            Whoever created it always stays an owner, and their plan covers
-            everyone.
           </Text>
           <Card variant="rows">
             {members.map(member => (
@@ -41,6 +39,10 @@ function MemberList({ location }: { location: Location }): ReactElement {
               navigation.navigate('InviteMember', { locationId: location.id })
             }
           />
+          <Text variant="secondary" color="textMuted">
+            Whoever created a location always stays its owner, and their plan
+            covers everyone there.
+          </Text>
         </>
       )}
     </QueryContent>

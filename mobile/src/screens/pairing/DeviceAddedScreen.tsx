@@ -9,8 +9,10 @@ import {
 } from '../../components/common';
 import { DeviceSnapshot } from '../../components/dashboard/DeviceSnapshot';
 import { useDevice } from '../../hooks/useDevices';
+import { useLocation } from '../../hooks/useLocations';
 import type { ScreenProps } from '../../navigation/types';
-import { radii, spacing, VIDEO_ASPECT_RATIO } from '../../theme';
+import { radii, spacing } from '../../theme';
+import { findMode } from '../../utils/modes/describeMode';
 
 const ICON_SIZE = 72;
 
@@ -20,7 +22,9 @@ export function DeviceAddedScreen({
 }: ScreenProps<'DeviceAdded'>): ReactElement {
   const { deviceId, locationId, name } = route.params;
   const device = useDevice(deviceId);
-  const isReady = device?.confirmed === true;
+  const location = useLocation(locationId);
+  const mode = location && findMode(location, location.currentModeId);
+  const isReady = device?.confirmed === true && mode !== undefined;
 
   return (
     <Screen
@@ -49,7 +53,7 @@ export function DeviceAddedScreen({
         </Text>
         <Text color="textMuted" align="center">
           {isReady
-            ? 'It now follows this location’s mode.'
+            ? `It follows this location’s mode, which is now ${mode.name}.`
             : 'It has been added. Its video usually starts within a few seconds, and you don’t have to wait here.'}
         </Text>
       </View>
@@ -62,12 +66,12 @@ const styles = StyleSheet.create({
   status: {
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xl,
+    paddingVertical: spacing.md,
   },
   icon: {
     justifyContent: 'center',
     height: ICON_SIZE,
     marginBottom: spacing.sm,
   },
-  snapshot: { aspectRatio: VIDEO_ASPECT_RATIO, borderRadius: radii.card },
+  snapshot: { borderRadius: radii.card },
 });

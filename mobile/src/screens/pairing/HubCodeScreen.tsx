@@ -93,7 +93,7 @@ export function HubCodeScreen({ route }: ScreenProps<'HubCode'>): ReactElement {
           tint="gray"
           message="To scan the code instead, let Lintel use the camera."
           action={{
-            label: 'Settings',
+            label: 'Open settings',
             onPress: () => void permissions.openSystemSettings(),
           }}
         />

@@ -23,6 +23,7 @@ export function HubsScreen({
               message="A hub connects a home’s cameras to Lintel. You set it up with your first device."
               action={{
                 label: 'Add device',
+                icon: 'add',
                 onPress: () => navigation.navigate('AddDevice', route.params),
               }}
             />

@@ -1,12 +1,13 @@
 import type { Subscription } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import {
+  Card,
+  FeatureList,
   PLAN_FEATURES,
   QueryContent,
   Screen,
   Section,
 } from '../../components/common';
-import { FeatureCard } from '../../components/plan/FeatureCard';
 import { PlanControls } from '../../components/plan/PlanControls';
 import { PlanSummary } from '../../components/plan/PlanSummary';
 import { useSubscription } from '../../hooks/plan/usePlan';
@@ -31,10 +32,14 @@ function PlanDetails({
         title={entitled ? 'Included' : 'A plan adds'}
         footnote="Your plan covers every location you created, for everyone there. A location shared with you uses its creator’s plan."
       >
-        <FeatureCard features={PLAN_FEATURES} isAvailable={entitled} />
+        <Card>
+          <FeatureList features={PLAN_FEATURES} isLocked={!entitled} />
+        </Card>
       </Section>
       <Section title="Always free">
-        <FeatureCard features={FREE_FEATURES} isAvailable />
+        <Card>
+          <FeatureList features={FREE_FEATURES} />
+        </Card>
       </Section>
     </>
   );

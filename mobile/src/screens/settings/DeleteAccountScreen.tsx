@@ -26,6 +26,7 @@ function DeletionSummary({ user }: { user: User }): ReactElement {
           icon="account-circle"
           tint="red"
           title={user.email}
+          maxTitleLines={1}
           subtitle="Your plan ends, your hubs leave your account and all your phones are signed out"
         />
         {locations.map(({ id, name, ownerId }) => (
