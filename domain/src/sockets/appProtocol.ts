@@ -9,6 +9,9 @@ export const MAX_APP_MESSAGE_BYTES = 32 * 1024;
 /** The server sends `heartbeat` at this interval. Two missed ones mean a dead connection. */
 export const APP_HEARTBEAT_INTERVAL_MS = 10_000;
 
+/** Lets a phone's radio become idle, and stays below the 60 s after which proxies close a silent socket. */
+export const LOW_POWER_HEARTBEAT_INTERVAL_MS = 5 * APP_HEARTBEAT_INTERVAL_MS;
+
 /** Names the server data that a client should fetch again. */
 export const changeTopicSchema = z.enum([
   'account',
@@ -31,7 +34,12 @@ export type ChangeTopic = z.infer<typeof changeTopicSchema>;
 
 export const appToServerMessageSchema = z.discriminatedUnion('type', [
   /** The first message. The token stays out of the URL, which proxies log. */
-  z.object({ type: z.literal('authenticate'), token: z.string().max(200) }),
+  z.object({
+    type: z.literal('authenticate'),
+    token: z.string().max(200),
+    /** Selects LOW_POWER_HEARTBEAT_INTERVAL_MS, for a connection that stays open in the background. */
+    lowPower: z.boolean().optional(),
+  }),
   /** Starts delivery of the session's pushes on this connection. */
   z.object({ type: z.literal('subscribePush'), pushToken: pushTokenSchema }),
   z.object({ type: z.literal('acknowledgePush'), id: idSchema }),

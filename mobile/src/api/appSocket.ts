@@ -2,6 +2,7 @@ import {
   APP_HEARTBEAT_INTERVAL_MS,
   APP_SOCKET_PATH,
   CLOSE_CODE,
+  LOW_POWER_HEARTBEAT_INTERVAL_MS,
   parseSocketMessage,
   SECOND_MS,
   serverToAppMessageSchema,
@@ -13,12 +14,13 @@ import { getRetryDelayMs } from '../utils/retryDelay';
 import { createWebSocket, discardWebSocket } from './webSocket';
 
 const CONNECT_TIMEOUT_MS = 8 * SECOND_MS;
-const HEARTBEAT_TIMEOUT_MS = 2.5 * APP_HEARTBEAT_INTERVAL_MS;
+const HEARTBEAT_GRACE_PERIOD_MS = 15 * SECOND_MS;
 
 interface AppSocketHandlers {
   /** Fires after every successful authentication: send `presence` or `subscribePush` here. */
   onConnect(): void;
   onMessage(message: ServerToAppMessage): void;
+  onHeartbeat?(): void;
   /** Fires when a connection ends or an attempt fails. A retry is already scheduled. */
   onDisconnect(): void;
   /** The server rejected the session's token. The socket is closed and does not retry. */
@@ -33,11 +35,18 @@ export interface AppSocket {
   close(): void;
 }
 
-/** Connects to the session's server and stays connected until `close`. */
+/**
+ * Connects to the session's server and stays connected until `close`.
+ * With `lowPower` there are fewer heartbeats, so a dead connection is detected later.
+ */
 export function openAppSocket(
   session: StoredSession,
   handlers: AppSocketHandlers,
+  { lowPower }: { lowPower?: boolean } = {},
 ): AppSocket {
+  const heartbeatIntervalMs = lowPower
+    ? LOW_POWER_HEARTBEAT_INTERVAL_MS
+    : APP_HEARTBEAT_INTERVAL_MS;
   let socket: WebSocket;
   let state: 'disconnected' | 'connected' | 'closed' = 'disconnected';
   let failureCount = 0;
@@ -66,7 +75,10 @@ export function openAppSocket(
   }
 
   function handleMessage(text: string): void {
-    restartTimer(scheduleRetry, HEARTBEAT_TIMEOUT_MS);
+    restartTimer(
+      scheduleRetry,
+      heartbeatIntervalMs + HEARTBEAT_GRACE_PERIOD_MS,
+    );
     // Null for message types that a newer server added.
     const message = parseSocketMessage(serverToAppMessageSchema, text);
     if (message?.type === 'ready') {
@@ -75,6 +87,7 @@ export function openAppSocket(
     } else if (message?.type === 'heartbeat') {
       // Not on `ready`: a server that accepts and then drops a client must not reset the backoff.
       failureCount = 0;
+      handlers.onHeartbeat?.();
     } else if (message) {
       handlers.onMessage(message);
     }
@@ -92,7 +105,7 @@ export function openAppSocket(
   function connectSocket(): void {
     socket = createWebSocket(session.serverUrl, APP_SOCKET_PATH);
     socket.onopen = () =>
-      writeMessage({ type: 'authenticate', token: session.token });
+      writeMessage({ type: 'authenticate', token: session.token, lowPower });
     socket.onmessage = event => handleMessage(String(event.data));
     socket.onclose = event => handleClose(event.code);
     restartTimer(scheduleRetry, CONNECT_TIMEOUT_MS);

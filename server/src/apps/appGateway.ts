@@ -81,7 +81,7 @@ export class AppGateway {
           message?.type === 'authenticate' &&
           socket.readyState === socket.OPEN
         ) {
-          connection = await this.authenticate(socket, queue, message.token);
+          connection = await this.authenticate(socket, queue, message);
           clearTimeout(timer);
         } else {
           socket.close(CLOSE_CODE.invalidMessage);
@@ -118,17 +118,8 @@ export class AppGateway {
     }
   }
 
-  /** JavaScript clients cannot observe WebSocket pings, so they also get a message. */
   sendHeartbeats(): void {
-    for (const connection of this.connections) {
-      if (connection.isAwaitingPong) {
-        connection.socket.terminate();
-      } else {
-        connection.isAwaitingPong = true;
-        connection.socket.ping();
-        connection.sendMessage({ type: 'heartbeat' });
-      }
-    }
+    this.connections.forEach(connection => connection.sendHeartbeatIfDue());
   }
 
   private async dispatchMessage(
@@ -141,7 +132,7 @@ export class AppGateway {
   private async authenticate(
     socket: WebSocket,
     queue: SocketQueue,
-    token: string,
+    { token, lowPower }: { token: string; lowPower?: boolean },
   ): Promise<AppConnection | null> {
     const { db, clock } = this.context;
     const caller = await findUserCaller(db, hashToken(token));
@@ -150,7 +141,7 @@ export class AppGateway {
       return null;
     }
     // Registered before the session is read again, so that no revocation falls in between.
-    const connection = new AppConnection(caller, socket, queue);
+    const connection = new AppConnection(caller, socket, queue, lowPower);
     this.connections.add(connection);
     this.connectionsByUser.add(caller.userId, connection);
     socket.on('pong', () => (connection.isAwaitingPong = false));
