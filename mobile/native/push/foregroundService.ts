@@ -1,22 +1,11 @@
 import notifee from 'react-native-notify-kit';
-import { createTaskQueue } from '../taskQueue';
 import { ensureChannel, NOTIFICATION_ICON } from './androidChannels';
-import type { PushStatus } from './socketPushChannel';
 
-const STATUS_TEXT = {
-  connected: {
-    title: 'Ready for alerts',
-    body: 'Lintel is connected to your server.',
-  },
-  connecting: {
-    title: 'Connecting to your server',
-    body: 'Alerts cannot reach this phone until it connects.',
-  },
-};
-
+/** Both methods are idempotent. Their calls must not overlap. */
 interface ForegroundService {
-  /** Rejects when Android forbids a start from the background. A later call tries again. */
-  applyStatus(status: PushStatus): Promise<void>;
+  /** Rejects when Android forbids a start from the background. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
 }
 
 /**
@@ -24,8 +13,7 @@ interface ForegroundService {
  * JavaScript timers in the background only while the service's task is pending.
  */
 export function registerForegroundService(): ForegroundService {
-  const enqueueTask = createTaskQueue();
-  let appliedStatus: PushStatus = 'stopped';
+  let isRunning = false;
   let finishTask: (() => void) | undefined;
 
   notifee.registerForegroundService(
@@ -35,27 +23,32 @@ export function registerForegroundService(): ForegroundService {
       }),
   );
 
-  async function updateService(status: PushStatus): Promise<void> {
-    if (status === appliedStatus) {
-      return;
-    }
-    if (status === 'stopped') {
-      await notifee.stopForegroundService();
-      finishTask?.();
-    } else {
+  return {
+    async start() {
+      if (isRunning) {
+        return;
+      }
       await ensureChannel('connection');
+      // The text omits the connection's state, which would become stale: Android drops
+      // rapid updates, and the library restores the first version after a dismissal.
       await notifee.displayNotification({
         id: 'connection',
-        ...STATUS_TEXT[status],
+        title: 'Lintel is running',
+        body: 'It stays open in the background to receive alerts.',
         android: {
           channelId: 'connection',
           smallIcon: NOTIFICATION_ICON,
           asForegroundService: true,
         },
       });
-    }
-    appliedStatus = status;
-  }
-
-  return { applyStatus: status => enqueueTask(() => updateService(status)) };
+      isRunning = true;
+    },
+    async stop() {
+      if (isRunning) {
+        await notifee.stopForegroundService();
+        finishTask?.();
+        isRunning = false;
+      }
+    },
+  };
 }

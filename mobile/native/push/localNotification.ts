@@ -6,6 +6,7 @@ import {
 import escapeHtml from 'escape-html';
 import { Platform } from 'react-native';
 import {
+  AndroidCategory,
   AndroidStyle,
   type Notification,
   type NotificationIOS,
@@ -18,15 +19,19 @@ interface NotificationContent {
   imageUri: string | null;
 }
 
+// The library renders text as HTML on Android. It contains names that users typed, and line breaks.
+function convertToHtml(text: string): string {
+  return escapeHtml(text).replaceAll('\n', '<br>');
+}
+
 function buildAndroidFields({
   message,
   channelId,
   imageUri,
 }: NotificationContent): Notification {
   return {
-    // The library renders both as HTML on Android, and they contain names that users typed.
-    title: escapeHtml(message.title),
-    body: escapeHtml(message.body),
+    title: convertToHtml(message.title),
+    body: convertToHtml(message.body),
     android: {
       channelId,
       smallIcon: NOTIFICATION_ICON,
@@ -34,10 +39,15 @@ function buildAndroidFields({
       timestamp: Date.parse(message.createdAt),
       showTimestamp: true,
       pressAction: { id: 'default' },
+      // Do Not Disturb lets this category through unless the user has excluded alarms.
+      ...(message.category === 'case' && { category: AndroidCategory.ALARM }),
       // Android 7 has no channels and takes the sound from the notification.
       ...(message.sound && { sound: 'default' }),
       ...(message.body && {
-        style: { type: AndroidStyle.BIGTEXT, text: escapeHtml(message.body) },
+        style: {
+          type: AndroidStyle.BIGTEXT,
+          text: convertToHtml(message.body),
+        },
       }),
       ...(imageUri && {
         largeIcon: imageUri,

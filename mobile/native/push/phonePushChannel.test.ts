@@ -1,14 +1,18 @@
 import '../../../test/mobile/phone/selectAndroid';
-import { notificationModule } from '../../../test/mobile/phone/nativeModules';
+import '../../../test/mobile/phone/nativeModules';
 import type { PushMessage } from '@lintel/domain';
+import { AppRegistry } from 'react-native';
+import { EventType } from 'react-native-notify-kit';
 import { fileSystemModule } from '../../../test/mobile/phone/fileSystemModule';
-import { buildPush, SESSION } from '../../../test/mobile/phone/pushFixtures';
+import {
+  displayedNotifications,
+  notificationModule,
+} from '../../../test/mobile/phone/notificationModule';
+import { startPhonePushChannel } from '../../../test/mobile/phone/phonePush';
+import { buildPush } from '../../../test/mobile/phone/pushFixtures';
 import { ScriptedWebSocket } from '../../../test/mobile/phone/scriptedWebSocket';
 import type { PushChannel } from '../../src/services';
-import { keychainSessionStore } from '../sessionStore';
-import { createPhonePushChannel } from './phonePushChannel';
 
-const network = { subscribe: jest.fn() };
 let channel: PushChannel;
 
 function getLastNotification() {
@@ -25,44 +29,18 @@ async function deliverPush(overrides: Partial<PushMessage>, elapsedMs = 0) {
 }
 
 beforeEach(async () => {
-  jest.useFakeTimers();
-  ScriptedWebSocket.install();
-  await keychainSessionStore.saveSession(SESSION);
-  channel = createPhonePushChannel({
-    network,
-    sessionStore: keychainSessionStore,
-    crashReporter: { reportError: jest.fn(), recordFailedCall: jest.fn() },
-    storage: { getItem: jest.fn(), setItem: jest.fn(), removeItem: jest.fn() },
-  });
-  await jest.advanceTimersByTimeAsync(0);
-  ScriptedWebSocket.latest.accept();
-  await jest.advanceTimersByTimeAsync(0);
+  ({ channel } = await startPhonePushChannel());
 });
 
-describe("Android's foreground service", () => {
-  test('starts from the stored session, without the user interface', () => {
-    expect(getLastNotification()).toMatchObject({
-      title: 'Ready for alerts',
-      android: { asForegroundService: true },
-    });
+test('a tap that Android delivers before the app renders reaches the first handler', async () => {
+  const notification = await deliverPush({ target: { type: 'plan' } });
+  AppRegistry.startHeadlessTask(1, 'app.notifee.notification-event', {
+    type: EventType.PRESS,
+    detail: { notification },
   });
-
-  test('says when the connection is lost', async () => {
-    ScriptedWebSocket.latest.disconnect();
-    await jest.advanceTimersByTimeAsync(0);
-    expect(getLastNotification().title).toBe('Connecting to your server');
-  });
-
-  test('reconnects at once when the network changes', () => {
-    network.subscribe.mock.lastCall[0](true);
-    expect(ScriptedWebSocket.instances).toHaveLength(2);
-  });
-
-  test('stops at sign-out', async () => {
-    await channel.unregister();
-    await jest.advanceTimersByTimeAsync(0);
-    expect(notificationModule.stopForegroundService).toHaveBeenCalled();
-  });
+  const handleOpen = jest.fn();
+  channel.onOpen(handleOpen);
+  expect(handleOpen.mock.lastCall[0].target).toEqual({ type: 'plan' });
 });
 
 describe("Android's notifications", () => {
@@ -77,9 +55,7 @@ describe("Android's notifications", () => {
   });
 
   test('a quiet update replaces the displayed notification', async () => {
-    notificationModule.getDisplayedNotifications.mockResolvedValueOnce([
-      { id: 'porch' },
-    ]);
+    await deliverPush({ collapseKey: 'porch' });
     expect(
       await deliverPush({ sound: false, collapseKey: 'porch' }),
     ).toMatchObject({
@@ -99,6 +75,21 @@ describe("Android's notifications", () => {
       'Ring at &lt;b&gt;Shed',
     );
   });
+
+  test("a case's advice stays on its own line", async () => {
+    const { android } = await deliverPush({ body: 'No answer\nCall 911 now.' });
+    expect(android.style.text).toBe('No answer<br>Call 911 now.');
+  });
+
+  test.each([
+    ['case', 'alarm'],
+    ['event', undefined],
+  ] as const)(
+    'for Do Not Disturb, a push of category %s has the category %s',
+    async (category, expected) => {
+      expect((await deliverPush({ category })).android.category).toBe(expected);
+    },
+  );
 
   test('the picture is a local file, and its signed URL is not stored', async () => {
     const notification = await deliverPush({
@@ -123,5 +114,37 @@ describe("Android's notifications", () => {
     expect(ScriptedWebSocket.latest.sentMessages.at(-1)).toMatchObject({
       type: 'subscribePush',
     });
+  });
+});
+
+describe('with 60 notifications that the user has not dismissed', () => {
+  async function deliverEvents() {
+    for (let index = 1; index <= 60; index++) {
+      await deliverPush({
+        collapseKey: `event:${index}`,
+        createdAt: new Date(Date.UTC(2027, 1, 1, 0, index)).toISOString(),
+      });
+    }
+  }
+
+  test('an alarm is still displayed', async () => {
+    await deliverEvents();
+    await deliverPush({ category: 'case', collapseKey: 'case' });
+    expect(displayedNotifications.has('case')).toBe(true);
+  });
+
+  test('the oldest events are removed', async () => {
+    await deliverEvents();
+    expect(
+      ['event:1', 'event:59', 'event:60'].filter(id =>
+        displayedNotifications.has(id),
+      ),
+    ).toEqual(['event:59', 'event:60']);
+  });
+
+  test('an earlier alarm is not removed', async () => {
+    await deliverPush({ category: 'case', collapseKey: 'case' });
+    await deliverEvents();
+    expect(displayedNotifications.has('case')).toBe(true);
   });
 });

@@ -1,6 +1,6 @@
 import { AppState, Platform } from 'react-native';
 import type { AppServices, PushChannel } from '../../src/services';
-import { registerForegroundService } from './foregroundService';
+import { setUpBackgroundDelivery } from './backgroundDelivery';
 import { createSocketPushChannel } from './socketPushChannel';
 import { systemNotifications } from './systemNotifications';
 
@@ -16,15 +16,14 @@ export function createPhonePushChannel({
   sessionStore,
   storage,
 }: PhonePushDependencies): PushChannel {
-  const service =
-    Platform.OS === 'android' ? registerForegroundService() : null;
   const channel = createSocketPushChannel({
     presenter: systemNotifications,
     storage,
     crashReporter,
-    onStatusChange(status) {
-      service?.applyStatus(status).catch(crashReporter.reportError);
-    },
+    onStatus:
+      Platform.OS === 'android'
+        ? setUpBackgroundDelivery(() => channel.reconnect(), crashReporter)
+        : undefined,
   });
 
   // A suspension or a change of network breaks the socket without closing it.
@@ -39,7 +38,7 @@ export function createPhonePushChannel({
     }
   });
 
-  // After a reboot or an update, BootReceiver.kt loads the bundle without rendering the app.
+  // Android loads the bundle without rendering the app after a reboot, an update or a connection warning.
   sessionStore
     .loadSession()
     .then(session => session && channel.register(session))

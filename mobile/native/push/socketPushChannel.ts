@@ -23,7 +23,8 @@ interface SocketPushDependencies {
   presenter: NotificationPresenter;
   storage: KeyValueStorage;
   crashReporter: CrashReporter;
-  onStatusChange?(status: PushStatus): void;
+  /** Also repeats the status after each heartbeat and each failed attempt. */
+  onStatus?(status: PushStatus): void;
 }
 
 interface SocketPushChannel extends PushChannel {
@@ -43,7 +44,7 @@ export function createSocketPushChannel({
   presenter,
   storage,
   crashReporter,
-  onStatusChange,
+  onStatus,
 }: SocketPushDependencies): SocketPushChannel {
   const messageHandlers = new Set<MessageHandler>();
   const openHandlers = new Set<OpenHandler>();
@@ -93,26 +94,31 @@ export function createSocketPushChannel({
     }
     const registration = await loadPushRegistration(storage);
     subscription?.socket.close();
-    const socket = openAppSocket(session, {
-      onConnect() {
-        socket.send({ type: 'subscribePush', pushToken: registration.token });
-        onStatusChange?.('connected');
+    const socket = openAppSocket(
+      session,
+      {
+        onConnect() {
+          socket.send({ type: 'subscribePush', pushToken: registration.token });
+          onStatus?.('connected');
+        },
+        onMessage(received) {
+          if (received.type === 'push') {
+            runInBackground(() => handlePush(received.message));
+          }
+        },
+        onHeartbeat: () => onStatus?.('connected'),
+        onDisconnect: () => onStatus?.('connecting'),
+        onUnauthenticated: () => runInBackground(stopSubscription),
       },
-      onMessage(received) {
-        if (received.type === 'push') {
-          runInBackground(() => handlePush(received.message));
-        }
-      },
-      onDisconnect: () => onStatusChange?.('connecting'),
-      onUnauthenticated: () => runInBackground(stopSubscription),
-    });
+      { lowPower: true },
+    );
     subscription = {
       sessionToken: session.token,
       registration,
       socket,
       undisplayedIds: new Set(),
     };
-    onStatusChange?.('connecting');
+    onStatus?.('connecting');
     return registration.token;
   }
 
@@ -120,7 +126,7 @@ export function createSocketPushChannel({
     subscription?.socket.close();
     subscription = null;
     unhandledPress = null;
-    onStatusChange?.('stopped');
+    onStatus?.('stopped');
     await presenter.clearNotifications();
     await deletePushRegistration(storage);
   }

@@ -1,7 +1,8 @@
-import { notificationModule } from '../../../test/mobile/phone/nativeModules';
+import '../../../test/mobile/phone/nativeModules';
 import type { PushMessage } from '@lintel/domain';
 import { DeviceEventEmitter } from 'react-native';
 import { AuthorizationStatus, EventType } from 'react-native-notify-kit';
+import { notificationModule } from '../../../test/mobile/phone/notificationModule';
 import { buildPush } from '../../../test/mobile/phone/pushFixtures';
 import { systemNotifications } from './systemNotifications';
 

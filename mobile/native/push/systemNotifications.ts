@@ -1,12 +1,15 @@
 import type { PushMessage } from '@lintel/domain';
+import { Platform } from 'react-native';
 import notifee, {
   AuthorizationStatus,
   EventType,
-  type Event,
+  type DisplayedNotification,
 } from 'react-native-notify-kit';
 import { downloadTemporaryFile, toFileUri } from '../files/localFiles';
 import { ensureChannel, type ChannelId } from './androidChannels';
 import { buildNotification, readPushMessage } from './localNotification';
+import { addNotificationListener } from './notificationEvents';
+import { removeExcessNotifications } from './notificationLimit';
 import type { NotificationPresenter } from './notificationPresenter';
 
 // Given a remote URL, the library delays the notification by up to 20 s.
@@ -33,12 +36,11 @@ async function isAllowed(message: PushMessage): Promise<boolean> {
 }
 
 // `onlyAlertOnce` silences an update only while the notification that it replaces is displayed.
-async function selectChannel(message: PushMessage): Promise<ChannelId> {
-  if (message.sound) {
-    return message.category;
-  }
-  const displayed = await notifee.getDisplayedNotifications();
-  return displayed.some(({ id }) => id === message.collapseKey)
+function selectChannel(
+  message: PushMessage,
+  displayed: DisplayedNotification[],
+): ChannelId {
+  return message.sound || displayed.some(({ id }) => id === message.collapseKey)
     ? message.category
     : 'quiet';
 }
@@ -50,7 +52,11 @@ export const systemNotifications: NotificationPresenter = {
     }
     const imageUri =
       message.imageUrl && (await downloadImage(message.imageUrl));
-    const channelId = await selectChannel(message);
+    const displayed = await notifee.getDisplayedNotifications();
+    if (Platform.OS === 'android') {
+      await removeExcessNotifications(displayed, message.collapseKey);
+    }
+    const channelId = selectChannel(message, displayed);
     await ensureChannel(channelId);
     await notifee.displayNotification(
       buildNotification({ message, channelId, imageUri }),
@@ -60,17 +66,14 @@ export const systemNotifications: NotificationPresenter = {
 
   clearNotifications: () => notifee.cancelDisplayedNotifications(),
 
-  // The library holds the tap that launched the app until these listeners exist.
-  // `getInitialNotification` would report it a second time, and again on each relaunch from Recents.
+  // `getInitialNotification` would report the launching tap a second time, and again on each relaunch from Recents.
   setPressHandler(handler) {
-    function handleEvent({ type, detail }: Event): void {
+    addNotificationListener(({ type, detail }) => {
       const message =
         type === EventType.PRESS && readPushMessage(detail.notification);
       if (message) {
         handler(message);
       }
-    }
-    notifee.onBackgroundEvent(async event => handleEvent(event));
-    notifee.onForegroundEvent(handleEvent);
+    });
   },
 };

@@ -3,6 +3,7 @@
 import { randomBytes } from 'node:crypto';
 import { NativeModules } from 'react-native';
 import { fileEntries, fileSystemModule } from './fileSystemModule';
+import { notificationModule } from './notificationModule';
 
 const keychainItems = new Map<string, { username: string; password: string }>();
 
@@ -19,17 +20,6 @@ export const keychainModule = {
   }),
 };
 
-export const notificationModule = {
-  getConstants: () => ({ ANDROID_API_LEVEL: 36 }),
-  getNotificationSettings: jest.fn(async () => ({ authorizationStatus: 1 })),
-  getDisplayedNotifications: jest.fn(async (): Promise<{ id: string }[]> => []),
-  isChannelBlocked: jest.fn(async () => false),
-  createChannel: jest.fn(async () => {}),
-  displayNotification: jest.fn(async _notification => {}),
-  cancelDisplayedNotifications: jest.fn(async () => {}),
-  stopForegroundService: jest.fn(async () => {}),
-};
-
 export const permissionsModule = {
   getConstants: () => ({
     available: ['ios.permission.CAMERA', 'ios.permission.MICROPHONE'],
@@ -44,6 +34,11 @@ export const shareModule = {
   getConstants: () => ({}),
   isBase64File: async () => false,
   open: jest.fn(async _options => ({ success: true })),
+};
+
+export const videoModule = {
+  setFullScreenCmd: jest.fn(),
+  setPlayerPauseStateCmd: jest.fn(),
 };
 
 const modules = {
@@ -65,6 +60,7 @@ const modules = {
   },
   RNPermissions: permissionsModule,
   RNShare: shareModule,
+  VideoManager: videoModule,
 };
 
 for (const [name, nativeModule] of Object.entries(modules)) {

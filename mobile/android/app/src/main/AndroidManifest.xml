@@ -15,12 +15,13 @@
         android:name="android.permission.WRITE_EXTERNAL_STORAGE"
         android:maxSdkVersion="29"
         tools:node="replace" />
-    <!-- react-native-notify-kit declares it for scheduled notifications, which Lintel does not use. -->
+    <!-- react-native-notify-kit declares it, but Lintel schedules only inexact alarms. -->
     <uses-permission
         android:name="android.permission.SCHEDULE_EXACT_ALARM"
         tools:node="remove" />
 
     <uses-feature android:name="android.hardware.camera" android:required="false" />
+    <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
     <uses-feature android:name="android.hardware.microphone" android:required="false" />
 
     <application
