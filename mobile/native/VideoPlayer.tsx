@@ -1,13 +1,13 @@
 import { SECOND_MS } from '@lintel/domain';
+import { useNavigation } from '@react-navigation/native';
 import {
+  useCallback,
   useEffect,
   useImperativeHandle,
   useMemo,
   useRef,
-  useState,
   type ReactElement,
 } from 'react';
-import { Platform } from 'react-native';
 import Video, {
   type BufferConfig,
   type OnVideoErrorData,
@@ -55,13 +55,24 @@ export function VideoPlayer({
 }: VideoPlayerProps): ReactElement {
   const isLive = kind === 'live';
   const videoRef = useRef<VideoRef>(null);
-  const [isFullscreen, setIsFullscreen] = useState(false);
+  const navigation = useNavigation();
   const source = useMemo<ReactVideoSource>(
     () =>
       isLive
         ? { uri, type: 'm3u8', bufferConfig: LIVE_BUFFER_CONFIG }
         : { uri, startPosition: Math.round(startPositionSec * SECOND_MS) },
     [uri, isLive, startPositionSec],
+  );
+
+  // The system's full-screen player covers the screen that a notification opens. It also stays
+  // open, without video, when this view is replaced after the end of its source or an error.
+  const exitFullscreen = useCallback(
+    () => videoRef.current?.setFullScreen(false),
+    [],
+  );
+  useEffect(
+    () => navigation.addListener('blur', exitFullscreen),
+    [navigation, exitFullscreen],
   );
 
   useLiveAudioSession(isLive);
@@ -78,8 +89,8 @@ export function VideoPlayer({
       paused={paused}
       muted={muted}
       resizeMode="contain"
-      // iOS adds its own controls in full screen.
-      controls={isFullscreen && Platform.OS === 'android'}
+      // Android refuses audio focus during a phone call, and the library would then not play.
+      disableFocus
       ignoreSilentSwitch="ignore"
       // The library would reset the category to playback as soon as the microphone changes it.
       disableAudioSessionManagement={isLive}
@@ -92,11 +103,18 @@ export function VideoPlayer({
         handlers.onProgress?.(Math.max(currentTime, 0))
       }
       onReadyForDisplay={() => handlers.onFirstFrame?.()}
-      onBuffer={({ isBuffering }) => handlers.onBufferingChange?.(isBuffering)}
-      onEnd={() => handlers.onEnd?.()}
-      onError={event => handlers.onError(toPlaybackError(event))}
-      onFullscreenPlayerWillPresent={() => setIsFullscreen(true)}
-      onFullscreenPlayerDidDismiss={() => setIsFullscreen(false)}
+      onEnd={() => {
+        exitFullscreen();
+        handlers.onEnd?.();
+      }}
+      onError={event => {
+        exitFullscreen();
+        handlers.onError(toPlaybackError(event));
+      }}
+      // The full-screen controls pause and resume without changing `paused`.
+      onFullscreenPlayerDidDismiss={() =>
+        paused ? videoRef.current?.pause() : videoRef.current?.resume()
+      }
     />
   );
 }

@@ -81,8 +81,6 @@ export function VideoPlayer({
         onTimeUpdate={({ currentTarget: video }) =>
           video.readyState > 0 && handlers.onProgress?.(video.currentTime)
         }
-        onWaiting={() => handlers.onBufferingChange?.(true)}
-        onCanPlay={() => handlers.onBufferingChange?.(false)}
         onEnded={() => handlers.onEnd?.()}
         onError={({ currentTarget: video }) =>
           handlers.onError(new Error(video.error?.message))

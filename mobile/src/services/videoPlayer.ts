@@ -18,7 +18,6 @@ export interface VideoPlayerProps {
   onLoad?(durationSec: number): void;
   onFirstFrame?(): void;
   onProgress?(positionSec: number): void;
-  onBufferingChange?(isBuffering: boolean): void;
   onEnd?(): void;
   onError(error: Error): void;
   style?: StyleProp<ViewStyle>;
