@@ -1,7 +1,6 @@
 import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Button } from '../src/components/common';
@@ -19,13 +18,15 @@ export function TimePicker({
   const { formatTime } = useTimeFormat();
   const pickerProps = {
     mode: 'time',
-    value: parseTimeOfDay(value),
+    // After the phone changes time zone, Hermes and the native picker disagree on local time.
+    timeZoneName: 'UTC',
+    value: new Date(`2000-01-01T${value}:00Z`),
     onValueChange: (_event: unknown, date: Date) =>
-      onChange(format(date, 'HH:mm')),
+      onChange(date.toISOString().slice(11, 16)),
   } as const;
 
   if (Platform.OS === 'android') {
-    const label = formatTime(pickerProps.value);
+    const label = formatTime(parseTimeOfDay(value));
     return (
       <Button
         variant="secondary"

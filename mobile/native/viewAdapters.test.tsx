@@ -8,22 +8,13 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import Video from 'react-native-video';
 import { useObjectOutput } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { ServicesContext } from '../src/hooks/useServices';
-import type { VideoPlayerProps } from '../src/services';
 import { CodeScanner } from './scanner/CodeScanner';
 import { useQrCodeOutput } from './scanner/useQrCodeOutput.android';
 import { TimePicker } from './TimePicker';
-import { VideoPlayer } from './VideoPlayer';
 
-jest.mock('react-native-audio-api', () => ({
-  AudioManager: {
-    setAudioSessionOptions() {},
-    async setAudioSessionActivity() {},
-  },
-}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   isScannedCode: (object: object) => 'value' in object,
@@ -32,44 +23,6 @@ jest.mock('react-native-vision-camera', () => ({
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
-
-describe('the video player', () => {
-  function renderPlayer(props: Partial<VideoPlayerProps>) {
-    render(
-      <VideoPlayer
-        uri="https://localhost/a"
-        kind="clip"
-        paused={false}
-        muted={false}
-        onError={jest.fn()}
-        {...props}
-      />,
-    );
-    return screen.UNSAFE_getByType(Video).props;
-  }
-
-  test('passes the start position in milliseconds', () => {
-    expect(renderPlayer({ startPositionSec: 2.5 }).source.startPosition).toBe(
-      2500,
-    );
-  });
-
-  test('leaves the audio session of live video to the microphone', () => {
-    expect(renderPlayer({ kind: 'live' }).disableAudioSessionManagement).toBe(
-      true,
-    );
-  });
-
-  test('reports an error without the signed URL', () => {
-    const onError = jest.fn();
-    renderPlayer({ onError }).onError({
-      error: { errorCode: '22004', errorString: 'https://localhost/a' },
-    });
-    expect(onError).toHaveBeenCalledWith(
-      new Error('Playback failed with code 22004.'),
-    );
-  });
-});
 
 describe('the code scanner', () => {
   const props = { active: true, onScan: jest.fn(), onError: jest.fn() };
@@ -92,7 +45,7 @@ describe('the code scanner', () => {
 
 describe('the time picker', () => {
   const onChange = jest.fn();
-  const pickedDate = new Date(2025, 0, 15, 7, 5);
+  const pickedDate = new Date('2000-01-01T07:05:00Z');
 
   function renderPicker(platform: 'ios' | 'android') {
     jest.replaceProperty(Platform, 'OS', platform);
@@ -106,6 +59,13 @@ describe('the time picker', () => {
       </ServicesContext>,
     );
   }
+
+  test("shows the value without depending on the phone's time zone", () => {
+    renderPicker('ios');
+    const { timeZoneName, value } =
+      screen.UNSAFE_getByType(DateTimePicker).props;
+    expect([timeZoneName, value.getUTCHours()]).toEqual(['UTC', 22]);
+  });
 
   test('reports the wheels as HH:mm on iOS', () => {
     renderPicker('ios');

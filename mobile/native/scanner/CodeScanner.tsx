@@ -8,6 +8,8 @@ export function CodeScanner(props: CodeScannerProps): ReactElement {
   return (
     <Camera
       device="back"
+      // Android's default SurfaceView does not support the frame's overlay and rounded corners.
+      implementationMode="compatible"
       isActive={props.active}
       outputs={[output]}
       onError={props.onError}
