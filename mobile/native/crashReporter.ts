@@ -1,4 +1,11 @@
-import * as Sentry from '@sentry/react-native';
+// Named imports let Metro defer loading the SDK until its first call.
+import {
+  addBreadcrumb,
+  captureException,
+  init,
+  type ErrorEvent,
+  type Exception,
+} from '@sentry/react-native';
 import { Platform } from 'react-native';
 import { version } from '../package.json';
 import type { CrashReporter } from '../src/services';
@@ -9,7 +16,7 @@ const FAILED_CALL_CATEGORY = 'failed-call';
  * Copies an allowlist of fields. Error messages are omitted, because no pattern
  * can recognize a street address in free text.
  */
-function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function redactEvent(event: ErrorEvent): ErrorEvent {
   return {
     type: event.type,
     event_id: event.event_id,
@@ -32,7 +39,7 @@ function redactException({
   type,
   mechanism,
   stacktrace,
-}: Sentry.Exception): Sentry.Exception {
+}: Exception): Exception {
   return {
     type,
     mechanism: mechanism && {
@@ -46,29 +53,30 @@ function redactException({
   };
 }
 
-/** With a null `dsn` the SDK is not initialized, and its calls do nothing. */
+/** With a null `dsn` the SDK is never loaded. */
 export function createCrashReporter(dsn: string | null): CrashReporter {
-  if (dsn !== null) {
-    Sentry.init({
-      dsn,
-      release: `lintel@${version}`,
-      dist: Platform.OS,
-      // The native SDKs bypass `beforeSend`, record request URLs and queue reports on disk.
-      enableNative: false,
-      enableNativeNagger: false,
-      enableAutoSessionTracking: false,
-      sendClientReports: false,
-      beforeBreadcrumb: breadcrumb =>
-        breadcrumb.category === FAILED_CALL_CATEGORY ? breadcrumb : null,
-      beforeSend: redactEvent,
-    });
+  if (dsn === null) {
+    return { reportError() {}, recordFailedCall() {} };
   }
+  init({
+    dsn,
+    release: `lintel@${version}`,
+    dist: Platform.OS,
+    // The native SDKs bypass `beforeSend`, record request URLs and queue reports on disk.
+    enableNative: false,
+    enableNativeNagger: false,
+    enableAutoSessionTracking: false,
+    sendClientReports: false,
+    beforeBreadcrumb: breadcrumb =>
+      breadcrumb.category === FAILED_CALL_CATEGORY ? breadcrumb : null,
+    beforeSend: redactEvent,
+  });
   return {
     reportError(error) {
-      Sentry.captureException(error);
+      captureException(error);
     },
     recordFailedCall({ routeName, status, reason }) {
-      Sentry.addBreadcrumb({
+      addBreadcrumb({
         category: FAILED_CALL_CATEGORY,
         level: 'warning',
         data: { routeName, status, reason },

@@ -4,13 +4,15 @@ import { findTimeZone } from '../../utils/timeZones';
 import type { SearchOption } from '../common';
 
 export function listCountryOptions(): SearchOption[] {
+  // On Hermes, `localeCompare` creates a native collator for every comparison.
+  const collator = new Intl.Collator('en');
   return Object.entries(countries)
     .map(([code, { name, native }]) => ({
       value: code,
       title: name,
       keywords: native,
     }))
-    .sort((a, b) => a.title.localeCompare(b.title));
+    .sort((a, b) => collator.compare(a.title, b.title));
 }
 
 /** Zones with the same rules share one option, which keeps `currentTimeZone` as its value. */
