@@ -9,6 +9,7 @@ import {
   runCodegen,
 } from './nativeModules';
 import { checkNativeProjects } from './nativeProjects';
+import { assertPrivacyReasonsAreDeclared } from './privacyManifest';
 import { PLATFORMS, readMobileFile, type Platform } from './reactNativeCli';
 import {
   assertNoToolingSources,
@@ -29,6 +30,9 @@ function checkPlatform(platform: Platform, outputDirectory: string): void {
 
   const linkedPackages = listLinkedPackages(platform);
   assertBundledModulesAreLinked(platform, bundle, linkedPackages);
+  if (platform === 'ios') {
+    assertPrivacyReasonsAreDeclared(linkedPackages);
+  }
   const specCount = runCodegen(platform, linkedPackages, outputDirectory);
   console.log(
     `${platform}: ${linkedPackages.length} packages autolinked, ${specCount} with codegen`,
