@@ -3,14 +3,34 @@ import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
   BackendError,
+  buildDevice,
+  buildLocation,
+  createId,
   createTimestamp,
+  flushUpdates,
   getMode,
   LAKE_CABIN,
   MAPLE_STREET,
   pressButton,
   pressControl,
   renderApp,
+  USER,
 } from './standIns';
+import { locationHandlers } from './standIns/backend/locationHandlers';
+import { routineHandlers } from './standIns/backend/routineHandlers';
+
+/** The server handles the request at once, and its response arrives after `delayMs`. */
+function delayResponse(handler, delayMs: number) {
+  return (request, state) => {
+    const response = JSON.parse(JSON.stringify(handler(request, state)));
+    return new Promise(resolve => setTimeout(resolve, delayMs, response));
+  };
+}
+
+async function chooseAllLocations() {
+  await pressButton(/^Location: /);
+  await pressControl('radio', /^All locations/);
+}
 
 async function chooseArmedAway() {
   await pressButton(/^Mode: /);
@@ -50,8 +70,7 @@ test('a home with every camera offline is not confirmed and offers Retry', async
 
 test('Retry repeats the request of the failed location only', async () => {
   const { backend } = await renderApp();
-  await pressButton(/^Location: /);
-  await pressControl('radio', /^All locations/);
+  await chooseAllLocations();
   backend.failLocation(LAKE_CABIN.id);
   await chooseArmedAway();
   await pressButton('Retry Lake Cabin');
@@ -98,4 +117,103 @@ test('one tap pauses a schedule that would end the chosen mode', async () => {
   await chooseArmedAway();
   await pressButton('Pause the schedule of Maple Street');
   expect(backend.state.locations[0].scheduleEnabled).toBe(false);
+});
+
+test('an older Dashboard response does not overwrite a confirmed mode', async () => {
+  const { backend } = await renderApp();
+  backend.overrideRoute(
+    'getDashboard',
+    delayResponse(locationHandlers.getDashboard, 3 * SECOND_MS),
+  );
+  backend.state.locations[0].name = 'Oak Lane';
+  await backend.emitChanged('locations');
+  await chooseArmedAway();
+  await advanceTime(3 * SECOND_MS);
+  expect(screen.getByLabelText('Location: Oak Lane')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Mode: Armed Away/)).toBeOnTheScreen();
+});
+
+describe('while a request is pending', () => {
+  async function startSlowArming() {
+    const app = await renderApp();
+    app.backend.overrideRoute(
+      'setLocationMode',
+      delayResponse(routineHandlers.setLocationMode, 7 * SECOND_MS),
+    );
+    await chooseArmedAway();
+    await pressButton('Close');
+    return app;
+  }
+
+  test('a reopened picker accepts no other mode', async () => {
+    await startSlowArming();
+    await pressButton(/^Mode: /);
+    expect(screen.getByRole('radio', { name: /^Armed Home/ })).toBeDisabled();
+  });
+
+  test('another change is shown within 1 s', async () => {
+    const { backend } = await startSlowArming();
+    backend.state.locations[0].name = 'Oak Lane';
+    await backend.emitChanged('locations');
+    await advanceTime(SECOND_MS);
+    await flushUpdates();
+    expect(screen.getByLabelText('Location: Oak Lane')).toBeOnTheScreen();
+  });
+
+  test('several change reports cause one Dashboard request', async () => {
+    const { backend } = await startSlowArming();
+    const initialCallCount = backend.getCalls('getDashboard').length;
+    await backend.emitChanged('locations');
+    await flushUpdates();
+    await backend.emitChanged('devices');
+    await advanceTime(2 * SECOND_MS);
+    expect(backend.getCalls('getDashboard')).toHaveLength(initialCallCount + 1);
+  });
+});
+
+describe('arming four locations', () => {
+  const locations = ['Ash', 'Birch', 'Cedar', 'Elm'].map(name =>
+    buildLocation({ id: createId(), ownerId: USER.id, name }),
+  );
+  const devices = locations.map(({ id }) =>
+    buildDevice({ locationId: id, name: 'Porch' }),
+  );
+
+  async function renderFourLocations() {
+    const app = await renderApp({
+      setUp: ({ backend }) =>
+        Object.assign(
+          backend.state,
+          JSON.parse(JSON.stringify({ locations, devices, events: [] })),
+        ),
+    });
+    await chooseAllLocations();
+    return app;
+  }
+
+  test('lists a failure first and groups the confirmed locations', async () => {
+    const { backend } = await renderFourLocations();
+    backend.failLocation(locations[3].id);
+    await chooseArmedAway();
+    expect(screen.getByLabelText('Results')).toHaveTextContent(
+      /^Elm.*Retry.*3 locationsArmed\.\sAsh, Birch and Cedar/,
+    );
+  });
+
+  test('a slow location does not hold back the other results', async () => {
+    const { backend } = await renderFourLocations();
+    backend.overrideRoute('setLocationMode', (request, state) => {
+      const delayMs =
+        request.params.locationId === locations[0].id ? 7 * SECOND_MS : 0;
+      return delayResponse(routineHandlers.setLocationMode, delayMs)(
+        request,
+        state,
+      );
+    });
+    await chooseArmedAway();
+    await advanceTime(500);
+    expect(
+      screen.getByText(/^Armed\.\sBirch, Cedar and Elm/),
+    ).toBeOnTheScreen();
+  });
 });

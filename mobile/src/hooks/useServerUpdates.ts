@@ -1,6 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { type AppSocket, openAppSocket } from '../api/appSocket';
-import { baseApi } from '../api/baseApi';
+import { topicsChanged } from '../store/invalidation';
 import { socketClosed } from '../store/slices/connectionSlice';
 import { snapshotReceived } from '../store/slices/imagesSlice';
 import { sessionEnded } from '../store/slices/sessionSlice';
@@ -20,7 +20,14 @@ export function useServerUpdates(): void {
     state => state.connection.watchedLocationIds,
   );
   const socketRef = useRef<AppSocket>(null);
-  const [connectionCount, setConnectionCount] = useState(0);
+
+  const sendPresence = useEffectEvent(() =>
+    socketRef.current?.send({
+      type: 'presence',
+      foreground: true,
+      watchedLocationIds,
+    }),
+  );
 
   useEffect(() => {
     if (!credentials || !isForeground || !hasNetwork) {
@@ -28,19 +35,19 @@ export function useServerUpdates(): void {
     }
     const socket = openAppSocket(credentials, {
       onConnect() {
-        setConnectionCount(count => count + 1);
-        // Changes made while disconnected are not replayed.
+        sendPresence();
+        // The server reports only the changes that follow `presence`.
         refreshAll();
       },
       onMessage(message) {
         if (message.type === 'changed') {
-          dispatch(baseApi.util.invalidateTags(message.topics));
+          dispatch(topicsChanged(message.topics));
         } else if (message.type === 'snapshot') {
           dispatch(snapshotReceived(message));
         }
       },
       // The resulting Dashboard read determines whether the app is offline.
-      onDisconnect: () => dispatch(baseApi.util.invalidateTags(['locations'])),
+      onDisconnect: () => dispatch(topicsChanged(['locations'])),
       onUnauthenticated: () => dispatch(sessionEnded('expired')),
     });
     socketRef.current = socket;
@@ -50,11 +57,5 @@ export function useServerUpdates(): void {
     };
   }, [credentials, dispatch, hasNetwork, isForeground, refreshAll]);
 
-  useEffect(() => {
-    socketRef.current?.send({
-      type: 'presence',
-      foreground: true,
-      watchedLocationIds,
-    });
-  }, [connectionCount, watchedLocationIds]);
+  useEffect(() => sendPresence(), [watchedLocationIds]);
 }

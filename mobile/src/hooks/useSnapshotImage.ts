@@ -1,14 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import { selectLatestSnapshot } from '../store/selectors';
 import { useCachedImage } from './useCachedImage';
 import { useAppSelector } from './useStore';
 
-/** A device's latest picture, from the offline cache. */
+/** A device's latest picture, from the offline cache. Only a focused screen downloads a newer one. */
 export function useSnapshotImage(deviceId: string): {
   uri: string | null;
   takenAt: string | undefined;
 } {
+  const isFocused = useIsFocused();
   const snapshot = useAppSelector(state =>
-    selectLatestSnapshot(state, deviceId),
+    isFocused ? selectLatestSnapshot(state, deviceId) : null,
   );
   const { uri, version } = useCachedImage(
     deviceId,

@@ -1,4 +1,3 @@
-import { changeTopicSchema } from '@lintel/domain';
 import {
   createListenerMiddleware,
   isAnyOf,
@@ -7,6 +6,7 @@ import {
 import { baseApi } from '../api/baseApi';
 import { dashboardService } from '../api/services/dashboardService';
 import type { AppServices } from '../services';
+import { startInvalidationListeners } from './invalidation';
 import { networkChanged } from './slices/connectionSlice';
 import { imagesEvicted } from './slices/imagesSlice';
 import {
@@ -21,6 +21,8 @@ export function createListeners(services: AppServices): Middleware {
   const { middleware, startListening } = createListenerMiddleware<RootState>({
     onError: error => services.crashReporter.reportError(error),
   });
+
+  startInvalidationListeners(startListening);
 
   startListening({
     actionCreator: sessionStarted,
@@ -47,15 +49,6 @@ export function createListeners(services: AppServices): Middleware {
     matcher: isAnyOf(revocationDeferred, revocationCompleted),
     effect: (_action, { getState }) =>
       services.sessionStore.savePendingRevocations(getState().revocations),
-  });
-
-  startListening({
-    actionCreator: networkChanged,
-    effect: ({ payload: hasNetwork }, { dispatch, getOriginalState }) => {
-      if (hasNetwork && !getOriginalState().connection.hasNetwork) {
-        dispatch(baseApi.util.invalidateTags(changeTopicSchema.options));
-      }
-    },
   });
 
   startListening({

@@ -1,15 +1,43 @@
 import type { Device, Location, Snapshot } from '@lintel/domain';
+import { ALL_LOCATIONS } from './slices/preferencesSlice';
 import type { RootState } from './store';
 
 // A shared instance keeps selector results referentially stable.
 const EMPTY_LIST: never[] = [];
 
-export function selectLocations(state: RootState): Location[] {
-  return state.dashboard.data?.locations ?? EMPTY_LIST;
+/** All locations, or only the one with `locationId`. */
+export function selectLocations(
+  state: RootState,
+  locationId?: string,
+): Location[] {
+  const locations = state.dashboard.data?.locations ?? EMPTY_LIST;
+  return locationId
+    ? locations.filter(({ id }) => id === locationId)
+    : locations;
 }
 
-export function selectDevices(state: RootState): Device[] {
-  return state.dashboard.data?.devices ?? EMPTY_LIST;
+export function selectLocation(
+  state: RootState,
+  locationId?: string,
+): Location | undefined {
+  return selectLocations(state).find(({ id }) => id === locationId);
+}
+
+export function selectSelectedLocationId(state: RootState): string | undefined {
+  const locations = selectLocations(state);
+  const selection = state.preferences.locationSelection;
+  if (selection === ALL_LOCATIONS && locations.length > 1) {
+    return undefined;
+  }
+  return (locations.find(({ id }) => id === selection) ?? locations[0])?.id;
+}
+
+/** All devices, or only those at `locationId`. */
+export function selectDevices(state: RootState, locationId?: string): Device[] {
+  const devices = state.dashboard.data?.devices ?? EMPTY_LIST;
+  return locationId
+    ? devices.filter(device => device.locationId === locationId)
+    : devices;
 }
 
 export function selectDevice(

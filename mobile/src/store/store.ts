@@ -12,6 +12,7 @@ import { persistReducer } from 'redux-persist';
 import { baseApi } from '../api/baseApi';
 import type { AppServices, KeyValueStorage } from '../services';
 import { createListeners } from './listeners';
+import { armingSlice } from './slices/armingSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { dashboardSlice } from './slices/dashboardSlice';
 import { imagesSlice } from './slices/imagesSlice';
@@ -25,6 +26,7 @@ const PERSISTED_STATE_VERSION = 1;
 
 const reducers = {
   api: baseApi.reducer,
+  arming: armingSlice.reducer,
   connection: connectionSlice.reducer,
   dashboard: dashboardSlice.reducer,
   images: imagesSlice.reducer,
@@ -63,7 +65,7 @@ export function createAppStore(extra: ThunkExtra): Store<RootState> {
   const { storage } = extra.services;
   const reducer = combineReducers({
     ...reducers,
-    dashboard: persistSlice(dashboardSlice, storage),
+    dashboard: persistSlice(dashboardSlice, storage, ['changesSinceRequest']),
     images: persistSlice(imagesSlice, storage, ['liveSnapshots']),
     preferences: persistSlice(preferencesSlice, storage),
   });

@@ -11,10 +11,8 @@ export const locationService = baseApi.injectEndpoints({
       'locations',
       'events',
     ]),
-    setLocationMode: defineMutation(build, 'setLocationMode', [
-      'locations',
-      'history',
-    ]),
+    // `armingSettled` invalidates once for the requests of all locations.
+    setLocationMode: defineMutation(build, 'setLocationMode', []),
     setScheduleEnabled: defineMutation(build, 'setScheduleEnabled', [
       'schedule',
       'history',

@@ -1,6 +1,8 @@
 import type { Device, Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { useActiveSnoozes } from '../../hooks/snooze/useSnoozes';
+import { useDevices } from '../../hooks/useDevices';
+import { useLocations } from '../../hooks/useLocations';
 import { useAppSelector } from '../../hooks/useStore';
 import { formatList } from '../../utils/text';
 import { Banner } from '../common';
@@ -11,8 +13,8 @@ import { SnoozeBanner } from '../snooze/SnoozeBanner';
 import { NotificationPrompt } from './SetupPrompts';
 
 interface DashboardNoticesProps {
-  locations: Location[];
-  devices: Device[];
+  /** Undefined for all locations. */
+  locationId?: string;
 }
 
 function lacksObjectDetection(location: Location, devices: Device[]): boolean {
@@ -29,16 +31,17 @@ function lacksObjectDetection(location: Location, devices: Device[]): boolean {
 
 /** Conditions that need attention. They stay above the widgets and cannot be hidden. */
 export function DashboardNotices({
-  locations,
-  devices,
+  locationId,
 }: DashboardNoticesProps): ReactElement {
+  const locations = useLocations(locationId);
+  const devices = useDevices(locationId);
   // Not filtered by `locations`: an emergency at any home must be seen.
   const openCases = useAppSelector(state => state.dashboard.data?.openCases);
   const invitations = useAppSelector(
     state => state.dashboard.data?.invitations,
   );
-  const snoozes = useActiveSnoozes().filter(({ locationId }) =>
-    locations.some(({ id }) => id === locationId),
+  const snoozes = useActiveSnoozes().filter(snooze =>
+    locations.some(({ id }) => id === snooze.locationId),
   );
   const motionOnlyNames = locations
     .filter(location => lacksObjectDetection(location, devices))

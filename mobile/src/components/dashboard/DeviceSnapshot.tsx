@@ -1,4 +1,5 @@
-import { type Device, SECOND_MS } from '@lintel/domain';
+import { type Device, MINUTE_MS, SECOND_MS } from '@lintel/domain';
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '../../hooks/useNow';
@@ -9,7 +10,7 @@ import { Icon, Picture, type PictureProps, Text } from '../common';
 
 function SnapshotAge({ takenAt }: { takenAt: string }): ReactElement {
   const styles = useStyles();
-  const nowMs = useNow(SECOND_MS);
+  const nowMs = useNow(useIsFocused() ? SECOND_MS : MINUTE_MS);
   return (
     <View style={styles.age}>
       <Text variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.3}>
@@ -24,7 +25,10 @@ export function DeviceSnapshot({
   device,
   children,
   ...pictureProps
-}: { device: Device } & Omit<PictureProps, 'uri'>): ReactElement {
+}: { device: Pick<Device, 'id' | 'online'> } & Omit<
+  PictureProps,
+  'uri'
+>): ReactElement {
   const styles = useStyles();
   const { uri, takenAt } = useSnapshotImage(device.id);
   return (

@@ -1,35 +1,40 @@
-import type { Device, Location } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useLocationName } from '../../hooks/useLocations';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectLocation } from '../../store/selectors';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import { TILES_PER_ROW } from '../../utils/dashboard/dashboardRows';
 import { Card, EmptyState, Icon, Row, Text, Touchable } from '../common';
 import { DeviceTile } from './DeviceTile';
 
 interface DeviceTileRowProps {
-  location: Location;
+  locationId: string;
   /** Empty for a location without devices. */
-  devices: Device[];
+  deviceIds: string[];
   /** Shortens the prompt of a location without devices to one row. */
   compact: boolean;
 }
 
 export function DeviceTileRow({
-  location,
-  devices,
+  locationId,
+  deviceIds,
   compact,
 }: DeviceTileRowProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const isOwner = location.role === 'owner';
-  const hasFreeSlot = devices.length < TILES_PER_ROW;
+  const locationName = useLocationName(locationId);
+  const isOwner = useAppSelector(
+    state => selectLocation(state, locationId)?.role === 'owner',
+  );
+  const hasFreeSlot = deviceIds.length < TILES_PER_ROW;
 
   function openAddDevice(): void {
-    navigation.navigate('AddDevice', { locationId: location.id });
+    navigation.navigate('AddDevice', { locationId });
   }
 
-  if (devices.length === 0 && compact) {
+  if (deviceIds.length === 0 && compact) {
     return (
       <Card variant="rows">
         <Row
@@ -39,7 +44,7 @@ export function DeviceTileRow({
       </Card>
     );
   }
-  if (devices.length === 0) {
+  if (deviceIds.length === 0) {
     return (
       <Card variant="rows">
         <EmptyState
@@ -61,14 +66,14 @@ export function DeviceTileRow({
   }
   return (
     <View style={styles.row}>
-      {devices.map(device => (
-        <DeviceTile key={device.id} device={device} />
+      {deviceIds.map(deviceId => (
+        <DeviceTile key={deviceId} deviceId={deviceId} />
       ))}
       {hasFreeSlot && (
         <View style={styles.slot}>
           {isOwner && (
             <Touchable
-              aria-label={`Add device to ${location.name}`}
+              aria-label={`Add device to ${locationName}`}
               onPress={openAddDevice}
               style={styles.addTile}
             >

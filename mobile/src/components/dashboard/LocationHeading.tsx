@@ -1,15 +1,19 @@
-import type { Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLocation } from '../../hooks/useLocations';
 import { findMode } from '../../utils/modes/describeMode';
 import { MODE_APPEARANCES, Pill, Section } from '../common';
 
 /** Titles a location's tiles under "All locations". */
 export function LocationHeading({
-  location,
+  locationId,
 }: {
-  location: Location;
-}): ReactElement {
+  locationId: string;
+}): ReactElement | null {
+  const location = useLocation(locationId);
+  if (!location) {
+    return null;
+  }
   const mode = findMode(location, location.currentModeId);
   return (
     <Section

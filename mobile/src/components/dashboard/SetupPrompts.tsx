@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useCreatePasskey } from '../../hooks/auth/useCreatePasskey';
-import { useDevices } from '../../hooks/useDevices';
+import { useHasDevices } from '../../hooks/useDevices';
 import { usePermission } from '../../hooks/usePermission';
 import { usePreference } from '../../hooks/usePreference';
 import { PromptCard } from '../common';
 
 /** Asks for notifications once there is a camera to send them, when the reason is evident. */
 export function NotificationPrompt(): ReactElement | null {
-  const hasDevices = useDevices().length > 0;
+  const hasDevices = useHasDevices();
   const permission = usePermission('notifications');
   const [shouldOffer, setShouldOffer] = usePreference(
     'shouldOfferNotifications',

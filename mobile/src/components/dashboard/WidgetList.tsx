@@ -1,15 +1,11 @@
-import type { Device, Location } from '@lintel/domain';
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useRef } from 'react';
+import { memo, type ReactElement, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useRefetchDashboard } from '../../hooks/dashboard/useDashboardQuery';
+import { useDashboardRows } from '../../hooks/dashboard/useDashboardRows';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { usePreference } from '../../hooks/usePreference';
 import { spacing } from '../../theme';
-import {
-  type DashboardRow,
-  listDashboardRows,
-} from '../../utils/dashboard/dashboardRows';
+import type { DashboardRow } from '../../utils/dashboard/dashboardRows';
 import { EmptyState } from '../common';
 import { ModeButton } from '../modes/ModeButton';
 import { DashboardNotices } from './DashboardNotices';
@@ -19,17 +15,17 @@ import { LocationHeading } from './LocationHeading';
 import { PasskeyPrompt } from './SetupPrompts';
 
 interface WidgetListProps {
-  locations: Location[];
-  devices: Device[];
+  /** Undefined for all locations. */
+  locationId?: string;
   onOpenModePicker(): void;
 }
 
-export function WidgetList({
-  locations,
-  devices,
+/** Each row selects its own data, so a change renders only the rows that show it. */
+export const WidgetList = memo(function WidgetListContent({
+  locationId,
   onOpenModePicker,
 }: WidgetListProps): ReactElement {
-  const [widgets] = usePreference('widgets');
+  const rows = useDashboardRows(locationId);
   const refresh = useAsyncAction('Could not refresh', useRefetchDashboard());
   const listRef = useRef<FlatList>(null);
   useScrollToTop(listRef);
@@ -38,41 +34,33 @@ export function WidgetList({
     switch (row.type) {
       case 'mode':
         return (
-          <ModeButton
-            locations={locations}
-            devices={devices}
-            onPress={onOpenModePicker}
-          />
+          <ModeButton locationId={locationId} onPress={onOpenModePicker} />
         );
       case 'locationHeading':
-        return <LocationHeading location={row.location} />;
+        return <LocationHeading locationId={row.locationId} />;
       case 'tiles':
         return (
           <DeviceTileRow
-            location={row.location}
-            devices={row.devices}
-            compact={locations.length > 1}
+            locationId={row.locationId}
+            deviceIds={row.deviceIds}
+            compact={!locationId}
           />
         );
       case 'events':
-        return (
-          <LatestEvents
-            locationId={locations.length === 1 ? locations[0]?.id : undefined}
-          />
-        );
+        return <LatestEvents locationId={locationId} />;
     }
   }
 
   return (
     <FlatList
       ref={listRef}
-      data={listDashboardRows(widgets, locations, devices)}
+      data={rows}
       renderItem={({ item }) => (
         <View style={styles.row}>{renderRow(item)}</View>
       )}
       ListHeaderComponent={
         <View style={styles.notices}>
-          <DashboardNotices locations={locations} devices={devices} />
+          <DashboardNotices locationId={locationId} />
           {/* Adds a trailing gap only when there is a notice. */}
           <View />
         </View>
@@ -92,7 +80,7 @@ export function WidgetList({
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {

@@ -1,13 +1,11 @@
-import type { Location } from '@lintel/domain';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Arming, ArmingAttempt } from '../../hooks/modes/useArming';
 import { sizes, spacing } from '../../theme';
-import { isRetryable } from '../../utils/modes/armingOutcome';
+import type { ArmingOutcome } from '../../utils/modes/armingOutcome';
+import { formatCount, formatList } from '../../utils/text';
 import { Button, Icon, Spinner, Text } from '../common';
-import { ScheduleNotice } from './ScheduleNotice';
 
-const STATUS_ICONS: Record<ArmingAttempt['status'], ReactElement> = {
+const STATUS_ICONS: Record<ArmingOutcome['status'], ReactElement> = {
   pending: <Spinner />,
   confirmed: <Icon name="check-circle" color="success" />,
   partial: <Icon name="warning" color="warning" />,
@@ -16,41 +14,48 @@ const STATUS_ICONS: Record<ArmingAttempt['status'], ReactElement> = {
 };
 
 interface ArmingResultRowProps {
-  location: Location;
-  attempt: ArmingAttempt;
-  onRetry: Arming['applyMode'];
+  locationNames: string[];
+  outcome: ArmingOutcome;
+  onRetry?(): void;
+  /** Shown below the outcome. */
+  children?: ReactNode;
 }
 
-export const ArmingResultRow = memo(function ArmingResultRowContent({
-  location,
-  attempt,
+export function ArmingResultRow({
+  locationNames,
+  outcome,
   onRetry,
+  children,
 }: ArmingResultRowProps): ReactElement {
+  const names = formatList(locationNames);
+  const isGroup = locationNames.length > 1;
   return (
     <View role="listitem" style={styles.row}>
-      <View style={styles.icon}>{STATUS_ICONS[attempt.status]}</View>
+      <View style={styles.icon}>{STATUS_ICONS[outcome.status]}</View>
       <View style={styles.fill}>
         <View style={styles.summary}>
           <View accessible style={styles.fill}>
-            <Text variant="bodyStrong">{location.name}</Text>
+            <Text variant="bodyStrong">
+              {isGroup ? formatCount(locationNames.length, 'location') : names}
+            </Text>
             <Text variant="secondary" color="textMuted">
-              {attempt.message}
+              {isGroup ? `${outcome.message}\n${names}` : outcome.message}
             </Text>
           </View>
-          {isRetryable(attempt) && (
+          {onRetry && (
             <Button
               label="Retry"
-              accessibilityLabel={`Retry ${location.name}`}
+              accessibilityLabel={`Retry ${names}`}
               compact
-              onPress={() => onRetry(location, attempt.mode)}
+              onPress={onRetry}
             />
           )}
         </View>
-        {attempt.isEndedBySchedule && <ScheduleNotice location={location} />}
+        {children}
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },

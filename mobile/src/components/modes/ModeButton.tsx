@@ -1,8 +1,10 @@
-import type { Device, Location } from '@lintel/domain';
+import type { Device } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNextScheduledChange } from '../../hooks/modes/useNextScheduledChange';
+import { useDevices } from '../../hooks/useDevices';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useLocations } from '../../hooks/useLocations';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsDashboardCurrent } from '../../store/selectors';
 import { createThemedStyles, radii, sizes, spacing } from '../../theme';
@@ -11,8 +13,8 @@ import { formatCount } from '../../utils/text';
 import { Icon, MODE_APPEARANCES, Text, Touchable } from '../common';
 
 interface ModeButtonProps {
-  locations: Location[];
-  devices: Device[];
+  /** Undefined for all locations. */
+  locationId?: string;
   onPress(): void;
 }
 
@@ -34,13 +36,13 @@ function useConfirmationText(devices: Device[]): string {
 }
 
 export function ModeButton({
-  locations,
-  devices,
+  locationId,
   onPress,
 }: ModeButtonProps): ReactElement {
   const styles = useStyles();
   const isOffline = useIsOffline();
-  const confirmationText = useConfirmationText(devices);
+  const locations = useLocations(locationId);
+  const confirmationText = useConfirmationText(useDevices(locationId));
   const nextChange = useNextScheduledChange(locations);
   const choice = findCurrentChoice(locations);
   const name = choice?.name ?? 'Mixed';

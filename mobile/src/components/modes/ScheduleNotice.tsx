@@ -1,19 +1,24 @@
-import type { Location } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNextScheduledChange } from '../../hooks/modes/useNextScheduledChange';
 import { useSetScheduleEnabled } from '../../hooks/modes/useSetScheduleEnabled';
+import { useLocations } from '../../hooks/useLocations';
 import { spacing } from '../../theme';
 import { Button, Text } from '../common';
 
 /** Warns that the schedule will end a manually set mode, and lets an owner pause it. */
 export function ScheduleNotice({
-  location,
+  locationId,
 }: {
-  location: Location;
-}): ReactElement {
-  const nextChange = useNextScheduledChange([location]);
-  const setScheduleEnabled = useSetScheduleEnabled(location.id);
+  locationId: string;
+}): ReactElement | null {
+  const locations = useLocations(locationId);
+  const nextChange = useNextScheduledChange(locations);
+  const setScheduleEnabled = useSetScheduleEnabled(locationId);
+  const [location] = locations;
+  if (!location) {
+    return null;
+  }
   const label = location.scheduleEnabled ? 'Pause' : 'Resume';
   return (
     <View style={styles.notice}>

@@ -1,19 +1,18 @@
-import type { Location } from '@lintel/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { watchedLocationsChanged } from '../../store/slices/connectionSlice';
+import { useLocationIds } from '../useLocations';
 import { useAppDispatch } from '../useStore';
 
-/** Requests fresh snapshots from `locations` while the calling screen is focused. */
-export function useWatchLocations(locations: Location[]): void {
+/** Requests fresh snapshots while the calling screen is focused, from all locations when `locationId` is undefined. */
+export function useWatchLocations(locationId?: string): void {
   const dispatch = useAppDispatch();
-  // A string dependency is unchanged when only a location's other fields change.
-  const joinedIds = locations.map(({ id }) => id).join();
+  const locationIds = useLocationIds(locationId);
 
   useFocusEffect(
     useCallback(() => {
-      dispatch(watchedLocationsChanged(joinedIds.split(',')));
+      dispatch(watchedLocationsChanged(locationIds));
       return () => void dispatch(watchedLocationsChanged([]));
-    }, [dispatch, joinedIds]),
+    }, [dispatch, locationIds]),
   );
 }

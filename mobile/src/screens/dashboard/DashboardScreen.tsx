@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { Button, IconButton, Screen } from '../../components/common';
 import { LocationSwitcher } from '../../components/dashboard/LocationSwitcher';
 import { WidgetEditor } from '../../components/dashboard/WidgetEditor';
@@ -7,23 +7,21 @@ import { WidgetList } from '../../components/dashboard/WidgetList';
 import { ModePicker } from '../../components/modes/ModePicker';
 import { SnoozeSheet } from '../../components/snooze/SnoozeSheet';
 import { useWatchLocations } from '../../hooks/dashboard/useWatchLocations';
-import { useDevices } from '../../hooks/useDevices';
-import { useLocations, useSelectedLocation } from '../../hooks/useLocations';
+import { useHasDevices } from '../../hooks/useDevices';
+import { useSelectedLocationId } from '../../hooks/useLocations';
 import { usePreference } from '../../hooks/usePreference';
 
 export function DashboardScreen(): ReactElement {
   const navigation = useNavigation();
-  const allLocations = useLocations();
-  const selectedLocation = useSelectedLocation();
-  const locationId = selectedLocation?.id;
-  const locations = selectedLocation ? [selectedLocation] : allLocations;
-  const devices = useDevices(locationId);
+  const locationId = useSelectedLocationId();
+  const hasDevices = useHasDevices(locationId);
   const [isEmergencyButtonVisible] = usePreference('isEmergencyButtonVisible');
   const [openSheet, setOpenSheet] = useState<
     'mode' | 'snooze' | 'widgets' | null
   >(null);
   const closeSheet = (): void => setOpenSheet(null);
-  useWatchLocations(locations);
+  const openModePicker = useCallback(() => setOpenSheet('mode'), []);
+  useWatchLocations(locationId);
 
   return (
     <Screen
@@ -31,7 +29,7 @@ export function DashboardScreen(): ReactElement {
       title={<LocationSwitcher />}
       headerAction={
         <>
-          {locationId && devices.length > 0 && (
+          {locationId && hasDevices && (
             <IconButton
               icon="notifications-paused"
               color="textMuted"
@@ -61,16 +59,11 @@ export function DashboardScreen(): ReactElement {
     >
       <WidgetList
         key={locationId}
-        locations={locations}
-        devices={devices}
-        onOpenModePicker={() => setOpenSheet('mode')}
+        locationId={locationId}
+        onOpenModePicker={openModePicker}
       />
       {openSheet === 'mode' && (
-        <ModePicker
-          locations={locations}
-          devices={devices}
-          onClose={closeSheet}
-        />
+        <ModePicker locationId={locationId} onClose={closeSheet} />
       )}
       {openSheet === 'snooze' && locationId && (
         <SnoozeSheet locationId={locationId} onClose={closeSheet} />

@@ -23,7 +23,7 @@ function ZoneEditor({
   savedZones,
 }: DeviceProps & { savedZones: ActivityZone[] }): ReactElement {
   const { save, hasChanges, ...editor } = useZoneEditor(device.id, savedZones);
-  useWatchLocations([location]);
+  useWatchLocations(location.id);
 
   return (
     <Screen

@@ -1,5 +1,9 @@
 import type { Snapshot } from '@lintel/domain';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  prepareAutoBatched,
+} from '@reduxjs/toolkit';
 import { isSessionChange } from './sessionSlice';
 
 interface ImagesState {
@@ -9,23 +13,34 @@ interface ImagesState {
   cachedVersions: Record<string, string>;
 }
 
+interface DeviceSnapshot {
+  deviceId: string;
+  snapshot: Snapshot;
+}
+
+interface CachedVersion {
+  cacheKey: string;
+  version: string;
+}
+
 const initialState: ImagesState = { liveSnapshots: {}, cachedVersions: {} };
 
 export const imagesSlice = createSlice({
   name: 'images',
   initialState,
   reducers: {
-    snapshotReceived(
-      state,
-      { payload }: PayloadAction<{ deviceId: string; snapshot: Snapshot }>,
-    ) {
-      state.liveSnapshots[payload.deviceId] = payload.snapshot;
+    // Many cameras report at once, so these two notify the UI once per frame.
+    snapshotReceived: {
+      prepare: prepareAutoBatched<DeviceSnapshot>(),
+      reducer(state, { payload }: PayloadAction<DeviceSnapshot>) {
+        state.liveSnapshots[payload.deviceId] = payload.snapshot;
+      },
     },
-    imageCached(
-      state,
-      { payload }: PayloadAction<{ cacheKey: string; version: string }>,
-    ) {
-      state.cachedVersions[payload.cacheKey] = payload.version;
+    imageCached: {
+      prepare: prepareAutoBatched<CachedVersion>(),
+      reducer(state, { payload }: PayloadAction<CachedVersion>) {
+        state.cachedVersions[payload.cacheKey] = payload.version;
+      },
     },
     imagesEvicted(state, { payload: cacheKeys }: PayloadAction<string[]>) {
       for (const cacheKey of cacheKeys) {

@@ -4,24 +4,27 @@ import {
   type Location,
   type Mode,
 } from '@lintel/domain';
+import type { ArmingRequest } from './armingAttempts';
 
 /** One row of the Mode Picker. */
-export interface ModeChoice extends Pick<Mode, 'id' | 'kind' | 'name'> {
-  /** The mode to apply at each location. */
-  modes: Mode[];
+interface ModeChoice extends Pick<Mode, 'id' | 'kind' | 'name'> {
+  /** One for each location. */
+  requests: ArmingRequest[];
 }
 
 /** One location offers all its modes; several offer the built-in modes that they share. */
 export function listModeChoices(locations: Location[]): ModeChoice[] {
-  const modes = locations.flatMap(location => location.modes);
+  const requests = locations.flatMap(({ name, modes }) =>
+    modes.map(mode => ({ locationName: name, mode })),
+  );
   if (locations.length === 1) {
-    return modes.map(mode => ({ ...mode, modes: [mode] }));
+    return requests.map(request => ({ ...request.mode, requests: [request] }));
   }
   return BUILT_IN_MODE_KINDS.map(kind => ({
     id: kind,
     kind,
     name: BUILT_IN_MODE_NAMES[kind],
-    modes: modes.filter(mode => mode.kind === kind),
+    requests: requests.filter(({ mode }) => mode.kind === kind),
   }));
 }
 
@@ -32,7 +35,7 @@ export function findCurrentChoice(
   const currentModeIds = new Set(
     locations.map(location => location.currentModeId),
   );
-  return listModeChoices(locations).find(({ modes }) =>
-    modes.every(({ id }) => currentModeIds.has(id)),
+  return listModeChoices(locations).find(({ requests }) =>
+    requests.every(({ mode }) => currentModeIds.has(mode.id)),
   );
 }
