@@ -1,14 +1,15 @@
 import sql from 'sql-template-tag';
 import type { Queryable } from '../core/db/database';
 
-export async function insertSignInCode(
+export async function insertSignInCodes(
   db: Queryable,
   email: string,
-  codeHash: string,
+  codeHashes: string[],
   expiresAt: Date,
 ): Promise<void> {
   await db.query(sql`
-    INSERT INTO sign_in_codes (email, code_hash, expires_at) VALUES (${email}, ${codeHash}, ${expiresAt})
+    INSERT INTO sign_in_codes (email, code_hash, expires_at)
+    SELECT ${email}, unnest(${codeHashes}::text[]), ${expiresAt}
     ON CONFLICT (email, code_hash) DO UPDATE SET expires_at = excluded.expires_at`);
 }
 

@@ -3,7 +3,8 @@ import { signInUser } from '../accounts/sessionService';
 import type { Context } from '../core/context';
 import type { SignInAttempt } from './authLimits';
 import { deleteExpiredSignInCodes } from './authQueries';
-import { composeCodeMail, redeemCode, sendCode } from './codeService';
+import { composeCodeMail } from './codeMail';
+import { redeemCode, sendCode } from './codeService';
 
 const CODE_PURPOSE = 'signInCode';
 
@@ -11,8 +12,8 @@ export function sendSignInCode(
   context: Context,
   attempt: SignInAttempt,
 ): Promise<void> {
-  return sendCode(context, CODE_PURPOSE, attempt, code =>
-    composeCodeMail(attempt.email, 'Your Lintel sign-in code', code),
+  return sendCode(context, CODE_PURPOSE, attempt, codes =>
+    composeCodeMail(attempt.email, 'Your Lintel sign-in code', codes),
   );
 }
 

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import {
   addMilliseconds,
+  LONG_SIGN_IN_CODE_LENGTH,
   MINUTE_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MINUTES,
@@ -10,39 +11,36 @@ import { ApiError } from '../core/errors';
 import type { Mail } from '../core/mail';
 import {
   CODE_GUESS_LIMITS,
+  CODE_MAIL_LIMIT,
   CODE_REQUEST_LIMITS,
   type SignInAttempt,
 } from './authLimits';
 import {
   consumeSignInCode,
   deleteSignInCodes,
-  insertSignInCode,
+  insertSignInCodes,
 } from './authQueries';
+import type { MailedCodes } from './codeMail';
+
+const CODE_PURPOSES = ['signInCode', 'staffSignInCode'] as const;
+type CodePurpose = (typeof CODE_PURPOSES)[number];
+
+function generateDigits(length: number): string {
+  return Array.from({ length }, () => randomInt(10)).join('');
+}
 
 /** `purpose` is part of the hash, so a household's code cannot open a staff session, nor the reverse. */
 function hashCode(
   { signer }: Context,
-  purpose: string,
+  purpose: CodePurpose,
   email: string,
   code: string,
 ): string {
   return signer.computeMac(purpose, `${email} ${code}`);
 }
 
-export function composeCodeMail(
-  email: string,
-  subject: string,
-  code: string,
-): Mail {
-  return {
-    to: email,
-    subject,
-    text: [
-      `Your Lintel code is ${code}`,
-      `It works once, for the next ${SIGN_IN_CODE_TTL_MINUTES} minutes. Nobody from Lintel will ask you for it.`,
-      'If you did not ask for a code, you can ignore this email.',
-    ].join('\n\n'),
-  };
+function getMailLimitKey(purpose: CodePurpose, email: string): string {
+  return `${purpose} ${email}`;
 }
 
 export function createWrongCodeError(): ApiError {
@@ -53,35 +51,39 @@ export function createWrongCodeError(): ApiError {
   );
 }
 
+/** Resolves once the mailbox holds a valid code for `purpose`. */
 export async function sendCode(
   context: Context,
-  purpose: string,
+  purpose: CodePurpose,
   attempt: SignInAttempt,
-  composeMail: (code: string) => Mail,
+  composeMail: (codes: MailedCodes) => Mail,
 ): Promise<void> {
   const { db, clock, mailer, rateLimiter, logger } = context;
+  const { email } = attempt;
   for (const limit of CODE_REQUEST_LIMITS) {
     await rateLimiter.consume(limit, limit.getKey(attempt));
   }
-  const { email } = attempt;
-  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(
-    SIGN_IN_CODE_LENGTH,
-    '0',
-  );
-  const expiresAt = addMilliseconds(
-    clock.now(),
-    SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS,
-  );
-  await insertSignInCode(
+  // A refusal would let strangers' requests block the sign-in. The owner can use the codes that they caused.
+  const mailLimitKey = getMailLimitKey(purpose, email);
+  if (!(await rateLimiter.tryConsume(CODE_MAIL_LIMIT, mailLimitKey))) {
+    return;
+  }
+
+  const codes = {
+    code: generateDigits(SIGN_IN_CODE_LENGTH),
+    longCode: generateDigits(LONG_SIGN_IN_CODE_LENGTH),
+  };
+  await insertSignInCodes(
     db,
     email,
-    hashCode(context, purpose, email, code),
-    expiresAt,
+    Object.values(codes).map(code => hashCode(context, purpose, email, code)),
+    addMilliseconds(clock.now(), SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS),
   );
   try {
-    await mailer.sendMail(composeMail(code));
+    await mailer.sendMail(composeMail(codes));
   } catch (err) {
     logger.error({ err }, 'Could not send a sign-in code through SMTP_URL');
+    await rateLimiter.refund(CODE_MAIL_LIMIT, mailLimitKey);
     throw new ApiError(
       'unavailable',
       'We could not send the email. Check the address and try again.',
@@ -89,26 +91,34 @@ export async function sendCode(
   }
 }
 
-/** Uses the code up. Throws unless it was sent to the address for `purpose`. */
+/** Uses up all the address's codes. Throws unless `attempt.code` was sent to it for `purpose`. */
 export async function redeemCode(
   context: Context,
-  purpose: string,
+  purpose: CodePurpose,
   attempt: SignInAttempt & { code: string },
 ): Promise<void> {
   const { db, clock, rateLimiter } = context;
   const { email, code } = attempt;
+  // Strangers could use up any limit, so the long code has none.
+  const guessLimits =
+    code.length === LONG_SIGN_IN_CODE_LENGTH ? [] : CODE_GUESS_LIMITS;
+
   // Counted before the check, so that parallel guesses cannot exceed the limit.
-  for (const limit of CODE_GUESS_LIMITS) {
+  for (const limit of guessLimits) {
     await rateLimiter.consume(limit, limit.getKey(attempt));
   }
   const codeHash = hashCode(context, purpose, email, code);
   if (!(await consumeSignInCode(db, email, codeHash, clock.now()))) {
     throw createWrongCodeError();
   }
+  await deleteSignInCodes(db, email);
   await Promise.all([
-    deleteSignInCodes(db, email),
-    ...CODE_GUESS_LIMITS.map(limit =>
+    ...guessLimits.map(limit =>
       rateLimiter.refund(limit, limit.getKey(attempt)),
+    ),
+    // The mailbox no longer holds a valid code, so the next request must send one.
+    ...CODE_PURPOSES.map(anyPurpose =>
+      rateLimiter.reset(CODE_MAIL_LIMIT, getMailLimitKey(anyPurpose, email)),
     ),
   ]);
 }

@@ -10,13 +10,18 @@ export interface RateLimit {
   windowMs: number;
   /** Shown to the user, followed by the time to wait. */
   message: string;
+  /** Shown after the time to wait: what the user can do meanwhile. */
+  advice?: string;
 }
 
 /** Counts in PostgreSQL, so limits hold across servers. Call it outside transactions. */
 export interface RateLimiter {
   /** Throws `rateLimited` when `key` has used up `limit`. */
   consume(limit: RateLimit, key: string, count?: number): Promise<void>;
+  /** Resolves to false when `key` has used up `limit`. */
+  tryConsume(limit: RateLimit, key: string): Promise<boolean>;
   refund(limit: RateLimit, key: string): Promise<void>;
+  reset(limit: RateLimit, key: string): Promise<void>;
 }
 
 function createRateLimitError(limit: RateLimit, waitMs: number): ApiError {
@@ -26,7 +31,8 @@ function createRateLimitError(limit: RateLimit, waitMs: number): ApiError {
     minutes > 90
       ? formatter.format(Math.ceil(minutes / 60), 'hour')
       : formatter.format(minutes, 'minute');
-  return new ApiError('rateLimited', `${limit.message} Try again ${wait}.`, {
+  const message = `${limit.message} Try again ${wait}. ${limit.advice ?? ''}`;
+  return new ApiError('rateLimited', message.trim(), {
     retryAfterSec: Math.ceil(waitMs / SECOND_MS),
   });
 }
@@ -52,18 +58,38 @@ export function createRateLimiter(pool: pg.Pool, signer: Signer): RateLimiter {
   // Bounds the key's length and keeps e-mail and IP addresses out of the table.
   const hashKey = (key: string): string => signer.computeMac('rateLimit', key);
 
+  /** Resolves to the time to wait, or to null when `count` is within the limit. */
+  async function consumePoints(
+    limit: RateLimit,
+    key: string,
+    count: number,
+  ): Promise<number | null> {
+    try {
+      await getStore(limit).consume(hashKey(key), count);
+      return null;
+    } catch (error) {
+      if (error instanceof RateLimiterRes) {
+        return error.msBeforeNext;
+      }
+      throw error;
+    }
+  }
+
   return {
     async consume(limit, key, count = 1) {
-      try {
-        await getStore(limit).consume(hashKey(key), count);
-      } catch (error) {
-        throw error instanceof RateLimiterRes
-          ? createRateLimitError(limit, error.msBeforeNext)
-          : error;
+      const waitMs = await consumePoints(limit, key, count);
+      if (waitMs !== null) {
+        throw createRateLimitError(limit, waitMs);
       }
+    },
+    async tryConsume(limit, key) {
+      return (await consumePoints(limit, key, 1)) === null;
     },
     async refund(limit, key) {
       await getStore(limit).reward(hashKey(key));
+    },
+    async reset(limit, key) {
+      await getStore(limit).delete(hashKey(key));
     },
   };
 }

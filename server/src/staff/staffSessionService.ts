@@ -1,7 +1,7 @@
 import { addMilliseconds, HOUR_MS } from '@lintel/domain';
 import type { SignInAttempt } from '../auth/authLimits';
+import { composeCodeMail } from '../auth/codeMail';
 import {
-  composeCodeMail,
   createWrongCodeError,
   redeemCode,
   sendCode,
@@ -40,9 +40,9 @@ export async function sendStaffCode(
 ): Promise<void> {
   const { email } = attempt;
   const staffMember = await findStaffByEmail(context.db, email);
-  await sendCode(context, CODE_PURPOSE, attempt, code =>
+  await sendCode(context, CODE_PURPOSE, attempt, codes =>
     staffMember
-      ? composeCodeMail(email, 'Your Lintel console sign-in code', code)
+      ? composeCodeMail(email, 'Your Lintel console sign-in code', codes)
       : composeNoAccountMail(email),
   );
 }
