@@ -19,7 +19,7 @@ export interface RouteEntry {
   isDestructive?: true;
   /** The route answers 409 while a case is open, so the case is cancelled before a permitted call. */
   needsClosedCase?: true;
-  /** What a permitted caller gets when the test has no valid credential to send. */
+  /** What a permitted caller gets when the test has no valid credential to send, or nothing to act on. */
   allowedStatus?: number;
   /** A refusal besides 401, 403 and 404. */
   refusedStatus?: number;
@@ -260,6 +260,7 @@ export const ROUTE_TABLE: Record<RouteName, RouteEntry> = {
     body: () => ({ outcome: 'falseAlarm' }),
     isDestructive,
   },
+  recordCancelCall: { allowed: STAFF, allowedStatus: 409 },
   openCaseClip: { allowed: CASE_AGENT },
   startAgentLiveSession: { allowed: CASE_AGENT, body: () => ({}) },
 

@@ -27,6 +27,8 @@ const queuedCaseSchema = emergencyCaseSchema
     /** Null once an agent has responded to the latest alert. */
     waitingSince: timestampSchema.nullable(),
     confirmed: z.boolean(),
+    /** Set while the case has ended and an agent must phone its cancellation to the alarm centre. */
+    undeliveredCancel: z.object({ accountNumber: z.string() }).nullable(),
     /** Increases with each timeline entry and each event. */
     version: z.int(),
   });
@@ -40,7 +42,7 @@ export const caseQueueSchema = z.object({
   onDutyCount: z.int(),
   /** Receivers are configured, and none acknowledged its latest message. */
   receiverFailing: z.boolean(),
-  /** The open cases, most urgent first. */
+  /** The open cases and those with an `undeliveredCancel`, most urgent first. */
   cases: z.array(queuedCaseSchema),
 });
 export type CaseQueue = z.infer<typeof caseQueueSchema>;

@@ -56,7 +56,7 @@ export const agentRoutes = {
     method: 'GET',
     path: '/staff/queue',
     summary:
-      'Get the open cases. Given the current revision, it waits for a change first.',
+      'Get the cases that need an agent. Given the current revision, it waits for a change first.',
     access: 'agent',
     query: z.object({ revision: z.string().max(100).optional() }),
     response: caseQueueSchema,
@@ -111,6 +111,12 @@ export const agentRoutes = {
     path: '/staff/cases/{caseId}/close',
     summary: 'Close a case with an outcome.',
     body: closeCaseInputSchema,
+  }),
+  recordCancelCall: defineRoute({
+    ...CASE_ACTION,
+    path: '/staff/cases/{caseId}/cancel-call',
+    summary:
+      "Record that the alarm centre has taken the case's cancellation by phone.",
   }),
   openCaseClip: defineRoute({
     ...CASE_ACTION,

@@ -2,7 +2,6 @@ import { routes } from '@lintel/domain';
 import type { FeatureHost } from '../featureHost';
 import {
   addCaseNote,
-  checkSafeWord,
   claimCase,
   closeCase,
   confirmAlarm,
@@ -11,6 +10,7 @@ import {
 } from './agentService';
 import { openCaseClip, startAgentLiveSession } from './agentVideoService';
 import { endQueuePolls, getAgentCase, watchQueue } from './queueService';
+import { checkSafeWord } from './safeWordCheckService';
 
 export function registerAgentCases(host: FeatureHost): void {
   const { context, handleRoute } = host;

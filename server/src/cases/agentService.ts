@@ -1,4 +1,5 @@
 import {
+  addMilliseconds,
   CASE_OUTCOME_NAMES,
   type CloseCaseInput,
   type DispatchInput,
@@ -8,25 +9,23 @@ import {
 } from '@lintel/domain';
 import type { StaffCaller } from '../access/callers';
 import type { Context } from '../core/context';
-import { ApiError, requireFound } from '../core/errors';
-import type { RateLimit } from '../core/rateLimiter';
-import { verifySafeWord } from '../monitoring/safeWordService';
+import { ApiError } from '../core/errors';
 import { cancelHandOff, handOffCase } from '../receiver/handOffService';
 import { withdrawSignals } from '../receiver/signalQueries';
 import { updateSessionDuty } from '../staff/staffSessionQueries';
-import { type CaseRow, findCaseRow } from './caseQueries';
+import type { CaseStep } from './caseAlerts';
+import type { CaseRow } from './caseQueries';
 import {
   applyCaseAction,
+  isRetriedStep,
   runCaseTransaction,
   saveCaseStep,
 } from './caseStepService';
 
-const SAFE_WORD_LIMIT: RateLimit = {
-  name: 'safeWordCheck',
-  maxCount: 10,
-  windowMs: 15 * MINUTE_MS,
-  message: 'The safe word was checked too often.',
-};
+// An action that is retried after a lost response succeeds, and adds no second entry or push.
+
+/** After this, the same note is a deliberate repetition. */
+const NOTE_RETRY_WINDOW_MS = MINUTE_MS;
 
 function requireOwnCase(row: CaseRow, caller: StaffCaller): void {
   if (row.agentId !== caller.staffId) {
@@ -79,6 +78,9 @@ export function releaseCase(
   caseId: string,
 ): Promise<void> {
   return runCaseTransaction(context, caseId, async (tx, row, now) => {
+    if (row.agentId === null && isCaseOpen(row)) {
+      return;
+    }
     if (caller.role !== 'operator') {
       requireOwnCase(row, caller);
     }
@@ -99,25 +101,12 @@ export function addCaseNote(
 ): Promise<void> {
   return runCaseTransaction(context, caseId, async (tx, row, now) => {
     requireOwnOpenCase(row, caller);
-    await saveCaseStep(tx, row, { kind: 'note', actor: caller, text }, now);
+    const step: CaseStep = { kind: 'note', actor: caller, text };
+    const windowStart = addMilliseconds(now, -NOTE_RETRY_WINDOW_MS);
+    if (!(await isRetriedStep(tx, row, step, windowStart))) {
+      await saveCaseStep(tx, row, step, now);
+    }
   });
-}
-
-export async function checkSafeWord(
-  context: Context,
-  caller: StaffCaller,
-  caseId: string,
-  safeWord: string,
-): Promise<{ matches: boolean }> {
-  const storedRow = requireFound(await findCaseRow(context.db, caseId), 'case');
-  requireOwnOpenCase(storedRow, caller);
-  await context.rateLimiter.consume(SAFE_WORD_LIMIT, caseId);
-  const matches = await verifySafeWord(context, storedRow.locationId, safeWord);
-  // The household's timeline omits the result: a wrong word can be given under duress.
-  await runCaseTransaction(context, caseId, (tx, row, now) =>
-    saveCaseStep(tx, row, { kind: 'safeWordChecked', actor: caller }, now),
-  );
-  return { matches };
 }
 
 /** Police, fire and medical requests need no confirmation: they were handed off when they opened. */
@@ -157,6 +146,11 @@ export function dispatchCase(
   return runCaseTransaction(context, caseId, async (tx, row, now) => {
     requireOwnCase(row, caller);
     let dispatchedRow = applyCaseAction(row, 'dispatch', now);
+    const text = `${input.agency}, reference ${input.reference}`;
+    const step: CaseStep = { kind: 'dispatched', actor: caller, text };
+    if (await isRetriedStep(tx, row, step, new Date(row.alertedAt))) {
+      return;
+    }
     if (needsConfirmation(row)) {
       dispatchedRow = await handOffCase(
         context,
@@ -165,13 +159,7 @@ export function dispatchCase(
         now,
       );
     }
-    const text = `${input.agency}, reference ${input.reference}`;
-    await saveCaseStep(
-      tx,
-      dispatchedRow,
-      { kind: 'dispatched', actor: caller, text },
-      now,
-    );
+    await saveCaseStep(tx, dispatchedRow, step, now);
   });
 }
 
@@ -184,12 +172,11 @@ export function closeCase(
   return runCaseTransaction(context, caseId, async (tx, row, now) => {
     requireOwnCase(row, caller);
     const text = `${CASE_OUTCOME_NAMES[outcome]}. ${note}`.trim();
-    await saveCaseStep(
-      tx,
-      applyCaseAction(row, 'close', now),
-      { kind: 'closed', actor: caller, text },
-      now,
-    );
+    const step: CaseStep = { kind: 'closed', actor: caller, text };
+    if (await isRetriedStep(tx, row, step, new Date(row.alertedAt))) {
+      return;
+    }
+    await saveCaseStep(tx, applyCaseAction(row, 'close', now), step, now);
     if (isAllClearOutcome(outcome)) {
       await cancelHandOff(tx, row, now);
     } else if (outcome === 'respondersAttended') {

@@ -14,6 +14,7 @@ import { buildCaseAlerts, type CaseStep } from './caseAlerts';
 import {
   type CaseRow,
   findCaseRow,
+  findLatestCaseEntry,
   insertCaseEntry,
   selectCaseLocation,
   updateCase,
@@ -93,4 +94,15 @@ export async function saveCaseStep(
   );
   const location = await selectCaseLocation(tx, row.locationId, now);
   await enqueueAlerts(tx, buildCaseAlerts(row, step, location), now);
+}
+
+/** True when the case's latest step of that kind has the same text and is no older than `since`. */
+export async function isRetriedStep(
+  tx: Transaction,
+  row: CaseRow,
+  { kind, text }: CaseStep,
+  since: Date,
+): Promise<boolean> {
+  const entry = await findLatestCaseEntry(tx, row.id, kind);
+  return entry !== null && entry.text === text && new Date(entry.at) >= since;
 }

@@ -16,7 +16,7 @@ import {
 } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
 import { revokePlan } from '../plans/planService';
-import { selectQueuedCases } from './caseViewQueries';
+import { selectQueuedCases } from './queueQueries';
 
 const server = await useTestServer();
 
@@ -343,7 +343,7 @@ describe('agents', () => {
     const fire = await requestHelp(busyHome, { type: 'fire' });
     await requestHelp(busyHome, { type: 'medical' });
     const police = await requestHelp(await createHome());
-    expect(await selectQueuedCases(db, 2)).toMatchObject([
+    expect(await selectQueuedCases(db, 2, server.clock.now())).toMatchObject([
       { id: fire.caseId },
       { id: police.caseId },
     ]);

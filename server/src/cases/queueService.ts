@@ -19,7 +19,7 @@ import {
   findQueuedCase,
   selectLocationState,
   selectQueuedCases,
-} from './caseViewQueries';
+} from './queueQueries';
 
 const MAX_QUEUE_LENGTH = 500;
 
@@ -36,7 +36,7 @@ async function readQueue(
     ),
     onDutyCount: (await selectOnDutyStaffIds(db, now)).length,
     receiverFailing: await isReceiverFailing(context),
-    cases: await selectQueuedCases(db, MAX_QUEUE_LENGTH),
+    cases: await selectQueuedCases(db, MAX_QUEUE_LENGTH, now),
   };
   return {
     ...content,
@@ -83,7 +83,11 @@ export async function getAgentCase(
   caseId: string,
 ): Promise<AgentCase> {
   const { db, clock } = context;
-  const queuedCase = requireFound(await findQueuedCase(db, caseId), 'case');
+  const now = clock.now();
+  const queuedCase = requireFound(
+    await findQueuedCase(db, caseId, now),
+    'case',
+  );
   if (queuedCase.agent?.id !== caller.staffId) {
     return { ...queuedCase, timeline: [], premises: null };
   }
@@ -97,7 +101,7 @@ export async function getAgentCase(
   const { contacts, entryNotes, hasSafeWord } = await selectMonitoring(
     db,
     locationId,
-    clock.now(),
+    now,
   );
   const locationState = await selectLocationState(db, locationId);
   return {

@@ -84,11 +84,14 @@ async function deliverSignal(context: Context, signal: Signal): Promise<void> {
   } as const;
 
   if (signal.caseId === null || signal.state === state) {
-    return finishSignalAttempt(context.db, signal.id, result);
+    await finishSignalAttempt(context.db, signal.id, result);
+    return;
   }
   await runCaseTransaction(context, signal.caseId, async (tx, row, now) => {
-    await finishSignalAttempt(tx, signal.id, result);
-    await saveCaseStep(tx, row, { kind: ENTRY_KINDS[signal.kind][state] }, now);
+    if (await finishSignalAttempt(tx, signal.id, result)) {
+      const kind = ENTRY_KINDS[signal.kind][state];
+      await saveCaseStep(tx, row, { kind }, now);
+    }
   });
 }
 

@@ -1,5 +1,6 @@
 import { HOUR_MS, routes, SECOND_MS } from '@lintel/domain';
 import type { FeatureHost } from '../featureHost';
+import { recordCancelCall } from './cancelCallService';
 import { deliverDueSignals, purgeSignals } from './deliveryService';
 import { sendHeartbeats } from './linkService';
 import {
@@ -13,6 +14,9 @@ export function registerReceiver({
   handleRoute,
   addSweep,
 }: FeatureHost): void {
+  handleRoute(routes.recordCancelCall, ({ caller, params }) =>
+    recordCancelCall(context, caller, params.caseId),
+  );
   handleRoute(routes.getReceiverHealth, () => getReceiverHealth(context));
   handleRoute(routes.listReceiverAccounts, ({ query }) =>
     listReceiverAccounts(context, query),

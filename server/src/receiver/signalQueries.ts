@@ -21,6 +21,10 @@ export const HAND_OFF = sql`(
     'cancelState', (SELECT state FROM receiver_signals WHERE case_id = c.id AND kind = 'cancel'))
   FROM receiver_signals s WHERE s.case_id = c.id AND s.kind = 'alarm' ORDER BY s.id DESC LIMIT 1)`;
 
+/** Expects `receiver_signals` as `s`. */
+export const HAS_NEWER_ALARM = sql`EXISTS (
+  SELECT FROM receiver_signals newer WHERE newer.account = s.account AND newer.id > s.id AND newer.kind = 'alarm')`;
+
 export async function insertAlarmSignal(
   tx: Transaction,
   caseId: string,
@@ -84,21 +88,23 @@ export function leaseDueSignals(
     FROM due WHERE s.id = due.id
     RETURNING s.id, case_id AS "caseId", kind, account, event_code AS "eventCode",
       created_at AS "createdAt", state,
-      kind = 'cancel' AND state = 'failed' AND EXISTS (
-        SELECT FROM receiver_signals newer
-        WHERE newer.account = s.account AND newer.id > s.id AND newer.kind = 'alarm') AS "isSuperseded"`);
+      kind = 'cancel' AND state = 'failed' AND ${HAS_NEWER_ALARM} AS "isSuperseded"`);
 }
 
-/** A signal that was withdrawn during the attempt gets no retry. */
+/**
+ * A signal that was withdrawn during the attempt gets no retry. Returns false,
+ * and changes nothing, when the signal has been marked received meanwhile.
+ */
 export async function finishSignalAttempt(
   db: Queryable,
   signalId: number,
   result: { state: DeliveryState; error: string | null; retryAt: Date | null },
-): Promise<void> {
-  await db.query(sql`
+): Promise<boolean> {
+  const rows = await db.query(sql`
     UPDATE receiver_signals SET state = ${result.state}, last_error = ${result.error}, leased_until = NULL,
       next_attempt_at = CASE WHEN next_attempt_at IS NOT NULL THEN ${result.retryAt}::timestamptz END
-    WHERE id = ${signalId} AND state <> 'received'`);
+    WHERE id = ${signalId} AND state <> 'received' RETURNING 1`);
+  return rows.length > 0;
 }
 
 export async function deleteOrphanedSignals(db: Queryable): Promise<void> {

@@ -7,10 +7,11 @@ import {
 import { Ban, CircleX, GraduationCap, RadioTower } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Banner } from '../ui/Banner';
+import { CancelCallBanner } from './CancelCallBanner';
 
 function HandOffBanner({ handOff }: { handOff: HandOff }): ReactNode {
   const { state, cancelState } = handOff;
-  const hasFailed = (cancelState ?? state) === 'failed';
+  const hasFailed = state === 'failed' && !cancelState;
   return (
     <Banner
       tint={hasFailed ? 'red' : 'blue'}
@@ -30,7 +31,8 @@ export function CaseBanners({
 }: {
   agentCase: AgentCase;
 }): ReactNode {
-  const { practice, dispatchable, status, handOff } = agentCase;
+  const { id, practice, dispatchable, status, handOff, undeliveredCancel } =
+    agentCase;
   if (practice) {
     return (
       <Banner tint="orange" icon={GraduationCap} title="This is a practice run">
@@ -59,7 +61,11 @@ export function CaseBanners({
           and call the contacts.
         </Banner>
       )}
-      {handOff && <HandOffBanner handOff={handOff} />}
+      {undeliveredCancel ? (
+        <CancelCallBanner caseId={id} {...undeliveredCancel} />
+      ) : (
+        handOff && <HandOffBanner handOff={handOff} />
+      )}
     </>
   );
 }

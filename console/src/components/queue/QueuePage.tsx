@@ -15,6 +15,7 @@ import { Button, getButtonClasses } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DataTable, type DataTableProps, TitleCell } from '../ui/DataTable';
 import { EmptyState } from '../ui/EmptyState';
+import { Pill } from '../ui/Pill';
 import { CaseIcon, DeliveryPill, ElapsedTime, StatusPill } from './CaseBadges';
 import { QueueStats } from './QueueStats';
 
@@ -28,7 +29,12 @@ const COLUMNS: DataTableProps<QueuedCase>['columns'] = {
       />
     </div>
   ),
-  Status: item => <StatusPill status={item.status} />,
+  Status: ({ status, undeliveredCancel }) =>
+    undeliveredCancel ? (
+      <Pill tint="orange">Cancel by phone</Pill>
+    ) : (
+      <StatusPill status={status} />
+    ),
   Waiting: ({ waitingSince, unanswered }) =>
     waitingSince ? (
       <strong className={unanswered ? 'text-danger' : undefined}>
@@ -41,7 +47,7 @@ const COLUMNS: DataTableProps<QueuedCase>['columns'] = {
     agent?.displayName ?? <span className="text-muted">Unclaimed</span>,
   'Alarm centre': ({ handOff }) =>
     handOff ? (
-      <DeliveryPill state={handOff.state} />
+      <DeliveryPill state={handOff.cancelState ?? handOff.state} />
     ) : (
       <span className="text-muted">Not sent</span>
     ),
@@ -55,7 +61,7 @@ function QueueAction({ item }: { item: QueuedCase }): ReactNode {
     await callApi('claimCase', { params: { caseId: item.id } });
     router.push(href);
   });
-  return item.agent ? (
+  return item.agent || item.undeliveredCancel ? (
     <Link
       href={href}
       aria-label={`Open ${caseName}`}
