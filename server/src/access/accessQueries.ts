@@ -1,5 +1,6 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { Queryable } from '../core/db/database';
+import type { BatchedQuery } from '../core/db/batchedQuery';
+import type { Database, Queryable } from '../core/db/database';
 import type { HubCaller, LocationCaller, UserCaller } from './callers';
 
 /** For each kind of id that a route can start with, the expression for its location. */
@@ -21,14 +22,21 @@ export interface ResourceReference {
 const USER_COLUMNS = sql`
   s.id AS "sessionId", u.id AS "userId", u.email, u.display_name AS "displayName"`;
 
-export function findUserCaller(
-  db: Queryable,
-  tokenHash: Buffer,
-): Promise<UserCaller | null> {
-  return db.queryOptional(sql`
+const USER_CALLER_QUERY: BatchedQuery<{ tokenHashHex: string }, UserCaller> = {
+  inputColumns: sql`"tokenHashHex" text`,
+  select: sql`
     SELECT ${USER_COLUMNS}
     FROM sessions s JOIN users u ON u.id = s.user_id
-    WHERE s.token_hash = ${tokenHash}`);
+    WHERE s.token_hash = decode(input."tokenHashHex", 'hex')`,
+};
+
+export function findUserCaller(
+  db: Database,
+  tokenHash: Buffer,
+): Promise<UserCaller | null> {
+  return db.queryBatched(USER_CALLER_QUERY, {
+    tokenHashHex: tokenHash.toString('hex'),
+  });
 }
 
 /** Null for an unknown token. `locationId` is null when the user is not a member. */

@@ -22,7 +22,7 @@ export async function upsertNotificationPref(
     ON CONFLICT (user_id, label) DO UPDATE SET enabled = excluded.enabled`);
 }
 
-export function buildSnoozesSelect(userId: string, now: Date): Sql {
+export function buildSnoozesSelect(userId: Sql, now: Sql): Sql {
   return sql`
     SELECT location_id AS "locationId", device_id AS "deviceId", iso_timestamp(ends_at) AS until
     FROM snoozes WHERE user_id = ${userId} AND ends_at > ${now} ORDER BY ends_at`;

@@ -91,6 +91,16 @@ export async function insertCaseEntry(
     VALUES (${caseId}, ${now}, ${entry.kind}, ${entry.actorName}, ${entry.text})`);
 }
 
+export function findLatestCaseEntry(
+  db: Queryable,
+  caseId: string,
+  kind: string,
+): Promise<{ at: string; text: string } | null> {
+  return db.queryOptional(sql`
+    SELECT created_at AS at, text FROM case_entries
+    WHERE case_id = ${caseId} AND kind = ${kind} ORDER BY creation_order DESC LIMIT 1`);
+}
+
 export function selectCaseLocation(
   db: Queryable,
   locationId: string,
@@ -103,7 +113,7 @@ export function selectCaseLocation(
     FROM locations l JOIN subscriptions p ON p.user_id = l.owner_id WHERE l.id = ${locationId}`);
 }
 
-export function buildOpenCasesSelect(userId: string): Sql {
+export function buildOpenCasesSelect(userId: Sql): Sql {
   return sql`
     SELECT ${CASE_SUMMARY_COLUMNS} FROM cases c JOIN memberships m USING (location_id)
     WHERE m.user_id = ${userId} AND c.is_open ORDER BY c.practice, c.creation_order DESC`;

@@ -28,20 +28,20 @@ export const IS_DETECTION_FAILED = sql`((${HAS_DESIRED_VERSION}
 /** Expects `devices` as `d`. */
 export const IS_CONFIRMED = sql`(d.online AND ${HAS_DESIRED_VERSION} AND NOT ${IS_DETECTION_FAILED})`;
 
-function buildDevicesSelect(condition: Sql, now: Date): Sql {
+function buildDevicesSelect(condition: Sql, now: Date | Sql): Sql {
   return sql`
     SELECT d.id, d.location_id AS "locationId", d.hub_id AS "hubId", d.type, d.model, d.name,
       d.placement, d.supports_zones AS "supportsZones", d.capabilities, d.online,
       d.battery_pct AS "batteryPct", d.firmware, d.reported_state AS reported,
       ${IS_CONFIRMED} AS confirmed,
-      CASE WHEN d.online THEN ${now.toISOString()} ELSE iso_timestamp(d.last_seen_at) END AS "lastSeenAt",
+      iso_timestamp(CASE WHEN d.online THEN ${now} ELSE d.last_seen_at END) AS "lastSeenAt",
       CASE WHEN d.snapshot_key IS NOT NULL THEN
         json_build_object('key', d.snapshot_key, 'takenAt', iso_timestamp(d.snapshot_at))
       END AS snapshot
     FROM devices d WHERE ${condition} ORDER BY d.creation_order`;
 }
 
-export function buildUserDevicesSelect(userId: string, now: Date): Sql {
+export function buildUserDevicesSelect(userId: Sql, now: Sql): Sql {
   return buildDevicesSelect(
     sql`d.location_id IN (SELECT location_id FROM memberships WHERE user_id = ${userId})`,
     now,

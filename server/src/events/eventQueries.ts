@@ -11,7 +11,7 @@ export type EventRow<Event extends CameraEvent = CameraEvent> = Omit<
 export const IS_HELD = sql`EXISTS (SELECT FROM held_events h WHERE h.event_id = e.id)`;
 
 /** The devices whose events the user can see. */
-export function buildSourcesSelect(userId: string | Sql, now: Date): Sql {
+export function buildSourcesSelect(userId: string | Sql, now: Date | Sql): Sql {
   return sql`
     SELECT d.id AS device_id, d.name AS device_name, l.id AS location_id, l.name AS location_name,
       m.id AS membership_id, p.entitled_until > ${now} AS entitled

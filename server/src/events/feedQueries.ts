@@ -1,5 +1,4 @@
 import {
-  addMilliseconds,
   DASHBOARD_EVENT_COUNT,
   EVENT_RETENTION_MS,
   type FeedQuery,
@@ -16,6 +15,8 @@ import {
 
 /** Every distinct limit is another prepared statement, so limits are rounded up to a multiple of this. */
 const PAGE_SIZE_STEP = 32;
+
+const RETENTION_INTERVAL = raw(`interval '${EVENT_RETENTION_MS} milliseconds'`);
 
 export interface FeedPosition {
   startedAt: Date;
@@ -36,10 +37,10 @@ function toSqlConstant(value: number): Sql {
  * range scan of a feed index, so the cost does not depend on the number of events.
  */
 function buildCandidatesSelect(
-  userId: string,
+  userId: string | Sql,
   { location, device, label, missed, before }: FeedFilter,
   limit: number | Sql,
-  now: Date,
+  now: Date | Sql,
 ): Sql {
   const indexedRows = missed
     ? sql`SELECT event_id, device_id, started_at, labels FROM event_recipients
@@ -53,7 +54,7 @@ function buildCandidatesSelect(
     SELECT s.*, candidate.* FROM (${buildSourcesSelect(userId, now)}) s
     CROSS JOIN LATERAL (
       SELECT event_id, started_at FROM (${indexedRows}) indexed
-      WHERE device_id = s.device_id AND started_at > ${addMilliseconds(now, -EVENT_RETENTION_MS)}
+      WHERE device_id = s.device_id AND started_at > ${now}::timestamptz - ${RETENTION_INTERVAL}
         ${labelCondition}
         ${before ? sql`AND (started_at, event_id) < (${before.startedAt}, ${before.id})` : empty}
       ORDER BY started_at DESC, event_id DESC LIMIT ${limit}) candidate
@@ -80,7 +81,7 @@ export function selectFeedEvents(
   );
 }
 
-export function buildLatestEventsSelect(userId: string, now: Date): Sql {
+export function buildLatestEventsSelect(userId: Sql, now: Sql): Sql {
   const limit = toSqlConstant(DASHBOARD_EVENT_COUNT);
   return buildEventsSelect(sql`
     SELECT * FROM (
@@ -89,7 +90,7 @@ export function buildLatestEventsSelect(userId: string, now: Date): Sql {
     WHERE rank <= ${limit}`);
 }
 
-export function buildMissedCountSelect(userId: string, now: Date): Sql {
+export function buildMissedCountSelect(userId: Sql, now: Sql): Sql {
   const limit = toSqlConstant(MAX_MISSED_COUNT);
   return sql`
     SELECT count(*) FROM (${buildCandidatesSelect(userId, { missed: true }, limit, now)} LIMIT ${limit}) missed`;

@@ -11,8 +11,8 @@ export const NEXT_SCHEDULED_CHANGE = sql`
   END`;
 
 export function buildLocationsSelect(
-  userId: string,
-  now: Date,
+  userId: string | Sql,
+  now: Date | Sql,
   locationId?: string,
 ): Sql {
   return sql`

@@ -86,7 +86,7 @@ export function findInvitation(
     SELECT ${INVITATION_COLUMNS}, m.invited_email AS email FROM ${PENDING_INVITATIONS} WHERE m.id = ${membershipId}`);
 }
 
-export function buildInvitationsSelect(email: string): Sql {
+export function buildInvitationsSelect(email: string | Sql): Sql {
   return sql`
     SELECT ${INVITATION_COLUMNS} FROM ${PENDING_INVITATIONS}
     WHERE m.invited_email = ${email} ORDER BY m.creation_order`;

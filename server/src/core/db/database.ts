@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
+import { createQueryBatcher, type QueryBatched } from './batchedQuery';
 import type { Bus, BusMessage, Publisher } from './bus';
 
 export interface Queryable {
@@ -13,6 +14,7 @@ export interface Queryable {
 export interface Transaction extends Queryable, Publisher {}
 
 export interface Database extends Queryable {
+  queryBatched: QueryBatched;
   /**
    * `work` must use `tx` only: waiting for a second connection can exhaust the pool.
    * It runs again if PostgreSQL aborts it to end a deadlock.
@@ -93,8 +95,10 @@ async function attemptTransaction<Result>(
 }
 
 export function createDatabase(pool: pg.Pool, bus: Bus): Database {
+  const queryable = createQueryable(pool);
   return {
-    ...createQueryable(pool),
+    ...queryable,
+    queryBatched: createQueryBatcher(queryable.query),
     async runTransaction(work) {
       for (let attempt = 1; ; attempt++) {
         try {
