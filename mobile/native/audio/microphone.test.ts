@@ -22,6 +22,9 @@ function listSessionCategories() {
     .mock.calls.map(([options]) => options.iosCategory);
 }
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 afterEach(async () => {
   await setAudioPurposeActive('talk', false);
   await setAudioPurposeActive('listen', false);
@@ -84,4 +87,32 @@ test('deactivates the audio session when it stops without live video', async () 
   await microphone.startCapture(8000, jest.fn());
   await microphone.stopCapture();
   expect(AudioManager.setAudioSessionActivity).toHaveBeenLastCalledWith(false);
+});
+
+test('reports a recorder that delivers no samples for 2 s', async () => {
+  const handleError = jest.fn();
+  await createMicrophone().startCapture(8000, jest.fn(), handleError);
+  jest.advanceTimersByTime(2000);
+  expect(handleError.mock.lastCall[0].message).toMatch('microphone stopped');
+});
+
+test('reports no error while samples arrive', async () => {
+  const handleError = jest.fn();
+  await createMicrophone().startCapture(8000, jest.fn(), handleError);
+  jest.advanceTimersByTime(1500);
+  mockRecorder.onAudioReady.mock.lastCall[1]({
+    buffer: { getChannelData: () => new Float32Array(320) },
+    numFrames: 320,
+  });
+  jest.advanceTimersByTime(1500);
+  expect(handleError).not.toHaveBeenCalled();
+});
+
+test('reports no error after it is stopped', async () => {
+  const handleError = jest.fn();
+  const microphone = createMicrophone();
+  await microphone.startCapture(8000, jest.fn(), handleError);
+  await microphone.stopCapture();
+  jest.advanceTimersByTime(2000);
+  expect(handleError).not.toHaveBeenCalled();
 });

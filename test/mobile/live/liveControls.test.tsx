@@ -1,5 +1,5 @@
 import { SIREN_DURATION_SEC, TALK_SOCKET_PATH } from '@lintel/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import {
   advanceTime,
   DRIVEWAY,
@@ -101,6 +101,15 @@ describe('talk', () => {
     const [request, audio] = socket.sentMessages;
     expect(request).toEqual({ token: SESSION.token, deviceId: DRIVEWAY.id });
     expect([...new Int16Array(audio as ArrayBuffer)]).toEqual([32767, -32767]);
+  });
+
+  test('ends when the microphone fails while held', async () => {
+    const app = await openLiveView();
+    await startTalking(app);
+    const [, , reportError] =
+      app.services.microphone.startCapture.mock.lastCall;
+    await act(async () => reportError(new Error('interrupted')));
+    expect(screen.queryByText('Speak now')).toBeNull();
   });
 
   test('mutes the camera while held', async () => {

@@ -44,7 +44,7 @@ export function useTalk(deviceId: string, isEnabled: boolean): Talk {
       onError: handleError,
     });
     microphone
-      .startCapture(TALK_SAMPLE_RATE_HZ, socket.sendSamples)
+      .startCapture(TALK_SAMPLE_RATE_HZ, socket.sendSamples, handleError)
       .catch(handleError);
     return () => {
       socket.close();
