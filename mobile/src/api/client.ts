@@ -13,8 +13,12 @@ export function createHttpClient(adapter?: AxiosAdapter): AxiosInstance {
 }
 
 export function convertToApiError(error: unknown): ApiError {
-  const { code, response } = axios.isAxiosError(error) ? error : {};
-  if (code === 'ETIMEDOUT') {
+  const { code, request, response } = axios.isAxiosError(error) ? error : {};
+  // React Native on Android reports OkHttp's call timeout as a network error with this text.
+  if (
+    code === 'ETIMEDOUT' ||
+    (!response && request?.responseText === 'timeout')
+  ) {
     return {
       reason: 'timeout',
       message: 'The server took too long to answer.',
