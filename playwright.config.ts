@@ -1,9 +1,14 @@
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { getChromiumLaunchOptions } from './test/support/chromium';
 import { WORKER_COUNT } from './test/support/workerCount';
 
 export default defineConfig({
-  globalSetup: './test/support/browser/globalSetup.ts',
+  // Absolute, because configurations in other directories extend this one.
+  globalSetup: [
+    path.join(import.meta.dirname, 'test/support/templateDatabase.ts'),
+    path.join(import.meta.dirname, 'test/support/browser/globalSetup.ts'),
+  ],
   testMatch: '*.spec.ts',
   fullyParallel: true,
   forbidOnly: true,
@@ -19,8 +24,6 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
   },
-  projects: [
-    { name: 'acceptance', testDir: 'test/acceptance' },
-    { name: 'journeys', testDir: 'test/journeys' },
-  ],
+  // One project, because each project restarts the workers, with their browsers and detectors.
+  projects: [{ testDir: 'test', testMatch: '{acceptance,journeys}/*.spec.ts' }],
 });
