@@ -1,5 +1,4 @@
 import type { AddressInfo } from 'node:net';
-import getPort from 'get-port';
 import {
   build,
   createServer,
@@ -9,6 +8,7 @@ import {
   type ServerOptions,
   type ViteDevServer,
 } from 'vite';
+import { findFreePort } from '../network/freePort';
 import { createViteConfig } from './viteConfig';
 
 interface AppServer {
@@ -19,7 +19,7 @@ interface AppServer {
 
 async function createListenOptions(port?: number): Promise<ServerOptions> {
   const host = '127.0.0.1';
-  return { host, port: port ?? (await getPort({ host })) };
+  return { host, port: port ?? (await findFreePort()) };
 }
 
 function describeServer(server: ViteDevServer | PreviewServer): AppServer {

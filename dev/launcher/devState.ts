@@ -1,9 +1,9 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import path from 'node:path';
-import getPort, { portNumbers } from 'get-port';
 import { z } from 'zod';
 import { createJsonFile } from '../../hub/src/storage/jsonFile';
 import { CAMERA_PORT_COUNT } from '../homes/sampleHomes';
+import { findFreePort } from '../network/freePort';
 import { PROJECT_DIRECTORY } from '../paths';
 
 /** Deleting this directory starts the development environment afresh. */
@@ -25,19 +25,10 @@ const stateFile = createJsonFile({
   schema: devStateSchema,
 });
 
-async function findCameraPorts(): Promise<number[]> {
-  // Below the ephemeral range, so that outgoing connections leave them free between runs.
-  const firstPort = randomInt(20_000, 30_000);
-  const ports: number[] = [];
-  while (ports.length < CAMERA_PORT_COUNT) {
-    ports.push(
-      await getPort({
-        host: '127.0.0.1',
-        port: portNumbers(firstPort, firstPort + 1000),
-      }),
-    );
-  }
-  return ports;
+function findCameraPorts(): Promise<number[]> {
+  return Promise.all(
+    Array.from({ length: CAMERA_PORT_COUNT }, () => findFreePort()),
+  );
 }
 
 export function saveDevState(state: DevState): Promise<void> {

@@ -1,5 +1,4 @@
 import path from 'node:path';
-import getPort, { portNumbers } from 'get-port';
 import { checkFfmpeg } from '../../hub/src/capture/ffmpegCheck';
 import { loadHubIdentity } from '../../hub/src/pairing/hubIdentity';
 import { findHubCaller } from '../../server/src/access/accessQueries';
@@ -18,6 +17,7 @@ import { ensureDatabase } from '../database/postgres';
 import { type SimulatedHome, startSampleCameras } from '../homes/sampleHomes';
 import { type SimulatedHub, startSimulatedHub } from '../homes/simulatedHub';
 import { startMailCatcher } from '../mail/mailCatcher';
+import { findFreePort } from '../network/freePort';
 import { startLoopbackReceiver } from '../receiver/loopbackReceiver';
 import { SAMPLE_MEMBER, SAMPLE_OWNER } from '../seed/sampleHousehold';
 import { seedHousehold } from '../seed/seedHousehold';
@@ -38,13 +38,6 @@ const MAX_LISTED_COUNT = 30;
 export type TrackResource = <Resource extends { close(): unknown }>(
   resource: Resource,
 ) => Resource;
-
-function findPort(preferredPort: number): Promise<number> {
-  return getPort({
-    host: '127.0.0.1',
-    port: portNumbers(preferredPort, preferredPort + 100),
-  });
-}
 
 function listLatest<Item>(items: Item[]): Item[] {
   return items.slice(-MAX_LISTED_COUNT).reverse();
@@ -74,7 +67,7 @@ async function startServices(
   const appServer = track(await startAppDevServer(PREFERRED_PORTS.app));
 
   const serverPort =
-    process.env.PORT || String(await findPort(PREFERRED_PORTS.server));
+    process.env.PORT || String(await findFreePort(PREFERRED_PORTS.server));
   const serverUrl = `http://localhost:${serverPort}`;
   const dependencies = createDependencies(
     parseConfig({
@@ -136,7 +129,7 @@ async function startServices(
   const spareHub = await startHomeHub(simulation.spareHome);
 
   const simulator = await startSimulatorServer({
-    port: await findPort(PREFERRED_PORTS.simulator),
+    port: await findFreePort(PREFERRED_PORTS.simulator),
     uploadDirectory: DEV_DATA_DIRECTORY,
     cameras: [...pairedHubs, spareHub].flatMap(hub => hub.network.cameras),
     getState: async () => ({

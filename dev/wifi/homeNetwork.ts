@@ -1,9 +1,9 @@
-import getPort from 'get-port';
 import type { PairingEnvironment } from '../../hub/src/pairing/pairingEnvironment';
 import { startDiscoveryResponder } from '../cameras/onvif/discoveryResponder';
 import type { SimulatedCamera } from '../cameras/simulatedCamera';
+import { findFreePort } from '../network/freePort';
+import { startShapedLink } from '../network/shapedLink';
 import { startHotspotProxy } from './hotspotProxy';
-import { startNetworkLink } from './networkLink';
 import { SimulatedWifi } from './simulatedWifi';
 
 const LOOPBACK_HOST = '127.0.0.1';
@@ -37,14 +37,15 @@ export async function startHomeNetwork({
   hotspotPort,
 }: HomeNetworkOptions): Promise<HomeNetwork> {
   const cameras: SimulatedCamera[] = [];
-  const wifi = new SimulatedWifi(!needsWifi);
   const discovery = await startDiscoveryResponder(() => cameras);
   const link = needsWifi
-    ? await startNetworkLink(serverUrl, () => wifi.isConnected)
+    ? await startShapedLink(Number(new URL(serverUrl).port))
     : null;
+  link?.setConnected(false);
+  const wifi = new SimulatedWifi(!needsWifi, link?.setConnected);
   const hotspotAddress = {
     host: LOOPBACK_HOST,
-    port: await getPort({ host: LOOPBACK_HOST }),
+    port: await findFreePort(),
   };
   const hotspotProxy = await startHotspotProxy(hotspotAddress, hotspotPort);
 
@@ -66,9 +67,8 @@ export async function startHomeNetwork({
     wifi,
     hotspotUrl: hotspotProxy.url,
     async close() {
-      link?.close();
       hotspotProxy.close();
-      await discovery.close();
+      await Promise.all([link?.close(), discovery.close()]);
     },
   };
 }

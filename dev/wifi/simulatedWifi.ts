@@ -13,7 +13,10 @@ const JOIN_DURATION_MS = 300;
 export class SimulatedWifi implements WifiAdapter {
   hotspot: WifiCredentials | null = null;
 
-  constructor(public isConnected: boolean) {}
+  constructor(
+    public isConnected: boolean,
+    private readonly onConnectionChange?: (isConnected: boolean) => void,
+  ) {}
 
   async hasNetworkConnection(): Promise<boolean> {
     return this.isConnected;
@@ -35,11 +38,16 @@ export class SimulatedWifi implements WifiAdapter {
     if (ssid !== HOME_WIFI.ssid) {
       return 'networkNotFound';
     }
-    this.isConnected = password === HOME_WIFI.password;
+    this.setConnected(password === HOME_WIFI.password);
     return this.isConnected ? null : 'wrongPassword';
   }
 
   async forgetNetwork(): Promise<void> {
-    this.isConnected = false;
+    this.setConnected(false);
+  }
+
+  private setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.onConnectionChange?.(isConnected);
   }
 }

@@ -19,17 +19,17 @@ import sql from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import { WebSocket } from 'ws';
 import { signInByMail } from '../../dev/api/apiClient';
+import { findFreePort } from '../../dev/network/freePort';
 import { SocketQueue } from '../../server/src/http/socketQueue';
 import { MAX_BUFFERED_BYTES_PER_OWNER } from '../../server/src/media/uploadReceiver';
 import { getEvent } from '../support/events';
 import { LOCATION_INPUT } from '../support/household';
-import { findRestartablePort } from '../support/serverEnvironment';
 import { useTestServer } from '../support/useTestServer';
 import { createScenario, SAFE_WORD } from './scenario';
 
 const MESSAGE_TOO_BIG_CLOSE_CODE = 1009;
 
-const metricsPort = await findRestartablePort();
+const metricsPort = await findFreePort();
 const server = await useTestServer({
   settings: { METRICS_PORT: String(metricsPort) },
 });

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '@lintel/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { startShapedLink } from '../../dev/network/shapedLink';
 import { connectPhone, getEvent, listEventIds } from '../support/events';
 import { setMode } from '../support/household';
-import { startShapedLink } from '../support/shapedLink';
 import { useHomes } from '../support/useHomes';
 import { useTestServer } from '../support/useTestServer';
 import {

@@ -1,11 +1,8 @@
+import { findFreePort } from '../../dev/network/freePort';
 import { parseConfig } from '../../server/src/core/config';
 import { openContext } from '../../server/src/core/openContext';
 import { createDependencies } from '../../server/src/dependencies';
-import {
-  createServerEnvironment,
-  findRestartablePort,
-  signInDirectly,
-} from './serverEnvironment';
+import { createServerEnvironment, signInDirectly } from './serverEnvironment';
 import { buildServerBundle, ServerProcess } from './serverProcess';
 
 export type Deployment = Awaited<ReturnType<typeof startDeployment>>;
@@ -21,7 +18,7 @@ export async function startDeployment({
   ]);
   const { environment, mail, mediaDirectory } = shared;
   const peerPorts = await Promise.all(
-    Array.from({ length: serverCount - 1 }, findRestartablePort),
+    Array.from({ length: serverCount - 1 }, () => findFreePort()),
   );
   const servers = [shared.port, ...peerPorts].map(
     port => new ServerProcess(bundle.directory, environment, port),

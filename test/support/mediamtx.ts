@@ -1,28 +1,12 @@
-import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { connect } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
+import { findFreePort } from '../../dev/network/freePort';
 import { probeTracks } from '../../hub/src/capture/captureArguments';
 import { startProcess } from './childProcess';
-import { waitUntil } from './waitUntil';
+import { waitForPort, waitUntil } from './waitUntil';
 
 const PROBE_TIMEOUT_MS = 10_000;
-
-export function findFreePort() {
-  return getPort({ host: '127.0.0.1' });
-}
-
-export function waitForPort(port: number) {
-  return waitUntil(`port ${port} accepts connections`, () => {
-    const socket = connect(port, '127.0.0.1');
-    return once(socket, 'connect').then(
-      () => socket.destroy(),
-      () => null,
-    );
-  });
-}
 
 /** MediaMTX with RTSP over TCP on loopback. `settings` can enable its other protocols. */
 export async function startMediamtx(settings: Record<string, unknown> = {}) {

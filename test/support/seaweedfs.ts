@@ -3,8 +3,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import { findFreePort } from '../../dev/network/freePort';
 import { startProcess } from './childProcess';
-import { findFreePort } from './mediamtx';
 import { waitUntil } from './waitUntil';
 
 const START_TIMEOUT_MS = 120_000;

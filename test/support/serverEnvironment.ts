@@ -1,21 +1,13 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import getPort from 'get-port';
 import { UserClient } from '../../dev/api/apiClient';
 import { createTemporaryDatabase } from '../../dev/database/postgres';
 import { startMailCatcher } from '../../dev/mail/mailCatcher';
+import { findFreePort } from '../../dev/network/freePort';
 import { signInUser } from '../../server/src/accounts/sessionService';
 import type { Context } from '../../server/src/core/context';
-
-/** Below the ephemeral range, so that no outgoing connection takes the port during a restart. */
-export function findRestartablePort() {
-  const candidates = Array.from({ length: 10 }, () =>
-    randomInt(10_100, 32_000),
-  );
-  return getPort({ host: '127.0.0.1', port: candidates });
-}
 
 /** The settings of a server with its own inbox, media directory and, unless `settings` names one, database. */
 export async function createServerEnvironment(
@@ -27,7 +19,7 @@ export async function createServerEnvironment(
       : createTemporaryDatabase(process.env.TEMPLATE_DATABASE_NAME),
     startMailCatcher(),
     mkdtemp(path.join(tmpdir(), 'lintel-media-')),
-    findRestartablePort(),
+    findFreePort(),
   ]);
   const url = `http://localhost:${port}`;
   return {

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
 const POLL_INTERVAL_MS = 20;
@@ -19,4 +21,14 @@ export async function waitUntil<Value>(
   throw new Error(
     `Timed out after ${timeoutMs} ms waiting until ${description}`,
   );
+}
+
+export function waitForPort(port: number) {
+  return waitUntil(`port ${port} accepts connections`, () => {
+    const socket = connect(port, '127.0.0.1');
+    return once(socket, 'connect').then(
+      () => socket.destroy(),
+      () => null,
+    );
+  });
 }

@@ -4,9 +4,9 @@ import {
   HOTSPOT_WIFI_PATH,
   sealWifiCredentials,
 } from '@lintel/domain';
-import getPort from 'get-port';
 import { pino } from 'pino';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { findFreePort } from '../../../dev/network/freePort';
 import { HOME_WIFI, SimulatedWifi } from '../../../dev/wifi/simulatedWifi';
 import { runWifiSetup } from './wifiSetup';
 
@@ -19,7 +19,7 @@ async function startSetup({
   const wifi = new SimulatedWifi(isConnected);
   const hotspotAddress = {
     host: '127.0.0.1',
-    port: await getPort({ host: '127.0.0.1' }),
+    port: await findFreePort(),
   };
   const url = `http://127.0.0.1:${hotspotAddress.port}${HOTSPOT_WIFI_PATH}`;
   const controller = new AbortController();

@@ -1,3 +1,5 @@
+import { findFreePort } from '../../../dev/network/freePort';
+import { startShapedLink } from '../../../dev/network/shapedLink';
 import type { Teardown } from '../../support/teardown';
 import { startLoopbackReceiver } from '../../../dev/receiver/loopbackReceiver';
 import { enableMonitoring } from '../../support/cases';
@@ -9,8 +11,6 @@ import {
   listDevices,
   setMode,
 } from '../../support/household';
-import { findRestartablePort } from '../../support/serverEnvironment';
-import { startShapedLink } from '../../support/shapedLink';
 import { startNginx } from '../support/nginx';
 import { startPhone } from '../support/phone';
 import { startPostgresCluster } from '../support/postgresCluster';
@@ -63,7 +63,7 @@ export async function startSystem(teardown: Teardown) {
   const postgres = teardown.add(await startPostgresCluster());
   const storage = teardown.add(await createSwitchableStorage());
   const receiver = teardown.add(await startLoopbackReceiver());
-  const port = await findRestartablePort();
+  const port = await findFreePort();
   const deployment = teardown.add(
     await startDeployment({
       serverCount: 2,

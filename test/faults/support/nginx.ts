@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { PROJECT_DIRECTORY } from '../../../dev/paths';
 import { startProcess } from '../../support/childProcess';
-import { waitForPort } from '../../support/mediamtx';
+import { waitForPort } from '../../support/waitUntil';
 
 interface NginxOptions {
   port: number;

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { connect } from 'node:http2';
 import { text } from 'node:stream/consumers';
+import { findFreePort } from '../../../dev/network/freePort';
 import type { Teardown } from '../../support/teardown';
 import { startDeployment } from '../../support/deployment';
 import { startSeaweedfs } from '../../support/seaweedfs';
-import { findRestartablePort } from '../../support/serverEnvironment';
 import { startNginx } from './nginx';
 
 /**
@@ -13,7 +13,7 @@ import { startNginx } from './nginx';
  */
 export async function startTwoServers(teardown: Teardown) {
   const seaweedfs = teardown.add(await startSeaweedfs());
-  const publicPort = await findRestartablePort();
+  const publicPort = await findFreePort();
   const deployment = teardown.add(
     await startDeployment({
       serverCount: 2,
@@ -33,7 +33,7 @@ export async function startTwoServers(teardown: Teardown) {
     deployment,
     hubServer,
     phoneServer,
-    hubProxy: await startProxy(await findRestartablePort(), [
+    hubProxy: await startProxy(await findFreePort(), [
       hubServer.port,
       phoneServer.port,
     ]),

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { cp, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
+import { startShapedLink } from '../../../dev/network/shapedLink';
 import { createSystemClock } from '../../../hub/src/clock';
 import { MAX_URL_LIFETIME_MS } from '../../../server/src/media/mediaUrls';
 import { decodeFinishedClip, setConfirmedMode } from '../../support/armedHome';
@@ -9,7 +10,6 @@ import { expect, test } from '../../support/browser/fixtures';
 import { addVirtualAuthenticator } from '../../support/browser/passkeys';
 import { openSettings } from '../../support/browser/settings';
 import { runCommand } from '../../support/childProcess';
-import { startShapedLink } from '../../support/shapedLink';
 import { inspectSpool } from '../../support/spoolFiles';
 import {
   listCameraPorts,

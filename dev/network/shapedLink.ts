@@ -7,11 +7,20 @@ const SLICE_BYTES = 16 * 1024;
 /** Lets a sender run slightly ahead, so that late timers do not lower the rate. */
 const TIMER_SLACK_MS = 10;
 
-export interface LinkShape {
+interface LinkShape {
   roundTripMs: number;
   /** From the side that connects. */
   uploadBitsPerSec: number;
   downloadBitsPerSec: number;
+}
+
+interface ShapedLink {
+  url: string;
+  /** Changes apply to open connections too. */
+  shape: LinkShape;
+  /** While disconnected, the link drops every connection. */
+  setConnected(isConnected: boolean): void;
+  close(): Promise<void>;
 }
 
 type Direction = 'uploadBitsPerSec' | 'downloadBitsPerSec';
@@ -20,7 +29,7 @@ type Direction = 'uploadBitsPerSec' | 'downloadBitsPerSec';
 export async function startShapedLink(
   targetPort: number,
   initialShape: Partial<LinkShape> = {},
-) {
+): Promise<ShapedLink> {
   const shape: LinkShape = {
     roundTripMs: 0,
     uploadBitsPerSec: Infinity,
@@ -35,7 +44,7 @@ export async function startShapedLink(
     source: Socket,
     target: Socket,
     direction: Direction,
-  ) {
+  ): Promise<void> {
     let delivery: Promise<unknown> = Promise.resolve();
     for await (const chunk of source) {
       for (let offset = 0; offset < chunk.length; offset += SLICE_BYTES) {
@@ -64,7 +73,7 @@ export async function startShapedLink(
       host: '127.0.0.1',
       noDelay: true,
     });
-    const destroyBoth = () =>
+    const destroyBoth = (): void =>
       [client, upstream].forEach(socket => socket.destroy());
     for (const socket of [client, upstream]) {
       sockets.add(socket);
@@ -79,7 +88,7 @@ export async function startShapedLink(
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
 
-  function setConnected(value: boolean) {
+  function setConnected(value: boolean): void {
     isConnected = value;
     if (!isConnected) {
       sockets.forEach(socket => socket.destroy());
