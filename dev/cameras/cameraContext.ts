@@ -2,7 +2,7 @@ import type { EventEmitter } from 'node:events';
 import type { CameraModel } from './cameraModels';
 import type { ClipPlayer } from './video/clipPlayer';
 
-/** Tests and the simulator page read these values, and may assign the first four. */
+/** Tests and the simulator page read these values, and may assign the first five. */
 export interface CameraState {
   batteryPct: number;
   /** The camera's clock minus the real time. */
@@ -11,6 +11,7 @@ export interface CameraState {
   stalled: boolean;
   /** The encoding that the SDP announces. The media is always H.264. */
   videoEncoding: string;
+  onvifAuthentication: 'wsSecurity' | 'httpDigest';
   pluggedIn: boolean;
   sirenOn: boolean;
   lightOn: boolean;

@@ -56,6 +56,7 @@ function createInitialState(): CameraState {
     clockOffsetMs: 0,
     stalled: false,
     videoEncoding: 'H264',
+    onvifAuthentication: 'wsSecurity',
     pluggedIn: true,
     sirenOn: false,
     lightOn: false,

@@ -1,5 +1,6 @@
 import express, { type Router } from 'express';
 import type { CameraContext } from '../cameraContext';
+import { HTTP_CHALLENGE, isDigestValid } from '../digestVerifier';
 import { createDeviceOperations } from './deviceService';
 import { createEventOperations } from './eventService';
 import { createMediaOperations } from './mediaService';
@@ -20,7 +21,10 @@ export function createOnvifRouter(
   async function runOperation(request: express.Request): Promise<string> {
     const envelope = parseEnvelope(request.body);
     const [name = '', parameters = {}] = Object.entries(envelope.Body)[0] ?? [];
-    if (name !== 'GetSystemDateAndTime' && !isAuthorized(camera, envelope)) {
+    const requiresToken =
+      camera.state.onvifAuthentication === 'wsSecurity' &&
+      name !== 'GetSystemDateAndTime';
+    if (requiresToken && !isAuthorized(camera, envelope)) {
       return buildFault('NotAuthorized', 'Sender not Authorized');
     }
     const origin = `http://${request.host}`;
@@ -36,6 +40,13 @@ export function createOnvifRouter(
       '/onvif/*service',
       express.text({ type: CONTENT_TYPE }),
       async (request, response) => {
+        if (
+          camera.state.onvifAuthentication === 'httpDigest' &&
+          !isDigestValid(camera, request.method, request.get('authorization'))
+        ) {
+          response.status(401).set('WWW-Authenticate', HTTP_CHALLENGE).end();
+          return;
+        }
         const body = await runOperation(request);
         response
           .status(body.startsWith('<env:Fault>') ? 400 : 200)

@@ -5,6 +5,8 @@ export const CAMERA_TIMEOUT_MS = 4000;
 const FAILURE_MESSAGES = {
   wrongPassword:
     'The camera refused that user name or password. Check both and try again.',
+  passwordTooLong:
+    "Lintel can't use a password this long with so many symbols or accents. Choose a shorter password in the camera's settings.",
   unreachable:
     "The hub can't reach the camera. Check its address, and that it is on and on the same network as the hub.",
   unsupportedCodec:

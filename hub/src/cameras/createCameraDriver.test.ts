@@ -194,36 +194,62 @@ describe('talk', () => {
   });
 });
 
-describe.each(['a@b@', 'p@ss:/?#%0X%41^!', '$& <a+b> "q"'])(
-  'password %s',
-  password => {
-    it('opens the stream in FFmpeg', async () => {
-      const driver = await connectDriver(await startTestCamera({ password }));
+describe('a long password', () => {
+  // With `admin:`, this is 127 characters after percent-encoding.
+  const LONGEST_PASSWORD = `${'ä'.repeat(20)}a`;
 
-      const { stderr } = await runFfprobe(driver.mainStreamUrl);
+  it("opens the stream when it fits FFmpeg's limit", async () => {
+    const camera = await startTestCamera({ password: LONGEST_PASSWORD });
 
-      expect(stderr).toContain('Video: h264');
-    });
-
-    it.each(['reolinkFloodlight', 'amcrestFloodlight'] as const)(
-      'authenticates to the HTTP interface of %s',
-      async model => {
-        const camera = await startTestCamera({ model, password });
-
-        await (await connectDriver(camera)).setLight(true);
-
-        expect(camera.state.lightOn).toBe(true);
-      },
+    const { stderr } = await runFfprobe(
+      (await connectDriver(camera)).mainStreamUrl,
     );
 
-    it('is absent from the error when it is wrong', async () => {
-      const { login } = await startTestCamera();
+    expect(stderr).toContain('Video: h264');
+  });
 
-      const report = await probeCamera({ ...login, password }).catch(inspect);
-
-      expect(report).toContain('wrongPassword');
-      expect(report).not.toContain(password);
-      expect(report).not.toContain(encodeURIComponent(password));
+  it('is refused when FFmpeg would truncate it', async () => {
+    const { login } = await startTestCamera({
+      password: `${LONGEST_PASSWORD}a`,
     });
-  },
-);
+
+    await expect(probeCamera(login)).rejects.toThrow(/shorter password/);
+  });
+});
+
+describe.each([
+  'a@b@',
+  'p@ss:/?#%0X%41^!',
+  '$& <a+b> "q"',
+  'pässword',
+  'пароль密码',
+])('password %s', password => {
+  it('opens the stream in FFmpeg', async () => {
+    const driver = await connectDriver(await startTestCamera({ password }));
+
+    const { stderr } = await runFfprobe(driver.mainStreamUrl);
+
+    expect(stderr).toContain('Video: h264');
+  });
+
+  it.each(['reolinkFloodlight', 'amcrestFloodlight'] as const)(
+    'authenticates to the HTTP interface of %s',
+    async model => {
+      const camera = await startTestCamera({ model, password });
+
+      await (await connectDriver(camera)).setLight(true);
+
+      expect(camera.state.lightOn).toBe(true);
+    },
+  );
+
+  it('is absent from the error when it is wrong', async () => {
+    const { login } = await startTestCamera();
+
+    const report = await probeCamera({ ...login, password }).catch(inspect);
+
+    expect(report).toContain('wrongPassword');
+    expect(report).not.toContain(password);
+    expect(report).not.toContain(encodeURIComponent(password));
+  });
+});

@@ -1,16 +1,25 @@
+/** FFmpeg truncates the user info of an RTSP URL to this length before it decodes it. */
+const MAX_USER_INFO_LENGTH = 127;
+
 export interface Credentials {
   username: string;
   password: string;
 }
 
+/** URL's password setter leaves "%" unescaped, which FFmpeg would then decode. */
+function encodeUserInfo({ username, password }: Credentials): string {
+  return `${encodeURIComponent(username)}:${encodeURIComponent(password)}`;
+}
+
+export function exceedsFfmpegLimit(credentials: Credentials): boolean {
+  return encodeUserInfo(credentials).length > MAX_USER_INFO_LENGTH;
+}
+
 export function addCredentialsToUrl(
   url: string,
-  { username, password }: Credentials,
+  credentials: Credentials,
 ): string {
-  if (!username) {
-    return url;
-  }
-  // URL's password setter leaves "%" unescaped, which FFmpeg would then decode.
-  const userInfo = `${encodeURIComponent(username)}:${encodeURIComponent(password)}`;
-  return url.replace('://', () => `://${userInfo}@`);
+  return credentials.username
+    ? url.replace('://', () => `://${encodeUserInfo(credentials)}@`)
+    : url;
 }

@@ -55,6 +55,18 @@ describe('probeCamera', () => {
     expect(connection.onvifUrl).toBe(onvifUrl);
   });
 
+  it.each(['wsSecurity', 'httpDigest'] as const)(
+    'sends a non-ASCII password as UTF-8 in %s',
+    async authentication => {
+      const camera = await startTestCamera({ password: 'pässword密码' });
+      camera.state.onvifAuthentication = authentication;
+
+      const { connection } = await probeCamera(camera.login);
+
+      expect(connection.mainStreamUrl).toBe(camera.mainStreamUrl);
+    },
+  );
+
   it('reports an HTTP server that is not ONVIF', async () => {
     const { login, onvifUrl } = await startTestCamera({ model: 'rtspCamera' });
 

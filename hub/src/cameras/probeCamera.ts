@@ -1,6 +1,7 @@
 import type { CameraDescription, CameraLogin } from '@lintel/domain';
 import type { CameraConnection, CameraFeatures } from './cameraConnection';
 import { CameraError } from './cameraError';
+import { exceedsFfmpegLimit } from './credentials';
 import { formatModelName } from './onvif/discovery';
 import { inspectOnvifDevice } from './onvif/inspectOnvifDevice';
 import { hasBackchannel } from './rtsp/probeStream';
@@ -19,6 +20,9 @@ export async function probeCamera({
 }: CameraLogin): Promise<ProbedCamera> {
   if (!URL.canParse(address)) {
     throw new CameraError('unreachable', 'Invalid host or port');
+  }
+  if (exceedsFfmpegLimit(credentials)) {
+    throw new CameraError('passwordTooLong');
   }
   const device = address.startsWith('rtsp')
     ? null

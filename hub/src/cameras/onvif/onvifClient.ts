@@ -35,7 +35,11 @@ export function createOnvifClient(
     useSecure: url.protocol === 'https:',
     secureOpts: CAMERA_TLS_OPTIONS,
     username,
-    password,
+    // The library hashes a string as Latin-1 for WS-Security, where cameras expect UTF-8.
+    // It hashes a Buffer correctly for both WS-Security and HTTP Digest.
+    password: Buffer.from(password) as unknown as string,
+    // An empty Buffer would count as a password.
+    useWSSecurity: password !== '',
     timeout: CAMERA_TIMEOUT_MS,
     // Ignores the hosts that the camera reports, so that credentials go to this host only.
     preserveAddress: true,
