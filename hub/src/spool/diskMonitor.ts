@@ -5,11 +5,14 @@ import { writePrivateFile } from '../storage/privateFile';
 
 const CHECK_INTERVAL_MS = 5_000;
 const CHECK_BYTES = 1024 * 1024;
+/** Bounds the memory that clip chunks take while they wait for a slow disk. */
+export const MAX_PENDING_BYTES = 256 * 1024 * 1024;
 
 /** Tracks whether `directory` accepts writes. After a failure it repeats a test write until one succeeds. */
 export class DiskMonitor {
   isWritable = true;
   private checkTimer: NodeJS.Timeout | undefined;
+  private pendingBytes = 0;
   private pendingCheck: Promise<void> | null = null;
 
   constructor(
@@ -28,6 +31,22 @@ export class DiskMonitor {
       ).unref();
       this.onChange();
     }
+  }
+
+  /** Counts a queued write. Returns false, and reports a write error, when too much is queued. */
+  reserveBytes(byteCount: number): boolean {
+    if (this.pendingBytes + byteCount > MAX_PENDING_BYTES) {
+      this.reportWriteError(
+        new Error(`Pending writes exceed ${MAX_PENDING_BYTES} bytes.`),
+      );
+      return false;
+    }
+    this.pendingBytes += byteCount;
+    return true;
+  }
+
+  releaseBytes(byteCount: number): void {
+    this.pendingBytes -= byteCount;
   }
 
   checkWritable(): Promise<void> {

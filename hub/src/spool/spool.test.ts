@@ -2,6 +2,7 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { openTestSpool } from '../../../test/support/testSpool';
+import { MAX_PENDING_BYTES } from './diskMonitor';
 
 const MEBIBYTE = 1024 * 1024;
 
@@ -94,4 +95,17 @@ test('keeps a running event although no space can be freed', async () => {
   await spool.close();
 
   expect(spool.listEvents()).toEqual([event]);
+});
+
+test('ends a clip early when its chunks arrive faster than the disk takes them', async () => {
+  const { recordEvent } = await openTestSpool();
+  const chunks = [
+    Buffer.from('first'),
+    Buffer.alloc(MAX_PENDING_BYTES),
+    Buffer.from('undecodable without the second'),
+  ];
+
+  const event = await recordEvent({ chunks });
+
+  expect(event).toMatchObject({ chunkCount: 1, report: { hasClip: true } });
 });

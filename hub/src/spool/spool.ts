@@ -75,7 +75,7 @@ export class Spool extends EventEmitter<{
   }
 
   addEvent(report: NewReport, startTime: StartTime): SpooledEvent {
-    const event = this.createEvent(this.openDirectory(report.id), {
+    const event = new SpooledEvent(this.openDirectory(report.id), this.disk, {
       report: { ...report, revision: 0, durationSec: 0, ended: false },
       startTime,
     });
@@ -105,7 +105,7 @@ export class Spool extends EventEmitter<{
       return null;
     }
     await directory.scanMediaFiles();
-    return this.createEvent(directory, record);
+    return new SpooledEvent(directory, this.disk, record);
   }
 
   private openDirectory(name: string): EventDirectory {
@@ -115,15 +115,6 @@ export class Spool extends EventEmitter<{
         this.mediaBytes += deltaBytes;
         this.enforceSizeLimit();
       },
-    );
-  }
-
-  private createEvent(
-    directory: EventDirectory,
-    record: EventRecord,
-  ): SpooledEvent {
-    return new SpooledEvent(directory, record, error =>
-      this.disk.reportWriteError(error),
     );
   }
 

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import PQueue from 'p-queue';
 import type { StartTime } from '../recording/eventClock';
+import type { DiskMonitor } from './diskMonitor';
 import {
   getChunkFileName,
   THUMBNAIL_FILE,
@@ -23,15 +24,16 @@ export class SpooledEvent extends EventEmitter<{ change: [] }> {
   thumbnailRevision: number;
   isRemoved = false;
 
-  private acceptsChunks = true;
+  private appendedChunkCount = 0;
+  private isClipRemoved = false;
   // Separate queues keep a report from waiting behind megabytes of video.
   private readonly reportWrites = new PQueue({ concurrency: 1 });
   private readonly mediaWrites = new PQueue({ concurrency: 1 });
 
   constructor(
     private readonly directory: EventDirectory,
+    private readonly disk: DiskMonitor,
     { report, startTime }: EventRecord,
-    private readonly onWriteError: (error: unknown) => void,
   ) {
     super();
     this.report = report;
@@ -70,22 +72,19 @@ export class SpooledEvent extends EventEmitter<{ change: [] }> {
   }
 
   appendChunk(chunk: Buffer): void {
+    const index = this.appendedChunkCount++;
+    if (!this.disk.reserveBytes(chunk.length)) {
+      return;
+    }
     this.enqueue(this.mediaWrites, async () => {
-      if (!this.acceptsChunks) {
-        return;
-      }
-      try {
-        await this.directory.writeFile(
-          getChunkFileName(this.chunkCount),
-          chunk,
-        );
+      // After a chunk has been lost, the later ones cannot be decoded.
+      if (index === this.chunkCount && !this.isClipRemoved) {
+        await this.directory.writeFile(getChunkFileName(index), chunk);
         this.chunkCount++;
-      } catch (error) {
-        // Later chunks cannot be decoded without this one.
-        this.acceptsChunks = false;
-        throw error;
       }
     });
+    // Not through `enqueue`, which skips the writes of a removed event.
+    void this.mediaWrites.add(() => this.disk.releaseBytes(chunk.length));
   }
 
   /** The final report follows the last media write, so `chunkCount` is final once it has ended. */
@@ -109,7 +108,7 @@ export class SpooledEvent extends EventEmitter<{ change: [] }> {
 
   async removeClip(): Promise<void> {
     this.enqueue(this.mediaWrites, async () => {
-      this.acceptsChunks = false;
+      this.isClipRemoved = true;
       this.updateReport({ hasClip: false });
       while (this.chunkCount > 0) {
         await this.directory.removeFile(getChunkFileName(--this.chunkCount));
@@ -122,7 +121,9 @@ export class SpooledEvent extends EventEmitter<{ change: [] }> {
     this.isRemoved = true;
     this.emit('change');
     await this.flushWrites();
-    await this.directory.remove().catch(this.onWriteError);
+    await this.directory
+      .remove()
+      .catch((error: unknown) => this.disk.reportWriteError(error));
   }
 
   async flushWrites(): Promise<void> {
@@ -142,7 +143,7 @@ export class SpooledEvent extends EventEmitter<{ change: [] }> {
       try {
         await write();
       } catch (error) {
-        this.onWriteError(error);
+        this.disk.reportWriteError(error);
       }
       this.emit('change');
     }, options);
