@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@lintel/domain';
 import { getCoverage, getSurroundings } from './box';
-import type { MotionTrack } from './motion/motionTracker';
+import { PATH_WINDOW_MS, type MotionTrack } from './motion/motionTracker';
 import type { Observation } from './observation';
 
 /** How long the model may try to name salient movement before it is plain motion. */
@@ -17,8 +17,8 @@ interface FrameState {
 
 /** Reports the salient movement that no recognised object explains. */
 export class PlainMotionReporter {
-  /** Blobs that are, or were, a recognised object or its shadow. */
-  private readonly explainedMotions = new WeakSet<MotionTrack>();
+  /** When each blob last was a recognised object or its shadow. */
+  private readonly explainedMotions = new WeakMap<MotionTrack, number>();
   /** When each blob became salient. It is reported even if it has left the picture by the timeout. */
   private readonly pendingMotions = new Map<MotionTrack, number>();
   /** Someone who is already walking when the camera is armed gets the full timeout too. */
@@ -41,7 +41,7 @@ export class PlainMotionReporter {
           ({ box }) => getCoverage(motion.box, getSurroundings(box)) > 0,
         )
       ) {
-        this.explainedMotions.add(motion);
+        this.explainedMotions.set(motion, timeMs);
       }
     }
 
@@ -57,7 +57,7 @@ export class PlainMotionReporter {
       .map(([motion]) => motion);
     dueMotions.forEach(motion => this.pendingMotions.delete(motion));
     return dueMotions
-      .filter(motion => !this.explainedMotions.has(motion))
+      .filter(motion => !this.isExplained(motion))
       .map(({ id, box, path }) => ({
         trackId: id,
         label: 'motion',
@@ -65,5 +65,11 @@ export class PlainMotionReporter {
         earlierBoxes: path.slice(0, -1).map(step => step.box),
         score: 0,
       }));
+  }
+
+  /** An explanation expires once the blob is salient by later steps alone, as when the model has lost a person. */
+  private isExplained(motion: MotionTrack): boolean {
+    const explainedAtMs = this.explainedMotions.get(motion) ?? -Infinity;
+    return (motion.salience?.untilMs ?? 0) - explainedAtMs < PATH_WINDOW_MS;
   }
 }

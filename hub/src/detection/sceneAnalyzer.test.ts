@@ -12,24 +12,21 @@ import {
 } from '../../../test/support/syntheticScene';
 import type { Detector, LabelScores } from './inference/detector';
 
-/** Finds the actors' boxes, but takes the scores of each successive sighting from `getScores`. */
+/** Finds the actors' boxes, but takes the scores of each successive sighting from `getScores`. Null is a miss. */
 function createScriptedDetector(
-  getScores: (sightingIndex: number) => Partial<LabelScores>,
+  getScores: (sightingIndex: number) => Partial<LabelScores> | null,
 ): Detector {
   const detector = createSceneDetector();
   let sightingIndex = 0;
   return {
     ...detector,
     detectObjects: async image =>
-      (await detector.detectObjects(image)).map(({ box }) => ({
-        box,
-        scores: {
-          person: 0,
-          vehicle: 0,
-          animal: 0,
-          ...getScores(sightingIndex++),
-        },
-      })),
+      (await detector.detectObjects(image)).flatMap(({ box }) => {
+        const scores = getScores(sightingIndex++);
+        return scores
+          ? { box, scores: { person: 0, vehicle: 0, animal: 0, ...scores } }
+          : [];
+      }),
   };
 }
 
@@ -79,6 +76,33 @@ describe('objects', () => {
         Math.floor(timeSec) % 2 ? [{ kind: 'digit', x: 220 }] : [],
     });
     expect(inferences).toBeLessThanOrEqual(12);
+  });
+
+  test('a still person of whom only the head is visible costs few inferences', async () => {
+    const sceneDetector = createSceneDetector();
+    let isSeated = false;
+    const detector: Detector = {
+      ...sceneDetector,
+      async detectObjects(image) {
+        const bodies = await sceneDetector.detectObjects(image);
+        const heads = bodies.map(({ box }) => ({
+          box: { ...box, bottom: box.top + 12 },
+          scores: { person: 0.4, vehicle: 0, animal: 0 },
+        }));
+        return isSeated ? heads : bodies;
+      },
+    };
+    const script: SceneScript = {
+      durationSec: 40,
+      getActors(timeSec) {
+        isSeated = timeSec > 5;
+        return [
+          { kind: 'person', x: followWaypoints(timeSec, [1, -20], [4, 120]) },
+        ];
+      },
+    };
+    const { inferences } = await analyzeScene(script, { detector });
+    expect(inferences).toBeLessThanOrEqual(15);
   });
 
   test('a parked car gives one event on arrival and one on leaving, despite brightness steps and a 5 s loss', async () => {
@@ -162,6 +186,20 @@ describe('plain motion', () => {
       detector,
     });
     expect(labelsByEvent).toEqual([['motion']]);
+  });
+
+  test('a person who keeps moving after the model has lost them becomes plain motion', async () => {
+    const detector = createScriptedDetector(index =>
+      index < 5 ? { person: 0.9 } : null,
+    );
+    const { labelsByEvent } = await analyzeScene(
+      {
+        durationSec: 14,
+        getActors: timeSec => [{ kind: 'person', x: 15 + 15 * timeSec }],
+      },
+      { detector },
+    );
+    expect(labelsByEvent.flat()).toEqual(['person', 'motion']);
   });
 
   test('an unnamed runner who is gone within 2 s is reported', async () => {

@@ -7,7 +7,7 @@ import { estimateShift, type MotionField } from './motionField';
 import { isSalient, type Step } from './salience';
 
 const TRACK_TIMEOUT_MS = SECOND_MS;
-const PATH_WINDOW_MS = 6 * SECOND_MS;
+export const PATH_WINDOW_MS = 6 * SECOND_MS;
 const MIN_MATCH_IOU = 0.1;
 
 export interface MotionTrack extends Blob {

@@ -92,10 +92,11 @@ export class InspectionPlanner {
     timeMs: number,
   ): Candidate[] {
     const watchedObjects = objects.filter(
-      ({ label, movedAtMs, inspectedAtMs }) =>
+      ({ label, movedAtMs, inspectedAtMs, sightedAtMs }) =>
         movedAtMs === timeMs ||
         (label === 'person' &&
-          timeMs - inspectedAtMs >= STILL_PERSON_INTERVAL_MS),
+          timeMs - Math.max(inspectedAtMs, sightedAtMs) >=
+            STILL_PERSON_INTERVAL_MS),
     );
     const explainedAreas = watchedObjects
       .filter(object => object.label && object.isActive(timeMs))

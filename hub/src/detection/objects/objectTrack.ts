@@ -41,6 +41,7 @@ export class ObjectTrack {
   inspectionCount = 0;
   /** Inspections since the last sighting. */
   missCount = 0;
+  /** A sighting of only a part does not count, so a moving object is inspected again at once. */
   inspectedAtMs = 0;
   sightedAtMs = 0;
   movedAtMs = -Infinity;
