@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   listProcessTree,
   readCommandLine,
@@ -12,7 +12,7 @@ const BLANK_IMAGE = {
   data: new Uint8ClampedArray(8 * 8 * 3),
 };
 
-test('a crash of the inference process rejects its request and closes the detector', async () => {
+async function startDetector() {
   const detector = await loadModelDetector({ modelDirectory: MODEL_DIRECTORY });
   onTestFinished(() => detector.close());
   const child = listProcessTree(process.pid).find(
@@ -22,11 +22,28 @@ test('a crash of the inference process rejects its request and closes the detect
         argument.endsWith('inferenceProcess.ts'),
       ),
   );
+  return { detector, pid: child!.pid };
+}
 
-  process.kill(child!.pid, 'SIGKILL');
+test('a crash of the inference process rejects its request and closes the detector', async () => {
+  const { detector, pid } = await startDetector();
+
+  process.kill(pid, 'SIGKILL');
 
   await expect(detector.detectObjects(BLANK_IMAGE)).rejects.toThrow(
     'The inference process',
   );
   await expect(detector.closed).resolves.toBeUndefined();
+});
+
+test('an inference process that hangs is killed after 10 s', async () => {
+  const { detector, pid } = await startDetector();
+  process.kill(pid, 'SIGSTOP');
+
+  vi.useFakeTimers();
+  const request = detector.detectObjects(BLANK_IMAGE);
+  vi.advanceTimersByTime(10_000);
+  vi.useRealTimers();
+
+  await expect(request).rejects.toThrow('exited with SIGKILL');
 });

@@ -12,8 +12,9 @@ import {
   type ModelSource,
 } from './modelFiles';
 
-/** A process that takes this long to answer has hung, and is killed. */
-const RESPONSE_TIMEOUT_MS = 60 * SECOND_MS;
+const START_TIMEOUT_MS = 60 * SECOND_MS;
+/** A process that spends this long on one request has hung, and is killed. Until then the waiting cameras detect nothing. */
+const INFERENCE_TIMEOUT_MS = 10 * SECOND_MS;
 
 interface PendingResponse {
   resolve(response: unknown): void;
@@ -50,23 +51,38 @@ export async function loadModelDetector(
     await ensureModelFile(CLASSIFIER_MODEL, source),
   ]);
   const pendingResponses: PendingResponse[] = [];
-  child.on('message', response => pendingResponses.shift()?.resolve(response));
+  let watchdog: NodeJS.Timeout | undefined;
+  child.on('message', response => {
+    pendingResponses.shift()?.resolve(response);
+    restartWatchdog(INFERENCE_TIMEOUT_MS);
+  });
   child.on('error', () => child.kill('SIGKILL'));
   const closed = new Promise<void>(resolve => {
     child.once('close', (code, signal) => {
       const error = new Error(
         `The inference process exited with ${signal ?? code}`,
       );
+      clearTimeout(watchdog);
       pendingResponses.splice(0).forEach(pending => pending.reject(error));
       resolve();
     });
   });
 
-  function receiveResponse<Response>(): Promise<Response> {
-    const timer = setTimeout(() => child.kill('SIGKILL'), RESPONSE_TIMEOUT_MS);
+  /** Times only the oldest request, so that a long queue is not mistaken for a hang. */
+  function restartWatchdog(timeoutMs: number): void {
+    clearTimeout(watchdog);
+    if (pendingResponses.length > 0) {
+      watchdog = setTimeout(() => child.kill('SIGKILL'), timeoutMs);
+    }
+  }
+
+  function receiveResponse<Response>(timeoutMs: number): Promise<Response> {
     return new Promise<Response>((resolve, reject) => {
       pendingResponses.push({ resolve, reject });
-    }).finally(() => clearTimeout(timer));
+      if (pendingResponses.length === 1) {
+        restartWatchdog(timeoutMs);
+      }
+    });
   }
 
   async function sendRequest<Response>(
@@ -76,10 +92,10 @@ export async function loadModelDetector(
       throw new Error('The inference process is not running');
     }
     child.send(request);
-    return receiveResponse();
+    return receiveResponse(INFERENCE_TIMEOUT_MS);
   }
 
-  await receiveResponse<'ready'>();
+  await receiveResponse<'ready'>(START_TIMEOUT_MS);
   return {
     detectObjects: (image, options) =>
       sendRequest({ method: 'detectObjects', image, options }),
