@@ -3,7 +3,7 @@ import {
   ANALYSIS_OUTPUT_ARGUMENTS,
   type CameraPipeline,
 } from '../detection';
-import { getRtspInputArguments, startFfmpeg } from './ffmpegProcess';
+import { getRtspInputArguments, startDecoder } from './ffmpegProcess';
 import { superviseStream, type SupervisorOptions } from './streamSupervisor';
 
 /** A sub-stream that keeps failing must not leave the camera without detection. */
@@ -14,6 +14,16 @@ interface AnalysisOptions extends SupervisorOptions {
   subUrl: string | null;
   pipeline: CameraPipeline;
   isMainStreamOnline(): boolean;
+}
+
+async function* observeChunks(
+  chunks: AsyncIterable<Buffer>,
+  onChunk: () => void,
+): AsyncGenerator<Buffer> {
+  for await (const chunk of chunks) {
+    onChunk();
+    yield chunk;
+  }
 }
 
 /**
@@ -42,9 +52,10 @@ export function analyzeStream({
       ...ANALYSIS_OUTPUT_ARGUMENTS,
       'pipe:1',
     ];
-    const ffmpeg = startFfmpeg('ffmpeg', args, signal);
-    const consumed = pipeline.consumeFrames(ffmpeg.stdout);
-    ffmpeg.stdout.on('data', reportProgress);
-    await Promise.all([consumed, ffmpeg.exited]);
+    const { chunks, exited } = await startDecoder(args, signal);
+    await Promise.all([
+      pipeline.consumeFrames(observeChunks(chunks, reportProgress)),
+      exited,
+    ]);
   }, supervisorOptions);
 }

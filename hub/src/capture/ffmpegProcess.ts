@@ -1,7 +1,8 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, type ChildProcess } from 'node:child_process';
 import { createInterface } from 'node:readline';
 import type { Readable, Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
+import { openLoopbackPipe } from './loopbackPipe';
 
 const RETAINED_LOG_LINE_COUNT = 5;
 const SOCKET_TIMEOUT_US = 20_000_000;
@@ -44,13 +45,13 @@ function redactUrls(line: string): string {
   return line.replace(/\w+:\/\/\S+/g, '<url>');
 }
 
-export function startFfmpeg(
+function spawnProgram(
   program: 'ffmpeg' | 'ffprobe',
   args: string[],
-  signal: AbortSignal,
-): FfmpegProcess {
+  { signal, stdout }: { signal: AbortSignal; stdout: 'pipe' | Writable },
+): { child: ChildProcess; exited: Promise<void> } {
   const child = spawn(program, ['-hide_banner', '-v', 'error', ...args], {
-    stdio: ['pipe', 'pipe', 'pipe', 'pipe'],
+    stdio: ['pipe', stdout, 'pipe', 'pipe'],
     signal,
     killSignal: 'SIGKILL',
   });
@@ -62,8 +63,8 @@ export function startFfmpeg(
   // Only the message is kept: the error object lists the arguments, including the URL.
   child.on('error', error => addLogLine(error.message));
   // These throw when the hub is out of file descriptors, so they follow the `error` listener.
-  child.stdin.on('error', error => addLogLine(error.message));
-  createInterface({ input: child.stderr }).on('line', addLogLine);
+  child.stdin!.on('error', error => addLogLine(error.message));
+  createInterface({ input: child.stderr! }).on('line', addLogLine);
 
   const exited = new Promise<void>((resolve, reject) => {
     child.on('close', (code, signalName) => {
@@ -78,12 +79,39 @@ export function startFfmpeg(
     });
   });
 
+  return { child, exited };
+}
+
+export function startFfmpeg(
+  program: 'ffmpeg' | 'ffprobe',
+  args: string[],
+  signal: AbortSignal,
+): FfmpegProcess {
+  const { child, exited } = spawnProgram(program, args, {
+    signal,
+    stdout: 'pipe',
+  });
   return {
-    stdin: child.stdin,
-    stdout: child.stdout,
+    stdin: child.stdin!,
+    stdout: child.stdout!,
     secondOutput: child.stdio[3] as Readable,
     exited,
   };
+}
+
+/** Starts an FFmpeg that writes raw video to stdout. Each chunk is valid until the next is requested. */
+export async function startDecoder(
+  args: string[],
+  signal: AbortSignal,
+): Promise<{ chunks: AsyncIterable<Buffer>; exited: Promise<void> }> {
+  const { writer, chunks } = await openLoopbackPipe();
+  try {
+    const { exited } = spawnProgram('ffmpeg', args, { signal, stdout: writer });
+    return { chunks, exited };
+  } finally {
+    // The child has its own descriptor, so the pipe now ends when the child exits.
+    writer.destroy();
+  }
 }
 
 export async function readOutput(ffmpeg: FfmpegProcess): Promise<Buffer> {

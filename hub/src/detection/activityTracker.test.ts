@@ -133,3 +133,11 @@ test('the best frame has the highest label, and then the highest score', () => {
   ]);
   expect(tracker.getBestFrame()?.timeMs).toBe(FRAME_INTERVAL_MS);
 });
+
+test("keeps the best frame's picture after its buffer is reused", () => {
+  const tracker = new ActivityTracker(recordActivity().listener);
+  const frame = { width: 2, height: 2, data: Buffer.alloc(6, 1), timeMs: 0 };
+  tracker.addFrame(frame, [INSIDE], []);
+  frame.data.fill(2);
+  expect(tracker.getBestFrame()?.data).toEqual(Buffer.alloc(6, 1));
+});

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { LABELS, SECOND_MS, sortLabels, type Label } from '@lintel/domain';
-import type { Frame } from './frames/frame';
+import { copyFrame, type Frame } from './frames/frame';
 import type { Observation } from './observation';
 import type { Activity, ActivityListener, DetectionConfig } from './types';
 import { hasEnteredZone } from './zoneEntry';
@@ -69,7 +69,7 @@ export class ActivityTracker {
       zoneIdsByLabel: new Map<Label, Set<string>>(),
       packageRemoved: false as boolean,
       lastActiveAtMs: frame.timeMs,
-      bestFrame: frame,
+      bestFrame: copyFrame(frame),
       bestFrameRank: 0,
       lastReport: null,
     });
@@ -83,7 +83,7 @@ export class ActivityTracker {
     activity.lastActiveAtMs = frame.timeMs;
     const rank = rankObservation(observation);
     if (rank > activity.bestFrameRank) {
-      activity.bestFrame = frame;
+      activity.bestFrame = copyFrame(frame, activity.bestFrame.data);
       activity.bestFrameRank = rank;
     }
   }

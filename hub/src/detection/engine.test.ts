@@ -109,6 +109,15 @@ describe('a camera pipeline', () => {
       ...SCENE_SIZE,
     });
   });
+
+  test('keeps the latest frame intact while the next one arrives', async () => {
+    const camera = startCamera(await startEngine(), { motion: false });
+    await camera.sendFrames(WALK.slice(0, 4));
+    const expected = await camera.pipeline.encodeLatestFrame();
+    camera.stream.write(`FRAME\n${'\0'.repeat(10_000)}`);
+    await yieldToEventLoop();
+    expect(await camera.pipeline.encodeLatestFrame()).toEqual(expected);
+  });
 });
 
 describe('under overload', () => {

@@ -1,8 +1,9 @@
-import type { Readable } from 'node:stream';
 import type { Logger } from 'pino';
 import { ActivityTracker } from './activityTracker';
 import { MAX_FRAME_SIDE_PX } from './frames/ffmpegArguments';
 import { encodeJpeg, type Frame } from './frames/frame';
+import { FramePool } from './frames/framePool';
+import { FrameQueue } from './frames/frameQueue';
 import { readFrames } from './frames/readFrames';
 import type { Detector } from './inference/detector';
 import { SceneAnalyzer } from './sceneAnalyzer';
@@ -14,8 +15,6 @@ import type {
 
 /** A frame with more than this many behind it is stale. Network jitter causes shorter queues. */
 const MAX_FRESH_BACKLOG = 1;
-/** Beyond this, the oldest frames are not analysed at all. */
-const MAX_QUEUED_FRAMES = 15;
 const THUMBNAIL_SIDE_PX = 640;
 
 interface PipelineOptions {
@@ -39,12 +38,13 @@ export class LivePipeline implements CameraPipeline {
     this.activity = new ActivityTracker(options.listener);
   }
 
-  async consumeFrames(stream: Readable): Promise<void> {
+  async consumeFrames(chunks: AsyncIterable<Buffer>): Promise<void> {
     const analyzer = new SceneAnalyzer();
-    const queue: Frame[] = [];
+    const pool = new FramePool();
+    const queue = new FrameQueue(pool);
     let draining: Promise<void> | null = null;
     const drainQueue = async (): Promise<void> => {
-      for (let frame = queue.shift(); frame; frame = queue.shift()) {
+      for (let frame = queue.dequeue(); frame; frame = queue.dequeue()) {
         await this.analyzeFrame(
           analyzer,
           frame,
@@ -55,11 +55,9 @@ export class LivePipeline implements CameraPipeline {
     };
 
     try {
-      for await (const frame of readFrames(stream)) {
+      for await (const frame of readFrames(chunks, pool)) {
         this.latestFrame = frame;
-        if (queue.push(frame) > MAX_QUEUED_FRAMES) {
-          queue.shift();
-        }
+        queue.enqueue(frame);
         draining ??= drainQueue();
       }
     } catch (error) {

@@ -1,4 +1,3 @@
-import type { Readable } from 'node:stream';
 import type { DeviceConfig, EventDetection } from '@lintel/domain';
 
 export type DetectionConfig = Pick<
@@ -25,7 +24,7 @@ export interface CameraPipeline {
    * Analyses FFmpeg's output for ANALYSIS_OUTPUT_ARGUMENTS until the stream ends, which
    * also ends any activity. Call it again after a reconnect.
    */
-  consumeFrames(stream: Readable): Promise<void>;
+  consumeFrames(chunks: AsyncIterable<Buffer>): Promise<void>;
   /** `motion: false` ends any activity before the call returns. */
   setConfig(config: DetectionConfig): void;
   /** Ends the current activity. Objects that are still active start a new one. */

@@ -3,6 +3,7 @@ import { getBounds, getHeight, getWidth, type Box, type Size } from '../box';
 
 /** A limited-range planar YUV 4:2:0 picture with even dimensions. */
 export interface Frame extends Size {
+  /** Reused for a later frame. Code that keeps a frame after its analysis calls `copyFrame`. */
   data: Uint8Array;
   /** Time since the first frame of the stream. */
   timeMs: number;
@@ -15,6 +16,14 @@ export interface RgbImage extends Size {
 const JPEG_QUALITY = 80;
 const CHROMA_SAMPLE_STEP = 37;
 const MAX_MONOCHROME_SATURATION = 1.5;
+
+export function copyFrame(
+  { width, height, data, timeMs }: Frame,
+  target: Uint8Array = Buffer.allocUnsafe(data.length),
+): Frame {
+  target.set(data);
+  return { width, height, data: target, timeMs };
+}
 
 /** Converts `region`, which has integer coordinates inside the frame, by BT.601. */
 export function cropToRgb(frame: Frame, region: Box): RgbImage {

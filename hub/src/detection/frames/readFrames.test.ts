@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { FramePool } from './framePool';
 import { readFrames } from './readFrames';
 
 const HEADER = Buffer.from('YUV4MPEG2 W4 H2 F5:1 Ip A1:1 C420jpeg\n');
@@ -8,7 +9,9 @@ const MARKER = Buffer.from('FRAME\n');
 const FRAME_LENGTH = 12;
 
 function parseChunks(chunks: Buffer[]) {
-  return Readable.from(readFrames(Readable.from(chunks))).toArray();
+  return Readable.from(
+    readFrames(Readable.from(chunks), new FramePool()),
+  ).toArray();
 }
 
 test('yields the same frames wherever the chunks are cut', async () => {

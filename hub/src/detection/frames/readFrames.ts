@@ -1,6 +1,7 @@
 import type { Size } from '../box';
 import { FRAME_INTERVAL_MS } from './ffmpegArguments';
 import type { Frame } from './frame';
+import type { FramePool } from './framePool';
 
 const FRAME_MARKER = 'FRAME\n';
 
@@ -15,10 +16,12 @@ function parseHeader(header: string): Size {
 /** Splits the 4:2:0 YUV4MPEG2 stream that FFmpeg writes. A truncated last frame is dropped. */
 export async function* readFrames(
   chunks: AsyncIterable<Buffer>,
+  pool: FramePool,
 ): AsyncGenerator<Frame> {
   let header = '';
   let size: Size | undefined;
-  let record: Buffer | undefined;
+  let data: Uint8Array | undefined;
+  let remainingMarkerLength = FRAME_MARKER.length;
   let filledLength = 0;
   let timeMs = 0;
 
@@ -33,16 +36,20 @@ export async function* readFrames(
       size = parseHeader(header);
     }
     while (offset < chunk.length) {
-      record ??= Buffer.allocUnsafe(
-        FRAME_MARKER.length + size.width * size.height * 1.5,
-      );
-      const copiedLength = chunk.copy(record, filledLength, offset);
+      if (remainingMarkerLength > 0) {
+        remainingMarkerLength--;
+        offset++;
+        continue;
+      }
+      data ??= pool.acquireBuffer(size.width * size.height * 1.5);
+      const copiedLength = chunk.copy(data, filledLength, offset);
       offset += copiedLength;
       filledLength += copiedLength;
-      if (filledLength === record.length) {
-        yield { ...size, data: record.subarray(FRAME_MARKER.length), timeMs };
+      if (filledLength === data.length) {
+        yield { width: size.width, height: size.height, data, timeMs };
         timeMs += FRAME_INTERVAL_MS;
-        record = undefined;
+        data = undefined;
+        remainingMarkerLength = FRAME_MARKER.length;
         filledLength = 0;
       }
     }

@@ -6,6 +6,7 @@ import { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { afterAll, expect, test } from 'vitest';
 import { ANALYSIS_OUTPUT_ARGUMENTS } from './ffmpegArguments';
+import { FramePool } from './framePool';
 import { readFrames } from './readFrames';
 import { decodeVideoFile, probeVideoFile } from './videoFile';
 
@@ -51,6 +52,20 @@ test.concurrent.each([
   );
 });
 
+test('decodes every frame into the same buffer', async () => {
+  const path = await writeMedia('reused.mp4', '-pix_fmt yuv420p');
+  const frames = await Readable.from(decodeVideoFile(path)).toArray();
+  expect(new Set(frames.map(frame => frame.data)).size).toBe(1);
+});
+
+test('rejects when FFmpeg cannot decode the file', async () => {
+  const path = join(directory, 'broken.mp4');
+  await writeFile(path, 'not a video');
+  await expect(Readable.from(decodeVideoFile(path)).toArray()).rejects.toThrow(
+    /^Could not decode .*broken\.mp4: .*Invalid data.*$/,
+  );
+});
+
 test('the live arguments absorb a timestamp jump of an hour', async () => {
   const path = await writeMedia(
     'jump.mkv',
@@ -63,7 +78,7 @@ test('the live arguments absorb a timestamp jump of an hour', async () => {
     '-',
   );
   const frames = await Readable.from(
-    readFrames(Readable.from(stdout)),
+    readFrames(Readable.from(stdout), new FramePool()),
   ).toArray();
   expect(frames.length).toBeGreaterThanOrEqual(10);
   expect(frames.length).toBeLessThanOrEqual(15);

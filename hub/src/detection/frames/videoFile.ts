@@ -1,14 +1,14 @@
-import { execFile, spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { execFile } from 'node:child_process';
 import { stat } from 'node:fs/promises';
-import { text } from 'node:stream/consumers';
 import { promisify } from 'node:util';
 import { z } from 'zod';
+import { startDecoder } from '../../capture/ffmpegProcess';
 import {
   ANALYSIS_DECODER_ARGUMENTS,
   FILE_OUTPUT_ARGUMENTS,
 } from './ffmpegArguments';
 import type { Frame } from './frame';
+import { FramePool } from './framePool';
 import { readFrames } from './readFrames';
 
 /** FFmpeg also presents text files and single pictures as video streams. */
@@ -54,29 +54,30 @@ export async function probeVideoFile(
   return { durationSec: format.duration };
 }
 
-/** Decodes analysis frames at the pace of the consumer. */
+/** Decodes analysis frames at the pace of the consumer. Each is valid until the next is requested. */
 export async function* decodeVideoFile(path: string): AsyncGenerator<Frame> {
-  const ffmpeg = spawn(
-    'ffmpeg',
+  const controller = new AbortController();
+  const { chunks, exited } = await startDecoder(
     [
       ...ANALYSIS_DECODER_ARGUMENTS,
       ...buildInputArguments(path),
       ...FILE_OUTPUT_ARGUMENTS,
       'pipe:1',
     ],
-    { stdio: ['ignore', 'pipe', 'pipe'] },
+    controller.signal,
   );
-  await once(ffmpeg, 'spawn');
-  const closed = once(ffmpeg, 'close');
-  const errorOutput = text(ffmpeg.stderr);
+  const exitError = exited.catch((error: Error) => error);
+  const pool = new FramePool();
   try {
-    yield* readFrames(ffmpeg.stdout);
-    await closed;
+    for await (const frame of readFrames(chunks, pool)) {
+      yield frame;
+      pool.releaseFrame(frame);
+    }
+    const error = await exitError;
+    if (error) {
+      throw new Error(`Could not decode ${path}: ${error.message}`);
+    }
   } finally {
-    ffmpeg.kill('SIGKILL');
-  }
-  if (ffmpeg.exitCode !== 0) {
-    const lastLine = (await errorOutput).trim().split('\n').at(-1);
-    throw new Error(`FFmpeg could not decode ${path}: ${lastLine}`);
+    controller.abort();
   }
 }

@@ -1,3 +1,4 @@
+import sharp, { type Sharp } from 'sharp';
 import type { RgbImage } from '../frames/frame';
 import type { Enhancement } from './detector';
 
@@ -11,11 +12,11 @@ function findPercentile(histogram: Uint32Array, pixelCount: number): number {
   return histogram.findIndex(count => (remainingCount -= count) < 0);
 }
 
-/** A grey copy of `image` with its contrast stretched. */
+/** A grey copy of `image` with its contrast stretched. It has one channel, which is cheaper to resize. */
 export function enhanceImage(
   { data, width, height }: RgbImage,
   enhancement: Enhancement,
-): RgbImage {
+): Sharp {
   const luma = new Uint8Array(width * height);
   const histogram = new Uint32Array(256);
   for (let index = 0; index < luma.length; index++) {
@@ -30,14 +31,12 @@ export function enhanceImage(
   const white = findPercentile(histogram, luma.length * (1 - CLIPPED_RATIO));
   const gain = Math.min(MAX_GAIN, 255 / (white - black));
 
-  const output = new Uint8ClampedArray(data.length);
+  const levels = Uint8ClampedArray.from(histogram.keys(), level => {
+    const value = (level - black) * gain;
+    return enhancement === 'negative' ? 255 - value : value;
+  });
   for (let index = 0; index < luma.length; index++) {
-    const offset = index * 3;
-    const value = (luma[index]! - black) * gain;
-    output[offset] =
-      output[offset + 1] =
-      output[offset + 2] =
-        enhancement === 'negative' ? 255 - value : value;
+    luma[index] = levels[luma[index]!]!;
   }
-  return { data: output, width, height };
+  return sharp(luma, { raw: { width, height, channels: 1 } });
 }

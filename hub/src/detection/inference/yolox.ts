@@ -1,3 +1,4 @@
+import type { Sharp } from 'sharp';
 import { getArea, getBounds, getIou, intersectBoxes, scaleBox } from '../box';
 import { openImage, type RgbImage } from '../frames/frame';
 import {
@@ -35,24 +36,28 @@ const ANCHORS = STRIDES.flatMap(stride => {
   }));
 });
 
-/** Planar BGR, letterboxed to the top left. */
-async function createInput(image: RgbImage): Promise<Float32Array> {
-  const { data, info } = await openImage(image)
+const PLANE_LENGTH = INPUT_SIDE_PX ** 2;
+/** Planar BGR. Every inference reuses it. */
+const input = new Float32Array(3 * PLANE_LENGTH);
+
+/** Letterboxes `image` to the top left. */
+async function fillInput(image: Sharp): Promise<void> {
+  const { data, info } = await image
     .resize(INPUT_SIDE_PX, INPUT_SIDE_PX, { fit: 'inside', kernel: 'cubic' })
+    .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const planeLength = INPUT_SIDE_PX ** 2;
-  const input = new Float32Array(3 * planeLength).fill(PADDING_VALUE);
+  const { width, height } = info;
+  input.fill(PADDING_VALUE);
   let offset = 0;
-  for (let y = 0; y < info.height; y++) {
-    for (let x = 0; x < info.width; x++) {
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
       const index = y * INPUT_SIDE_PX + x;
-      input[2 * planeLength + index] = data[offset++]!;
-      input[planeLength + index] = data[offset++]!;
+      input[2 * PLANE_LENGTH + index] = data[offset++]!;
+      input[PLANE_LENGTH + index] = data[offset++]!;
       input[index] = data[offset++]!;
     }
   }
-  return input;
 }
 
 /** The probability of any of `classes`: a deer scores a little as each of dog, horse and cow. */
@@ -105,14 +110,16 @@ function suppressNonMaxima(candidates: Detection[]): Detection[] {
   return detections;
 }
 
+/** Calls must not overlap, because they share `input`. */
 export async function runYolox(
   model: OnnxModel,
   image: RgbImage,
   { enhancement }: DetectOptions = {},
 ): Promise<Detection[]> {
-  const output = await model(
-    await createInput(enhancement ? enhanceImage(image, enhancement) : image),
+  await fillInput(
+    enhancement ? enhanceImage(image, enhancement) : openImage(image),
   );
+  const output = await model(input);
   const scale = Math.max(image.width, image.height) / INPUT_SIDE_PX;
   const candidates = decodeOutput(output)
     .map(({ box, scores }) => ({

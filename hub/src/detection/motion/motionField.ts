@@ -90,10 +90,12 @@ export function measureMotionSpread(field: MotionField, box: Box): number {
   return movingTiles.size / (columnCount * rowCount);
 }
 
+/** Stops early, with a partial sum, once the sum exceeds `limit`. */
 function sumDifferences(
   { grid, previousGrid }: MotionField,
   samples: Point[],
   shift: Point,
+  limit: number,
 ): number {
   const { width, height } = grid;
   let sum = 0;
@@ -104,6 +106,9 @@ function sumDifferences(
     sum += Math.abs(
       grid.cells[y * width + x]! - previousGrid.cells[sourceIndex]!,
     );
+    if (sum > limit) {
+      break;
+    }
   }
   return sum;
 }
@@ -119,7 +124,8 @@ export function estimateShift(field: MotionField, box: Box): Point {
   const samples = cells.filter((_, index) => index % sampleStep === 0);
 
   let best = { x: 0, y: 0 };
-  let bestCost = MAX_RESIDUAL_RATIO * sumDifferences(field, samples, best);
+  let bestCost =
+    MAX_RESIDUAL_RATIO * sumDifferences(field, samples, best, Infinity);
   const searchAround = (
     center: Point,
     stepCount: number,
@@ -131,7 +137,9 @@ export function estimateShift(field: MotionField, box: Box): Point {
         // Of equally good shifts, as along a straight edge, prefer the shortest.
         const lengthPenalty =
           SHIFT_PENALTY * (Math.abs(shift.x) + Math.abs(shift.y));
-        const cost = sumDifferences(field, samples, shift) + lengthPenalty;
+        const cost =
+          sumDifferences(field, samples, shift, bestCost - lengthPenalty) +
+          lengthPenalty;
         if (cost < bestCost) {
           best = shift;
           bestCost = cost;

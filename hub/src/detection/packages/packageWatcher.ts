@@ -9,6 +9,7 @@ import {
   padBox,
   type Box,
 } from '../box';
+import { copyFrame } from '../frames/frame';
 import type { Detector } from '../inference/detector';
 import type { Blob } from '../motion/blobs';
 import { correlateGrids } from '../motion/lumaGrid';
@@ -54,7 +55,7 @@ function includesBox(boxes: Box[], box: Box): boolean {
 
 /** Reports packages that appear or disappear where a person has just been. */
 export class PackageWatcher {
-  private snapshots: Snapshot[] = [];
+  private readonly snapshots: Snapshot[] = [];
   private trail: { box: Box; timeMs: number }[] = [];
   private visit: Visit | null = null;
 
@@ -73,7 +74,7 @@ export class PackageWatcher {
       step => timeMs - step.timeMs < TRAIL_DURATION_MS,
     );
     const visit = this.updateVisit(timeMs);
-    this.snapshots = [...this.snapshots, current].slice(-SNAPSHOT_COUNT);
+    this.storeSnapshot(current);
     if (!visit || !previous || !detector) {
       return [];
     }
@@ -131,14 +132,23 @@ export class PackageWatcher {
     return observations;
   }
 
+  private storeSnapshot({ frame, grid }: Snapshot): void {
+    const evicted =
+      this.snapshots.length === SNAPSHOT_COUNT
+        ? this.snapshots.shift()
+        : undefined;
+    this.snapshots.push({ frame: copyFrame(frame, evicted?.frame.data), grid });
+  }
+
   private updateVisit(timeMs: number): Visit | null {
-    const [reference] = this.snapshots;
-    if (!reference || this.trail.length === 0) {
+    const [oldest] = this.snapshots;
+    if (!oldest || this.trail.length === 0) {
       this.visit = null;
     } else if (
       !this.visit ||
       timeMs - this.visit.reference.frame.timeMs > MAX_VISIT_DURATION_MS
     ) {
+      const reference = { frame: copyFrame(oldest.frame), grid: oldest.grid };
       this.visit = { reference, pendingBoxes: [], rejectedBoxes: [] };
     }
     return this.visit;

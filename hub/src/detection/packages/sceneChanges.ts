@@ -1,5 +1,5 @@
 import { clipBox, type Box } from '../box';
-import type { Frame } from '../frames/frame';
+import { copyFrame, type Frame } from '../frames/frame';
 import { findBlobs, type Blob } from '../motion/blobs';
 import {
   convertToCells,
@@ -88,7 +88,7 @@ export function replaceRegion(
   source: Snapshot,
   box: Box,
 ): Snapshot {
-  const frame = { ...target.frame, data: new Uint8Array(target.frame.data) };
+  const frame = copyFrame(target.frame);
   const { left, top, right, bottom } = clipBox(box, frame);
   const lumaLength = frame.width * frame.height;
   const planes = [
