@@ -39,9 +39,6 @@ export async function startHubProcess({
   const { pairingCode } = await loadHubIdentity(dataDirectory);
   const spawnHub = (): Promise<BackgroundProcess> =>
     startProcess(process.execPath, [
-      // The garbage collector's flags are those of `npm run start:hub`.
-      '--single-threaded-gc',
-      '--max-semi-space-size=1',
       '--import',
       'tsx',
       path.join(import.meta.dirname, 'hubMain.ts'),
