@@ -1,5 +1,5 @@
 import { defineConfig } from 'vitest/config';
-import { WORKER_COUNT } from './test/support/workerCount';
+import { WORKER_COUNT } from './test/support/workerCount.ts';
 
 const SHARED_OPTIONS = {
   setupFiles: ['test/support/seedPropertyTests.ts'],

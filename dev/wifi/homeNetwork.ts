@@ -51,7 +51,7 @@ export async function startHomeNetwork({
 
   return {
     hubDependencies: {
-      serverUrl: link?.serverUrl ?? serverUrl,
+      serverUrl: link?.url ?? serverUrl,
       pairingEnvironment: {
         hubName,
         wifi,
