@@ -62,6 +62,10 @@ test('plays without the audio focus that Android refuses during a call', () => {
   expect(renderPlayer().disableFocus).toBe(true);
 });
 
+test('keeps playing a clip while iOS makes the app inactive', () => {
+  expect(renderPlayer().playWhenInactive).toBe(true);
+});
+
 describe('full screen', () => {
   test('closes when another screen opens', () => {
     renderPlayer();

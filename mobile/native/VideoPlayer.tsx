@@ -94,8 +94,8 @@ export function VideoPlayer({
       ignoreSilentSwitch="ignore"
       // The library would reset the category to playback as soon as the microphone changes it.
       disableAudioSessionManagement={isLive}
-      // A permission prompt makes the app inactive, and a pause would leave the live edge.
-      playWhenInactive={isLive}
+      // On iOS the library would pause under a prompt or Control Center, and never resume.
+      playWhenInactive
       allowsExternalPlayback={false}
       // Android reports both as negative while a fragmented MP4's duration is unknown.
       onLoad={({ duration }) => handlers.onLoad?.(Math.max(duration, 0))}
