@@ -10,5 +10,6 @@ UPDATE receiver_signals
 SET state = 'failed', next_attempt_at = NULL, last_error = 'The database was restored from a backup.'
 WHERE next_attempt_at IS NOT NULL;
 
--- A dump has no planner statistics.
+-- A dump has no planner statistics. ANALYZE warns of each system table that it skips.
+SET client_min_messages = error;
 ANALYZE;
