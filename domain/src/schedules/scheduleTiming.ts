@@ -1,4 +1,5 @@
 // A separate entry point of the package, so that Temporal stays out of the phone bundle.
+import QuickLRU from 'quick-lru';
 import { Temporal } from 'temporal-polyfill';
 import type { ScheduleRuleInput } from './scheduleRule';
 
@@ -29,17 +30,31 @@ function resolveWallTime(
   return (transition ?? earlier).epochMilliseconds;
 }
 
+/** Time zone lookups are slow, and the schedules that fire together share few wall times. */
+const resolvedWallTimes = new QuickLRU<string, number>({ maxSize: 2000 });
+
+function getRuleInstantMs(wallTime: string, timeZone: string): number {
+  const key = `${wallTime}[${timeZone}]`;
+  const epochMs =
+    resolvedWallTimes.get(key) ??
+    resolveWallTime(Temporal.PlainDateTime.from(wallTime), timeZone);
+  resolvedWallTimes.set(key, epochMs);
+  return epochMs;
+}
+
 /** Sorted by time, with one winner for each instant. */
 function listOccurrencesOn(
   date: Temporal.PlainDate,
   { rules, timeZone }: Schedule,
 ): Occurrence[] {
+  const isoDate = date.toString();
+  const weekday = date.dayOfWeek % 7;
   const rulesOfDay = rules
-    .filter(rule => rule.days.includes(date.dayOfWeek % 7))
+    .filter(rule => rule.days.includes(weekday))
     .sort((a, b) => a.startTime.localeCompare(b.startTime));
   const modeIdByInstant = new Map(
     rulesOfDay.map(rule => [
-      resolveWallTime(date.toPlainDateTime(rule.startTime), timeZone),
+      getRuleInstantMs(`${isoDate}T${rule.startTime}`, timeZone),
       rule.modeId,
     ]),
   );

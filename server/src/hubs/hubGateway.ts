@@ -41,7 +41,10 @@ export class HubGateway {
   constructor(private readonly context: Context) {
     const poolSize = context.config.DATABASE_POOL_SIZE;
     this.limitConnectionWork = pLimit(Math.floor(poolSize / 2));
-    this.reportLimits = { status: pLimit(poolSize), event: pLimit(poolSize) };
+    this.reportLimits = {
+      status: pLimit(Math.ceil(poolSize / 2)),
+      event: pLimit(poolSize),
+    };
   }
 
   get connectionCount(): number {
@@ -87,6 +90,11 @@ export class HubGateway {
         this.limitConnectionWork(() => this.sendConfig(connection)),
       );
     }
+  }
+
+  /** Resolves when the status reports that are queued now have all been started. */
+  waitForStatusBacklog(): Promise<void> {
+    return this.reportLimits.status(() => {});
   }
 
   async retryFailedDisconnects(): Promise<void> {

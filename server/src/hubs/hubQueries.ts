@@ -1,6 +1,7 @@
 import type { DeviceConfig } from '@lintel/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import type { Queryable, Transaction } from '../core/db/database';
+import type { BatchedQuery } from '../core/db/batchedQuery';
+import type { Database, Queryable, Transaction } from '../core/db/database';
 
 /** One socket of one hub. */
 export interface HubConnectionKey {
@@ -76,17 +77,27 @@ export function markServerHubsDisconnected(
   return markDisconnected(db, sql`server_id = ANY(${serverIds})`, now);
 }
 
-export function findHubConfig(
-  db: Queryable,
-  hubId: string,
-): Promise<{ claimed: boolean; devices: DeviceConfig[] } | null> {
-  return db.queryOptional(sql`
+interface HubConfig {
+  claimed: boolean;
+  devices: DeviceConfig[];
+}
+
+const HUB_CONFIG_QUERY: BatchedQuery<{ hubId: string }, HubConfig> = {
+  inputColumns: sql`"hubId" uuid`,
+  select: sql`
     SELECT h.owner_id IS NOT NULL AS claimed, (
       SELECT coalesce(jsonb_agg((d.desired_config - 'modeId')
         || jsonb_build_object('deviceId', d.id, 'version', d.desired_version)
         ORDER BY d.creation_order), '[]')
       FROM devices d WHERE d.hub_id = h.id) AS devices
-    FROM hubs h WHERE h.id = ${hubId}`);
+    FROM hubs h WHERE h.id = input."hubId"`,
+};
+
+export function findHubConfig(
+  db: Database,
+  hubId: string,
+): Promise<HubConfig | null> {
+  return db.queryBatched(HUB_CONFIG_QUERY, { hubId });
 }
 
 export function findHubServer(

@@ -11,6 +11,7 @@ import {
 
 export function registerSchedules({
   context,
+  hubs,
   handleRoute,
   addSweep,
 }: FeatureHost): void {
@@ -32,6 +33,10 @@ export function registerSchedules({
   addSweep({
     name: 'schedules',
     intervalMs: SECOND_MS,
-    run: () => fireDueSchedules(context),
+    async run() {
+      // Otherwise a user's confirmation would queue behind those of all earlier batches.
+      await hubs.waitForStatusBacklog();
+      return fireDueSchedules(context);
+    },
   });
 }
