@@ -218,6 +218,17 @@ describe('Monitoring', () => {
     expect(backend.state.monitoring.contacts).toEqual([SAM, ALEX]);
   });
 
+  test('removing a contact waits for the confirmation', async () => {
+    const { backend } = await openMonitoring(
+      state => (state.monitoring.contacts = [ALEX, SAM]),
+    );
+    await pressButton(/^2\. Sam/);
+    await pressButton('Remove contact');
+    expect(backend.state.monitoring.contacts).toHaveLength(2);
+    await pressButton('Remove');
+    expect(backend.state.monitoring.contacts).toEqual([ALEX]);
+  });
+
   test('a saved safe word shows as set', async () => {
     await openMonitoring();
     await pressButton(/^Safe word/);

@@ -109,6 +109,14 @@ describe('dialogs', () => {
   });
 });
 
+test('a tap dismisses a toast', async () => {
+  await renderApp();
+  await openScreen('EditLocation', { locationId: MAPLE_STREET.id });
+  await pressButton('Save');
+  await pressButton('Location saved');
+  expect(screen.queryByText('Location saved')).toBeNull();
+});
+
 describe('the screen behind a sheet', () => {
   function isHiddenFromTalkBack(element) {
     return (

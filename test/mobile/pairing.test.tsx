@@ -179,6 +179,16 @@ describe('Wi-Fi setup', () => {
     expect(screen.getByText('Choose your doorbell')).toBeOnTheScreen();
   });
 
+  it('does not warn about being offline while the phone is on the hotspot', async () => {
+    const { backend } = await startWifiSetup();
+
+    backend.failRoute('getDashboard', 'unreachable');
+    await backend.emitChanged('devices');
+    await advanceTime(SECOND_MS);
+
+    expect(screen.queryByText('You’re offline')).toBeNull();
+  });
+
   it('does not count the time that the app was suspended', async () => {
     await startWifiSetup();
 

@@ -81,6 +81,16 @@ test('drawing cannot end with fewer than 3 points', async () => {
   expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
 });
 
+test('a cancelled drawing leaves nothing to save', async () => {
+  await openZones(RECTANGLE);
+  await pressButton(/^Add zone/);
+  await pressButton(/^Draw my own/);
+
+  await pressButton('Cancel');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('dragging a point moves only that point', async () => {
   const app = await openZones(RECTANGLE);
 

@@ -10,6 +10,8 @@ interface BannerProps extends IconAppearance {
   title?: string;
   message: string;
   action?: Pick<ButtonAction, 'label' | 'onPress' | 'disabled'>;
+  /** For a banner that does not scroll, and would otherwise fill the screen. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** A tinted notice about a condition that lasts. */
@@ -19,20 +21,21 @@ export function Banner({
   title,
   message,
   action,
+  maxFontSizeMultiplier,
 }: BannerProps): ReactElement {
   const { background, foreground } = useTheme().tints[tint];
-  const textStyle = { color: foreground };
+  const textProps = { maxFontSizeMultiplier, style: { color: foreground } };
   return (
     <View role="alert" style={[styles.banner, { backgroundColor: background }]}>
       <Icon name={icon} size={sizes.iconSmall} tintColor={foreground} />
       <View style={styles.content}>
         <View style={styles.text}>
           {title ? (
-            <Text variant="secondaryStrong" style={textStyle}>
+            <Text variant="secondaryStrong" {...textProps}>
               {title}
             </Text>
           ) : null}
-          <Text variant="secondary" style={textStyle}>
+          <Text variant="secondary" {...textProps}>
             {message}
           </Text>
         </View>
@@ -44,7 +47,8 @@ export function Banner({
           >
             <Text
               variant="secondaryStrong"
-              style={[textStyle, styles.actionLabel]}
+              {...textProps}
+              style={[textProps.style, styles.actionLabel]}
             >
               {action.label}
             </Text>

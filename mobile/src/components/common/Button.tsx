@@ -29,7 +29,7 @@ interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof CONTENT_COLORS;
   icon?: IconName;
-  /** Reduces the height for use inside a row or a card. */
+  /** Reduces the height and limits text scaling, for use inside a row or a card. */
   compact?: boolean;
   loading?: boolean;
   disabled?: boolean;
@@ -74,6 +74,7 @@ export function Button({
         variant={compact ? 'bodyStrong' : 'card'}
         color={color}
         align="center"
+        maxFontSizeMultiplier={compact ? 1.4 : undefined}
         style={styles.label}
       >
         {label}

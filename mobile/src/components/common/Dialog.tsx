@@ -33,7 +33,7 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          <View style={styles.dialog}>
+          <View style={[styles.dialog, { marginBottom: insets.bottom }]}>
             {title ? (
               <Text role="heading" variant="section">
                 {title}
@@ -53,8 +53,7 @@ const useStyles = createThemedStyles(colors => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xl,
-    paddingVertical: spacing.xxxl,
+    padding: spacing.xl,
   },
   dialog: {
     width: '100%',

@@ -5,7 +5,7 @@ import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title: string;
   message: string;

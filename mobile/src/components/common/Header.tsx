@@ -30,6 +30,7 @@ export function Header({ title, variant, action }: HeaderProps): ReactElement {
             role="heading"
             variant={variant === 'tab' ? 'screen' : 'section'}
             numberOfLines={1}
+            style={styles.titleText}
           >
             {title}
           </Text>
@@ -51,5 +52,6 @@ const styles = StyleSheet.create({
   },
   tab: { paddingLeft: spacing.lg },
   stack: { paddingLeft: 6 },
-  title: { flex: 1, marginRight: spacing.sm },
+  title: { flex: 1 },
+  titleText: { marginRight: spacing.sm },
 });

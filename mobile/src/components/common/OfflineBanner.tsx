@@ -25,6 +25,7 @@ export function OfflineBanner(): ReactElement | null {
       <Banner
         icon="cloud-off"
         tint="orange"
+        maxFontSizeMultiplier={1.3}
         title={isOffline ? 'You’re offline' : 'The server has a problem'}
         message={`Last updated: ${formatDayAndTime(updatedAt)}`}
         action={{ label: 'Refresh', onPress: refreshAll }}

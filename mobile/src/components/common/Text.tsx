@@ -20,13 +20,14 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = 2,
   style,
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -9,10 +9,18 @@ import type { IconAppearance } from './Icon';
 import { Row } from './Row';
 
 function createToastRenderer(appearance: IconAppearance): ToastConfig[string] {
-  return ({ text1, text2, isVisible }) =>
+  return ({ text1, text2, isVisible, hide }) =>
     text1 ? (
       <Card variant="rows" aria-hidden={!isVisible} style={styles.toast}>
-        <Row {...appearance} title={text1} subtitle={text2} />
+        <Row
+          {...appearance}
+          title={text1}
+          subtitle={text2}
+          trailing={null}
+          accessibilityHint="Dismisses this message"
+          // The toast covers the header, so a tap must clear the way to Back.
+          onPress={isVisible ? hide : undefined}
+        />
       </Card>
     ) : null;
 }

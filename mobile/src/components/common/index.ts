@@ -21,6 +21,7 @@ export * from './IconButton';
 export * from './IconSquare';
 export * from './Input';
 export * from './NotFoundScreen';
+export * from './NotFoundState';
 export * from './OptionSheet';
 export * from './Picture';
 export * from './Pill';

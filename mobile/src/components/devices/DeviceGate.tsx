@@ -2,7 +2,7 @@ import type { Device, Location } from '@lintel/domain';
 import { Fragment, type ReactElement } from 'react';
 import { useDevice } from '../../hooks/useDevices';
 import { useLocation } from '../../hooks/useLocations';
-import { EmptyState, NotFoundScreen } from '../common';
+import { NotFoundScreen, NotFoundState } from '../common';
 
 export interface DeviceProps {
   device: Device;
@@ -30,7 +30,7 @@ export function DeviceGate({
   }
   return (
     <NotFoundScreen title={title}>
-      <EmptyState
+      <NotFoundState
         icon="videocam-off"
         title="This device is gone"
         message="It was removed, or it is no longer shared with you."

@@ -9,7 +9,7 @@ import {
   CASE_HEADLINES,
   explainCaseStatus,
 } from '../../utils/emergency/caseHeadline';
-import { Card, Row, Section, Text } from '../common';
+import { Card, Row, Text } from '../common';
 import { AddressRow } from './AddressRow';
 import { getCaseFill } from './caseFill';
 import { CaseNotices } from './CaseNotices';
@@ -35,6 +35,9 @@ export function CaseDetails({
           { backgroundColor: colors[getCaseFill(emergencyCase)] },
         ]}
       >
+        <Text variant="secondaryStrong" color="onFill" numberOfLines={1}>
+          {locationName}
+        </Text>
         <Text role="heading" variant="screen" color="onFill">
           {CASE_HEADLINES[status]}
         </Text>
@@ -43,22 +46,22 @@ export function CaseDetails({
         </Text>
       </View>
       <CaseNotices emergencyCase={emergencyCase} />
-      <CaseTimeline emergencyCase={emergencyCase} />
+
       {events.length > 0 && (
-        <Section title="Clips">
-          <Card variant="rows">
-            {events.map(({ id: eventId, deviceName, startedAt }) => (
-              <Row
-                key={eventId}
-                icon="play-arrow"
-                title={`Person at ${deviceName}`}
-                subtitle={formatDayAndTime(startedAt)}
-                onPress={() => navigation.navigate('EventDetail', { eventId })}
-              />
-            ))}
-          </Card>
-        </Section>
+        <Card variant="rows">
+          {events.map(({ id: eventId, deviceName, startedAt }) => (
+            <Row
+              key={eventId}
+              icon="play-arrow"
+              title={`Person at ${deviceName}`}
+              subtitle={formatDayAndTime(startedAt)}
+              accessibilityHint="Plays the clip"
+              onPress={() => navigation.navigate('EventDetail', { eventId })}
+            />
+          ))}
+        </Card>
       )}
+      <CaseTimeline emergencyCase={emergencyCase} />
       <Card variant="rows">
         <AddressRow
           locationName={locationName}

@@ -46,7 +46,7 @@ function Step({ state, title, details, message }: StepProps): ReactElement {
           {title}
         </Text>
         {message ? <Text>{message}</Text> : null}
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" numberOfLines={2}>
           {details}
         </Text>
       </View>

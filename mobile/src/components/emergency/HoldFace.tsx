@@ -21,6 +21,7 @@ export function HoldFace({
     <View style={[styles.face, { backgroundColor: colors[fill] }]}>
       {children}
       <Text
+        variant="secondary"
         color="onFill"
         align="center"
         maxFontSizeMultiplier={1.2}
@@ -40,6 +41,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     margin: spacing.md,
     padding: spacing.md,
+    paddingTop: spacing.xs,
     borderRadius: radii.round,
     userSelect: 'none',
   },

@@ -21,13 +21,15 @@ const CATEGORY_APPEARANCES: Record<HistoryEntry['category'], IconAppearance> = {
 /** The server ends the text of an entry about a schedule rule with the rule's "HH:mm". */
 const RULE_TIME_PATTERN = /\d\d:\d\d$/;
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function HistoryRow({ entry }: { entry: HistoryEntry }): ReactElement {
   const { formatTime } = useTimeFormat();
   const { category, text, at, actorName } = entry;
   const title =
     category === 'schedule'
       ? text.replace(RULE_TIME_PATTERN, time =>
-          formatTime(parseTimeOfDay(time)),
+          formatTime(parseTimeOfDay(time)).replace(' ', NO_BREAK_SPACE),
         )
       : text;
   return (

@@ -1,12 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { LocationForm } from '../../hooks/locations/useLocationForm';
 import { SelectField, TextField } from '../common';
 import { listCountryOptions, listTimeZoneOptions } from './locationOptions';
 
 export function LocationFields({ form }: { form: LocationForm }): ReactElement {
   const [countryOptions] = useState(listCountryOptions);
-  const [timeZoneOptions] = useState(() =>
-    listTimeZoneOptions(form.getValues('timeZone')),
+  const [timeZone, countryCode] = useWatch({
+    control: form.control,
+    name: ['timeZone', 'countryCode'],
+  });
+  const timeZoneOptions = useMemo(
+    () => listTimeZoneOptions(timeZone, countryCode),
+    [timeZone, countryCode],
   );
   return (
     <>

@@ -1,7 +1,7 @@
 import type { Location } from '@lintel/domain';
 import { Fragment, type ReactElement } from 'react';
 import { useLocation } from '../../hooks/useLocations';
-import { EmptyState, NotFoundScreen } from '../common';
+import { NotFoundScreen, NotFoundState } from '../common';
 
 interface LocationGateProps {
   locationId: string;
@@ -23,7 +23,7 @@ export function LocationGate({
   }
   return (
     <NotFoundScreen title={title}>
-      <EmptyState
+      <NotFoundState
         icon="location-off"
         title="This location is gone"
         message="It was deleted, or it is no longer shared with you."

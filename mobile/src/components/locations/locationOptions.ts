@@ -15,10 +15,20 @@ export function listCountryOptions(): SearchOption[] {
     .sort((a, b) => collator.compare(a.title, b.title));
 }
 
-/** Zones with the same rules share one option, which keeps `currentTimeZone` as its value. */
-export function listTimeZoneOptions(currentTimeZone: string): SearchOption[] {
+/**
+ * The zones of `countryCode` come first. Zones with the same rules share
+ * one option, which keeps `currentTimeZone` as its value.
+ */
+export function listTimeZoneOptions(
+  currentTimeZone: string,
+  countryCode: string,
+): SearchOption[] {
   const currentZone = findTimeZone(currentTimeZone);
-  return rawTimeZones.map(zone => ({
+  const zones = [
+    ...rawTimeZones.filter(zone => zone.countryCode === countryCode),
+    ...rawTimeZones.filter(zone => zone.countryCode !== countryCode),
+  ];
+  return zones.map(zone => ({
     value: zone === currentZone ? currentTimeZone : zone.name,
     title: `${zone.name.replace(/.*\//, '').replaceAll('_', ' ')} (${zone.alternativeName})`,
     subtitle: zone.countryName,

@@ -78,7 +78,7 @@ export function AgentInformation({
         <Row
           icon="password"
           title="Safe word"
-          subtitle="Proves who you are"
+          subtitle="Proves it’s you"
           value={hasSafeWord ? 'Set' : 'Not set'}
           onPress={() => setDialog('safeWord')}
         />

@@ -4,7 +4,7 @@ import type { MonitoringEditor } from '../../hooks/monitoring/useMonitoring';
 import { Card, OptionSheet, Row, Section, SwitchRow } from '../common';
 
 function formatExitDelay(delaySec: number): string {
-  return delaySec === 0 ? 'None' : `${delaySec} s`;
+  return delaySec === 0 ? 'None' : `${delaySec} seconds`;
 }
 
 const EXIT_DELAY_OPTIONS = [0, 15, 30, 60, 90, MAX_EXIT_DELAY_SEC].map(

@@ -1,6 +1,7 @@
 import { MAX_VERIFICATION_CONTACTS } from '@lintel/domain';
 import { type ReactElement, useState } from 'react';
 import type { MonitoringEditor } from '../../hooks/monitoring/useMonitoring';
+import { useConfirm } from '../../hooks/useConfirm';
 import { AddButton, Button, Card, Section } from '../common';
 import { ContactDialog } from './ContactDialog';
 import { ContactRow } from './ContactRow';
@@ -12,14 +13,23 @@ export function ContactList({
 }): ReactElement {
   const { monitoring, change, saveChange } = editor;
   const { contacts } = monitoring;
+  const confirm = useConfirm();
   const [dialog, setDialog] = useState<'new' | { index: number } | null>(null);
   const closeDialog = (): void => setDialog(null);
 
-  function removeContact(removedIndex: number): void {
+  async function removeContact(removedIndex: number): Promise<void> {
     closeDialog();
-    void change.run({
-      contacts: contacts.filter((_, index) => index !== removedIndex),
+    const isConfirmed = await confirm({
+      title: `Remove ${contacts[removedIndex]?.name}?`,
+      message: 'Agents will no longer call this number.',
+      confirmLabel: 'Remove',
+      destructive: true,
     });
+    if (isConfirmed) {
+      await change.run({
+        contacts: contacts.filter((_, index) => index !== removedIndex),
+      });
+    }
   }
 
   return (

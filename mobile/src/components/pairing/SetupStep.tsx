@@ -10,6 +10,7 @@ interface SetupStepProps {
   heading: string;
   message: string;
   footer?: ReactNode;
+  showsOfflineBanner?: boolean;
   children: ReactNode;
 }
 
@@ -18,13 +19,13 @@ export function SetupStep({
   step,
   heading,
   message,
-  footer,
   children,
+  ...screenProps
 }: SetupStepProps): ReactElement {
   const styles = useStyles();
   const stepIndex = STEPS.indexOf(step);
   return (
-    <Screen title="Add device" footer={footer}>
+    <Screen title="Add device" {...screenProps}>
       <View
         accessible
         role="progressbar"

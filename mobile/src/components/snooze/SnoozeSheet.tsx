@@ -33,6 +33,7 @@ export function SnoozeSheet({
           key={minutes}
           title={formatMinutes(minutes)}
           subtitle={`Until ${formatUpcomingTime(nowMs + minutes * MINUTE_MS)}`}
+          trailing={null}
           onPress={() => {
             onClose();
             void start.run(minutes);

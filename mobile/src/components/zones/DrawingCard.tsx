@@ -13,7 +13,7 @@ export function DrawingCard({ draft, actions }: ZoneDraftProps): ReactElement {
     <PromptCard
       icon="touch-app"
       title="Tap each corner of the zone in turn"
-      message={`${formatCount(pointCount, 'point')} placed. A zone has ${MIN_ZONE_POINTS} to ${MAX_ZONE_POINTS}. Cover the ground where people walk.`}
+      message={`Use ${MIN_ZONE_POINTS} to ${MAX_ZONE_POINTS} points, and cover the ground where people walk. ${formatCount(pointCount, 'point')} placed.`}
       accept={{
         label: 'Done',
         disabled: pointCount < MIN_ZONE_POINTS,

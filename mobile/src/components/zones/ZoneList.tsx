@@ -10,7 +10,7 @@ export function ZoneList({ draft, actions }: ZoneDraftProps): ReactElement {
       <Text variant="secondary" color="textMuted">
         {draft.zones.length > 0
           ? 'You are notified when someone steps inside a zone. Activity outside is still recorded.'
-          : 'You are notified of activity anywhere in the picture. Add a zone to leave out a street or a neighbor’s door.'}
+          : 'You are notified of activity anywhere in the picture. Add a zone over the part that matters, and the rest stays quiet.'}
       </Text>
       {draft.zones.map((zone, zoneIndex) => (
         <ZoneCard

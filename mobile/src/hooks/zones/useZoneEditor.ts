@@ -31,7 +31,8 @@ export function useZoneEditor(
     dispatch(action);
     return action;
   });
-  const hasChanges = draft.zones !== initialZones;
+  const hasChanges =
+    JSON.stringify(draft.zones) !== JSON.stringify(initialZones);
 
   const save = useAsyncAction('Could not save the zones', async () => {
     for (const zone of draft.zones) {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/common';
 import { CallEmergencyButton } from '../../components/emergency/CallEmergencyButton';
@@ -25,12 +26,14 @@ export function CrashScreen({
 
   return (
     <SafeAreaView style={styles.screen}>
-      <EmptyState
-        icon="error-outline"
-        title="The app ran into a problem"
-        message="This does not change your modes or stop your cameras."
-        action={{ label: 'Start again', onPress: restartApp }}
-      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState
+          icon="error-outline"
+          title="The app ran into a problem"
+          message="This does not change your modes or stop your cameras."
+          action={{ label: 'Start again', onPress: restartApp }}
+        />
+      </ScrollView>
       <CallEmergencyButton />
     </SafeAreaView>
   );
@@ -38,4 +41,5 @@ export function CrashScreen({
 
 const useStyles = createThemedStyles(colors => ({
   screen: { flex: 1, padding: spacing.lg, backgroundColor: colors.background },
+  content: { flexGrow: 1 },
 }));

@@ -36,10 +36,14 @@ export function CaseStatusScreen({
   const query = useCase(route.params.caseId);
   const emergencyCase = query.data;
   const location = useLocation(emergencyCase?.locationId);
+  const hasFailed = query.error !== undefined;
+  const mayNeedHelp =
+    !emergencyCase || (isCaseOpen(emergencyCase) && !emergencyCase.practice);
 
   return (
     <Screen
       title={emergencyCase ? getCaseTitle(emergencyCase) : 'Case'}
+      showsOfflineBanner={!hasFailed}
       footer={
         <>
           {emergencyCase && isCaseActionAllowed(emergencyCase, 'cancel') && (
@@ -47,16 +51,12 @@ export function CaseStatusScreen({
           )}
           <CallEmergencyButton
             countryCode={location?.countryCode}
-            prominent={
-              emergencyCase?.unanswered &&
-              !emergencyCase.practice &&
-              isCaseOpen(emergencyCase)
-            }
+            prominent={mayNeedHelp && (hasFailed || emergencyCase?.unanswered)}
           />
         </>
       }
     >
-      {emergencyCase && query.error !== undefined && (
+      {emergencyCase && hasFailed && (
         <Banner
           icon="sync-problem"
           tint="orange"

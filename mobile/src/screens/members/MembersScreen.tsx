@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import {
   AddButton,
   Card,
-  EmptyState,
+  NotFoundState,
   QueryContent,
   Screen,
   Text,
@@ -57,7 +57,7 @@ export function MembersScreen({ route }: ScreenProps<'Members'>): ReactElement {
           {location.role === 'owner' ? (
             <MemberList location={location} />
           ) : (
-            <EmptyState
+            <NotFoundState
               icon="group"
               title="Only owners manage members"
               message={`Ask an owner of ${location.name} to invite or remove someone.`}

@@ -34,6 +34,8 @@ export function HubWifiScreen({ route }: ScreenProps<'HubWifi'>): ReactElement {
       <SetupStep
         step="hub"
         {...STAGE_TEXTS[stage]}
+        // The server is expected to be unreachable from the hub's hotspot.
+        showsOfflineBanner={false}
         footer={<Button variant="secondary" label="Cancel" onPress={cancel} />}
       >
         <WifiProgress

@@ -1,7 +1,7 @@
 import type { Hub } from '@lintel/domain';
 import type { ReactElement } from 'react';
 import {
-  EmptyState,
+  NotFoundState,
   QueryContent,
   Screen,
   SubmitButton,
@@ -61,7 +61,7 @@ export function ReconnectCameraScreen({
     <Screen title={TITLE}>
       <QueryContent query={hubs}>
         {() => (
-          <EmptyState
+          <NotFoundState
             icon="router"
             title="This isn’t your hub"
             message="Ask the person who set up this camera’s hub to reconnect it."
