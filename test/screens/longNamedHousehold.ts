@@ -1,7 +1,4 @@
-import { readFile } from 'node:fs/promises';
-import { exportActionMedia } from '../../dev/cameras/video/clips';
 import { seedEvent } from '../../dev/seed/seedEvents';
-import { seedSchedule } from '../../dev/seed/seedHome';
 import { enableMonitoring } from '../support/cases';
 import { createArmedHousehold } from '../support/events';
 import {
@@ -10,6 +7,7 @@ import {
   type Household,
 } from '../support/household';
 import type { TestServer } from '../support/testServer';
+import { seedActiveSchedule, seedSnapshot } from './seedSteps';
 
 /** Each has the greatest length that its schema allows. */
 export const LONGEST_NAMES = {
@@ -20,20 +18,20 @@ export const LONGEST_NAMES = {
   user: 'Wilhelmina Montgomery-Featherstonehaughs',
 };
 
+export const LONG_EMAIL =
+  'wilhelmina.montgomery.featherstonehaugh@mail.example.com';
+
 const DEVICES = [
   { name: LONGEST_NAMES.device, type: 'doorbell', scene: 'porch' },
   { name: 'Driveway', type: 'floodlight', scene: 'driveway' },
   { name: 'Living Room', placement: 'indoor', scene: 'livingRoom' },
 ] as const;
 
-async function seedMedia({ context }: TestServer, { hub, devices }: Household) {
+async function seedMedia({ context }: TestServer, household: Household) {
+  const { hub, devices } = household;
   for (const { name, scene } of DEVICES.toReversed()) {
     const device = devices.find(candidate => candidate.name === name)!;
-    const { thumbnailPath } = await exportActionMedia(scene, 'personLeft');
-    await hub.api.call('uploadSnapshot', {
-      params: { deviceId: device.id },
-      binaryBody: await readFile(thumbnailPath),
-    });
+    await seedSnapshot(household, device.id, scene, 'personLeft');
     await seedEvent(context, {
       scene,
       device,
@@ -46,17 +44,7 @@ async function seedMedia({ context }: TestServer, { hub, devices }: Household) {
   }
 }
 
-async function seedSettings({
-  owner,
-  location,
-  locationId,
-  deviceId,
-}: Household) {
-  await seedSchedule(owner, location);
-  await owner.call('setScheduleEnabled', {
-    params: { locationId },
-    body: { enabled: true },
-  });
+async function seedSettings({ owner, locationId, deviceId }: Household) {
   await owner.call('createMode', {
     params: { locationId },
     body: { name: LONGEST_NAMES.mode, deviceRules: [] },
@@ -84,14 +72,18 @@ async function seedSettings({
 
 /** An armed, monitored location with events, a member and unhealthy devices, and an empty one in Canada. */
 export async function createLongNamedHousehold(server: TestServer) {
-  const household = await createArmedHousehold(server, {
-    location: {
-      name: LONGEST_NAMES.location,
-      dispatchAddress:
-        '14250 North Example Boulevard, Building C, Apartment 1204, Springfield',
+  const signIn = () => server.signIn(LONG_EMAIL);
+  const household = await createArmedHousehold(
+    { ...server, signIn },
+    {
+      location: {
+        name: LONGEST_NAMES.location,
+        dispatchAddress:
+          '14250 North Example Boulevard, Building C, Apartment 1204, Springfield',
+      },
+      devices: [...DEVICES],
     },
-    devices: [...DEVICES],
-  });
+  );
   const { owner, location, hub, devices } = household;
   await owner.call('updateProfile', {
     body: { displayName: LONGEST_NAMES.user },
@@ -100,6 +92,7 @@ export async function createLongNamedHousehold(server: TestServer) {
   const member = await server.signIn('sam@example.com');
   await addMember(owner, location, member);
   await seedMedia(server, household);
+  await seedActiveSchedule(household);
   await seedSettings(household);
   hub.setDeviceStatus(devices[0]!.id, { batteryPct: 12 });
   hub.setDeviceStatus(devices[1]!.id, { recordingFailed: true });

@@ -8,23 +8,28 @@ import {
 } from '../support/browser/pairing';
 import { openSettings } from '../support/browser/settings';
 import { createLocation } from '../support/household';
-import { captureScreen } from './captureScreen';
+import { captureScreen, LANDSCAPE_VIEWPORTS } from './captureScreen';
 import { test } from './fixtures';
-import { LONGEST_NAMES } from './longNamedHousehold';
+import { LONG_EMAIL, LONGEST_NAMES } from './longNamedHousehold';
 import { goBack, pressButton, visitScreen } from './screenSteps';
 
 test('sign-in', async ({ page, server, openApp }) => {
-  const email = 'wilhelmina.montgomery.featherstonehaugh@mail.example.com';
+  await openApp({ serverUrl: undefined });
+  await captureScreen(page, 'sign-in-no-server');
   await openApp();
   await captureScreen(page, 'sign-in');
   await visitScreen(page, /^Server/, 'sign-in-server');
-  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByRole('textbox', { name: 'Email' }).fill(LONG_EMAIL);
+  await page.context().setOffline(true);
+  await pressButton(page, 'Email me a code');
+  await captureScreen(page, 'sign-in-offline');
+  await page.context().setOffline(false);
   await pressButton(page, 'Email me a code');
   const codeField = page.getByRole('textbox', { name: 'Code' });
   await codeField.fill('123');
   await pressButton(page, 'Sign in');
   await captureScreen(page, 'sign-in-code-error');
-  await codeField.fill(server.mail.getSignInCode(email));
+  await codeField.fill(server.mail.getSignInCode(LONG_EMAIL));
   await pressButton(page, 'Save');
   await captureScreen(page, 'location-add-error');
   await visitScreen(page, 'Time zone', 'location-time-zone');
@@ -33,6 +38,9 @@ test('sign-in', async ({ page, server, openApp }) => {
 test('invitation', async ({ page, server, owner, openApp }) => {
   const { id: locationId } = await createLocation(owner, {
     name: LONGEST_NAMES.location,
+  });
+  await owner.call('updateProfile', {
+    body: { displayName: LONGEST_NAMES.user },
   });
   const guest = await server.signIn();
   await owner.call('inviteMember', {
@@ -70,6 +78,14 @@ test('add device and live view', async ({ page, owner, homes, openApp }) => {
   await page.unrouteAll();
   await page.getByRole('button', { name: camera.model.model }).waitFor();
   await captureScreen(page, 'pairing-6-cameras');
+  await page.route(
+    '**/discovered-cameras',
+    route => route.fulfill({ json: { items: [] } }),
+    { times: 1 },
+  );
+  await pressButton(page, 'Search again');
+  await captureScreen(page, 'pairing-6-cameras-empty');
+  await pressButton(page, 'Search again');
   await visitScreen(page, 'Enter an address', 'pairing-7-login');
   await connectDiscoveredCamera(page, camera);
   await page.getByLabel('Name', { exact: true }).waitFor();
@@ -80,6 +96,7 @@ test('add device and live view', async ({ page, owner, homes, openApp }) => {
 
   await getDeviceTile(page, LONGEST_NAMES.device).click();
   await page.getByText('Live', { exact: true }).waitFor();
+  await captureScreen(page, 'live-landscape', LANDSCAPE_VIEWPORTS);
   await captureScreen(page, 'live');
   camera.setPluggedIn(false);
   await page.getByText('Camera offline').waitFor();

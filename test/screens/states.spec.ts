@@ -5,7 +5,7 @@ import { createLocation } from '../support/household';
 import { captureScreen } from './captureScreen';
 import { test } from './fixtures';
 import { LONGEST_NAMES } from './longNamedHousehold';
-import { captureTab, pressButton, visitScreen } from './screenSteps';
+import { captureTab, goBack, pressButton, visitScreen } from './screenSteps';
 
 test('empty', async ({ page, owner, openApp }) => {
   await createLocation(owner, { dispatchAddress: '' });
@@ -14,45 +14,17 @@ test('empty', async ({ page, owner, openApp }) => {
   await captureScreen(page, 'dashboard-empty');
   await captureTab(page, 'Feed', 'feed-empty');
   await captureTab(page, 'Routines', 'schedule-empty');
-  await openSettings(page, 'Maple Street');
+  await page.getByRole('radio', { name: 'Modes' }).click();
+  await visitScreen(page, 'Add custom mode', 'mode-editor-empty');
+  await openSettings(page);
+  await visitScreen(page, 'Add location', 'location-add');
+  await pressButton(page, 'Maple Street');
+  await page.route('**/history*', route =>
+    route.fulfill({ json: { items: [] } }),
+  );
+  await visitScreen(page, /^History/, 'history-empty');
   await visitScreen(page, 'Hubs', 'hubs-empty');
   await visitScreen(page, /^Monitoring/, 'monitoring-off');
-});
-
-test('loading and error', async ({ page, server, owner, openApp }) => {
-  await createLocation(owner);
-  await page.route(`${server.url}/**`, () => {});
-  await openApp({ user: owner });
-  await captureScreen(page, 'dashboard-loading');
-
-  await page.route(`${server.url}/**`, route =>
-    route.fulfill({
-      status: 500,
-      json: {
-        error: {
-          reason: 'internal',
-          message: 'Something went wrong on the server.',
-        },
-      },
-    }),
-  );
-  await page.reload();
-  await page.getByRole('button', { name: 'Retry' }).waitFor();
-  await captureScreen(page, 'dashboard-error');
-  await captureTab(page, 'Feed', 'feed-error');
-  await captureTab(page, 'Settings', 'settings-error');
-});
-
-test('offline', async ({ page, context, household, openApp }) => {
-  await openApp({ user: household.owner });
-  await page.locator('img').first().waitFor({ state: 'attached' });
-  await context.setOffline(true);
-  await captureScreen(page, 'dashboard-offline');
-  await visitScreen(page, /^Driveway/, 'live-offline');
-  await visitScreen(page, /^Emergency$/, 'emergency-offline');
-  await captureTab(page, 'Feed', 'feed-offline');
-  await captureTab(page, 'Routines', 'schedule-offline');
-  await captureTab(page, 'Settings', 'settings-offline');
 });
 
 test('upsell', async ({ page, server, household, openApp }) => {
@@ -61,16 +33,24 @@ test('upsell', async ({ page, server, household, openApp }) => {
   await visitScreen(page, /^Emergency$/, 'emergency-upsell');
   await captureScreen(page, 'dashboard-upsell');
   await page.getByRole('tab', { name: 'Feed' }).click();
-  await visitScreen(page, 'at Driveway', 'event-upsell');
+  await pressButton(page, 'at Driveway');
+  await captureScreen(page, 'event-upsell');
+  await pressButton(page, 'Learn more');
+  await captureScreen(page, 'upsell');
+  await pressButton(page, 'Not now');
+  await goBack(page);
   await openSettings(page);
   await visitScreen(page, /^Plan/, 'plan-upsell');
-  await pressButton(page, LONGEST_NAMES.location);
+  await pressButton(page, /^Lake Cabin/);
   await visitScreen(page, /^Monitoring/, 'monitoring-upsell');
+  await goBack(page);
+  await pressButton(page, LONGEST_NAMES.location);
+  await visitScreen(page, /^Monitoring/, 'monitoring-paused');
   await pressButton(page, LONGEST_NAMES.device);
   await visitScreen(page, 'Activity zones', 'zones-upsell');
 });
 
-test('member', async ({ page, household, openApp }) => {
+test('member', async ({ page, server, household, openApp }) => {
   await openApp({ user: household.member });
   await getModeButton(page).waitFor();
   await captureScreen(page, 'dashboard-member');
@@ -78,6 +58,25 @@ test('member', async ({ page, household, openApp }) => {
   await captureScreen(page, 'location-member');
   await visitScreen(page, /^Monitoring/, 'monitoring-member');
   await visitScreen(page, /^Driveway/, 'device-member');
+  await revokePlan(server.context, household.owner.user.id);
+  await pressButton(page, /^Monitoring/);
+  await pressButton(page, 'Learn more');
+  await captureScreen(page, 'upsell-member');
+});
+
+test('notices', async ({ page, household, openApp }) => {
+  for (const device of household.devices) {
+    household.hub.setDeviceStatus(device.id, {
+      objectDetectionAvailable: false,
+    });
+  }
+  await openApp({
+    user: household.owner,
+    notificationPermission: 'requestable',
+  });
+  await page.getByText('Object detection unavailable').waitFor();
+  await pressButton(page, 'Someone rang');
+  await captureScreen(page, 'dashboard-notices');
 });
 
 test('permissions denied', async ({ page, owner, openApp }) => {
