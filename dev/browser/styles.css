@@ -116,3 +116,9 @@ body,
     translate: 0 -120%;
   }
 }
+
+/* A phone keeps the layout of a covered screen. With React Navigation's `display: none`, every Feed row measures 0. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -97,6 +97,18 @@ describe('Event Detail', () => {
     });
   });
 
+  test('the clip of a listed event does not wait for the details', async () => {
+    const { backend } = await openFeed();
+    backend.overrideRoute('getEvent', () => new Promise(() => {}));
+    await pressButton(/^Person at Front Door/);
+    expect(getPlayer().props.uri).toBe(getSampleMediaUrl(PERSON_EVENT.clipKey));
+  });
+
+  test('viewing a reviewed event sends no update', async () => {
+    const { backend } = await openPersonPush({ reviewed: true, missed: false });
+    expect(backend.getCalls('setEventReviewed')).toEqual([]);
+  });
+
   test('viewing marks the event as reviewed', async () => {
     const { backend } = await openPersonPush();
     expect(backend.state.events[0]).toMatchObject({

@@ -2,7 +2,7 @@ import {
   MaterialIcons,
   type MaterialIconsIconName,
 } from '@react-native-vector-icons/material-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type ColorName, sizes, type Tint, useTheme } from '../../theme';
 
 export type IconName = MaterialIconsIconName;
@@ -22,7 +22,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function IconContent({
   name,
   size = sizes.icon,
   color = 'text',
@@ -37,4 +37,4 @@ export function Icon({
       color={tintColor ?? colors[color]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { lightTints, radii, spacing, type Tint } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,11 @@ interface PillProps {
 }
 
 /** Light in both themes, because it is also drawn on pictures. */
-export function Pill({ label, tint, icon }: PillProps): ReactElement {
+export const Pill = memo(function PillContent({
+  label,
+  tint,
+  icon,
+}: PillProps): ReactElement {
   const { background, foreground } = lightTints[tint];
   return (
     <View style={[styles.pill, { backgroundColor: background }]}>
@@ -24,7 +28,7 @@ export function Pill({ label, tint, icon }: PillProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {

@@ -1,16 +1,20 @@
-import type { EventDetail } from '@lintel/domain';
-import type { ReactElement } from 'react';
+import type { CameraEvent } from '@lintel/domain';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing, VIDEO_ASPECT_RATIO } from '../../theme';
 import { Banner, PlanBanner, SignedPicture } from '../common';
 import { ClipPlayer } from './ClipPlayer';
 import { EventActionBar } from './EventActionBar';
-import { EventFacts } from './EventFacts';
 
 /** In landscape a full-width picture would be taller than the screen. */
 const MAX_MEDIA_HEIGHT_FRACTION = 0.7;
 
-export function EventContent({ event }: { event: EventDetail }): ReactElement {
+/** Memoized, because its screen renders at the start and the end of every refetch. */
+export const EventContent = memo(function EventContentView({
+  event,
+}: {
+  event: CameraEvent;
+}): ReactElement {
   const { height } = useWindowDimensions();
   const maxWidth = height * MAX_MEDIA_HEIGHT_FRACTION * VIDEO_ASPECT_RATIO;
   return (
@@ -42,10 +46,9 @@ export function EventContent({ event }: { event: EventDetail }): ReactElement {
         />
       )}
       <EventActionBar event={event} />
-      <EventFacts event={event} />
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fullBleed: {

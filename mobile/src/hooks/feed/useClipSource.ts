@@ -71,8 +71,11 @@ export function useClipSource(
     if (hasFailed) {
       return;
     }
-    const delayMs = request.failureCount > 0 ? UPLOAD_POLL_INTERVAL_MS : 0;
-    const timer = setTimeout(() => void loadSource(), delayMs);
+    if (request.failureCount === 0) {
+      void loadSource();
+      return;
+    }
+    const timer = setTimeout(() => void loadSource(), UPLOAD_POLL_INTERVAL_MS);
     return () => clearTimeout(timer);
   }, [hasFailed, request]);
 

@@ -8,6 +8,7 @@ import {
   Screen,
 } from '../../components/common';
 import { EventContent } from '../../components/feed/EventContent';
+import { EventFacts } from '../../components/feed/EventFacts';
 import { useViewedEvent } from '../../hooks/feed/useViewedEvent';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorReason } from '../../utils/errors';
@@ -15,10 +16,9 @@ import { getEventTitle } from '../../utils/feed/eventText';
 
 function EventView({ eventId }: { eventId: string }): ReactElement {
   const navigation = useNavigation();
-  const query = useViewedEvent(eventId);
-  const event = query.data;
+  const { event, details } = useViewedEvent(eventId);
 
-  if (hasErrorReason(query.error, 'notFound', 'gone')) {
+  if (hasErrorReason(details.error, 'notFound', 'gone')) {
     return (
       <Screen title="Event">
         <EmptyState
@@ -46,8 +46,12 @@ function EventView({ eventId }: { eventId: string }): ReactElement {
         )
       }
     >
-      <QueryContent query={query} skeletonHeights={[200, 72, 200]}>
-        {loadedEvent => <EventContent event={loadedEvent} />}
+      {event && <EventContent event={event} />}
+      <QueryContent
+        query={details}
+        skeletonHeights={event ? [200] : [200, 72, 200]}
+      >
+        {eventDetail => <EventFacts event={eventDetail} />}
       </QueryContent>
     </Screen>
   );
