@@ -1,6 +1,6 @@
 import type { Context } from '../core/context';
 
-/** Opens the database for one operator command, so that `--help` needs no settings. */
-export type RunWithContext = (
-  action: (context: Context) => Promise<void>,
+/** Opens the database for `action`, so that `--help` needs no settings, and prints the text that it returns. */
+export type RunOperatorAction = (
+  action: (context: Context) => Promise<string>,
 ) => Promise<void>;

@@ -1,37 +1,42 @@
 import { emailSchema } from '@lintel/domain';
 import type { Command } from 'commander';
 import { getUserByEmail } from '../accounts/accountService';
-import type { RunWithContext } from '../operations/operatorCommand';
+import type { RunOperatorAction } from '../operations/operatorCommand';
 import { grantPaidPlan, listUpgradeRequests, revokePlan } from './planService';
 
 export function addPlanCommands(
   program: Command,
-  runWithContext: RunWithContext,
+  runAction: RunOperatorAction,
 ): void {
-  const changePlan = (
-    email: string,
-    change: typeof grantPaidPlan,
-  ): Promise<void> =>
-    runWithContext(async context => {
-      const user = await getUserByEmail(context, emailSchema.parse(email));
-      const { tier } = await change(context, user.id);
-      console.log(`${user.email} now has the tier "${tier}".`);
-    });
-
   program
     .command('list-upgrade-requests')
     .description('list the users who have asked for the paid plan')
     .action(() =>
-      runWithContext(async context =>
-        console.table(await listUpgradeRequests(context)),
-      ),
+      runAction(async context => {
+        const lines = (await listUpgradeRequests(context)).map(
+          ({ email, requestedAt }) => `${requestedAt}  ${email}`,
+        );
+        return lines.join('\n') || 'There are no upgrade requests.';
+      }),
     );
   program
     .command('grant-plan <email>')
     .description('give a user the paid plan')
-    .action((email: string) => changePlan(email, grantPaidPlan));
+    .action((email: string) =>
+      runAction(async context => {
+        const user = await getUserByEmail(context, emailSchema.parse(email));
+        await grantPaidPlan(context, user.id);
+        return `${user.email} now has the paid plan.`;
+      }),
+    );
   program
     .command('revoke-plan <email>')
     .description("end a user's plan or trial now")
-    .action((email: string) => changePlan(email, revokePlan));
+    .action((email: string) =>
+      runAction(async context => {
+        const user = await getUserByEmail(context, emailSchema.parse(email));
+        await revokePlan(context, user.id);
+        return `${user.email} now has no plan.`;
+      }),
+    );
 }

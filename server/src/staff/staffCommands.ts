@@ -1,6 +1,11 @@
-import { emailSchema, staffInputSchema, staffRoleSchema } from '@lintel/domain';
-import { Argument, type Command } from 'commander';
-import type { RunWithContext } from '../operations/operatorCommand';
+import {
+  emailSchema,
+  staffInputSchema,
+  type StaffMember,
+  staffRoleSchema,
+} from '@lintel/domain';
+import type { Command } from 'commander';
+import type { RunOperatorAction } from '../operations/operatorCommand';
 import {
   addStaffMember,
   getStaffIdByEmail,
@@ -8,47 +13,59 @@ import {
   removeStaffMember,
 } from './staffService';
 
+const ROLE_CHOICES = staffRoleSchema.options.join(' or ');
+
+function formatStaffMember({
+  displayName,
+  email,
+  role,
+  onDuty,
+}: StaffMember): string {
+  return `${displayName} <${email}>, ${role}, ${onDuty ? 'on' : 'off'} duty`;
+}
+
 export function addStaffCommands(
   program: Command,
-  runWithContext: RunWithContext,
+  runAction: RunOperatorAction,
 ): void {
   program
     .command('add-staff')
     .description('create a staff account for the console')
-    .addArgument(new Argument('<role>').choices(staffRoleSchema.options))
+    .argument('<role>', ROLE_CHOICES)
     .argument('<email>')
     .argument('<name...>', 'the name that households see')
     .action((role: string, email: string, nameParts: string[]) =>
-      runWithContext(async context => {
+      runAction(async context => {
         const input = staffInputSchema.parse({
-          role,
+          role: staffRoleSchema.parse(role.toLowerCase(), {
+            error: () => `The role must be ${ROLE_CHOICES}.`,
+          }),
           email,
           displayName: nameParts.join(' '),
         });
         await addStaffMember(context, input);
-        console.log(
-          `${input.email} can sign in at ${context.config.PUBLIC_URL}/console/`,
-        );
+        return `${input.email} can sign in at ${context.config.PUBLIC_URL}/console/`;
       }),
     );
   program
     .command('list-staff')
     .description('list the staff accounts')
     .action(() =>
-      runWithContext(async context =>
-        console.table((await listStaff(context)).items),
-      ),
+      runAction(async context => {
+        const lines = (await listStaff(context)).items.map(formatStaffMember);
+        return lines.join('\n') || 'There are no staff accounts.';
+      }),
     );
   program
     .command('remove-staff <email>')
     .description('delete a staff account and end its sessions')
     .action((email: string) =>
-      runWithContext(async context => {
+      runAction(async context => {
         await removeStaffMember(
           context,
           await getStaffIdByEmail(context, emailSchema.parse(email)),
         );
-        console.log(`${email} no longer has a staff account.`);
+        return `${email} no longer has a staff account.`;
       }),
     );
 }
