@@ -18,6 +18,7 @@ import { registerMedia } from './media/mediaRoutes';
 import { registerMembers } from './members/memberRoutes';
 import { registerModes } from './modes/modeRoutes';
 import { registerMonitoring } from './monitoring/monitoringRoutes';
+import { registerLandingPage } from './operations/landingPageRoutes';
 import { registerProbes } from './operations/probeRoutes';
 import { registerPairing } from './pairing/pairingRoutes';
 import { registerPasskeys } from './passkeys/passkeyRoutes';
@@ -60,4 +61,5 @@ export const FEATURES: ((host: FeatureHost) => void)[] = [
   registerHubSocket,
   registerAppSocket,
   registerProbes,
+  registerLandingPage,
 ];
