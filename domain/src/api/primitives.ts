@@ -5,23 +5,31 @@ export const idSchema = z.guid().toLowerCase();
 /** ISO 8601 in UTC. */
 export const timestampSchema = z.iso.datetime();
 
-export const emailSchema = z
-  .string('Enter an email address.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'That email address is too long.')
-  .pipe(z.email('Enter an email address like name@example.com.'));
+/** Soft hyphens, zero-width spaces, word joiners and direction controls, which come along with copied text. */
+const INVISIBLE_MARK_PATTERN =
+  /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
+/** Joiners and fillers have a use inside words, but show nothing by themselves. */
+const BLANK_TEXT_PATTERN = /^[ \p{Default_Ignorable_Code_Point}]+$/u;
 
 /**
- * Composes accents and collapses whitespace to single spaces. Control characters
- * and lone surrogates count as whitespace, because PostgreSQL rejects some of them.
+ * Removes invisible marks, composes accents and collapses whitespace to single spaces. Control
+ * characters and lone surrogates count as whitespace, because PostgreSQL rejects some of them.
  */
 export function normalizeText(text: string): string {
   return text
+    .replace(INVISIBLE_MARK_PATTERN, '')
     .normalize('NFC')
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .replace(BLANK_TEXT_PATTERN, '')
     .trim();
 }
+
+export const emailSchema = z
+  .string('Enter an email address.')
+  .overwrite(normalizeText)
+  .toLowerCase()
+  .max(254, 'That email address is too long.')
+  .pipe(z.email('Enter an email address like name@example.com.'));
 
 /** One line of user text that may be empty. `noun` names the field in messages: "the address". */
 export function createOptionalTextSchema(

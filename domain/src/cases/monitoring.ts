@@ -21,10 +21,7 @@ export function getDialString(phone: string): string {
 export const verificationContactSchema = z.object({
   name: createTextSchema('a name', 40),
   phone: createTextSchema('a phone number', 40)
-    // Address books wrap a copied number in invisible direction marks.
-    .overwrite(phone =>
-      phone.normalize('NFKC').replace(/[\u200e\u200f\u202a-\u202e]/g, ''),
-    )
+    .overwrite(phone => phone.normalize('NFKC'))
     .refine(phone => /^\+?\d{7,15}$/.test(getDialString(phone)), PHONE_MESSAGE),
 });
 export type VerificationContact = z.infer<typeof verificationContactSchema>;

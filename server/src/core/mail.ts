@@ -16,6 +16,11 @@ export interface Mailer {
 /** Below the app's request timeout, so that the user sees the real cause. */
 const SMTP_TIMEOUT_MS = 6000;
 
+/** Mail clients would decode a name like `=?utf-8?Q?…?=`. An invisible word joiner keeps it as text. */
+function escapeEncodedWords(subject: string): string {
+  return subject.replaceAll('=?', '=\u2060?');
+}
+
 export function createSmtpMailer(
   config: Pick<Config, 'SMTP_URL' | 'MAIL_FROM'>,
 ): Mailer {
@@ -30,7 +35,10 @@ export function createSmtpMailer(
   const transport = createTransport(url.href, { from: config.MAIL_FROM });
   return {
     async sendMail(mail) {
-      await transport.sendMail(mail);
+      await transport.sendMail({
+        ...mail,
+        subject: escapeEncodedWords(mail.subject),
+      });
     },
   };
 }
