@@ -1,5 +1,6 @@
 import type { PlanTerms, Subscription } from '@lintel/domain';
 import sql from 'sql-template-tag';
+import { matchSearch } from '../core/db/commonQueries';
 import type { Queryable, Transaction } from '../core/db/database';
 
 export type SubscriptionRow = Omit<Subscription, 'entitled' | 'daysLeft'>;
@@ -97,7 +98,7 @@ export function selectAccountPlans(
   const matches = sql`
     SELECT ${SUBSCRIPTION_COLUMNS}, u.email, u.display_name AS "displayName"
     FROM subscriptions s JOIN users u ON u.id = s.user_id
-    WHERE strpos(lower(u.email || ' ' || u.display_name), lower(${search})) > 0`;
+    WHERE ${matchSearch(sql`u.email || ' ' || u.display_name`, search)}`;
   // Each branch follows an index, so that a page does not sort every account.
   return db.query(sql`
     (${matches} AND s.upgrade_requested_at IS NOT NULL)

@@ -1,5 +1,6 @@
 import type { ReceiverAccount } from '@lintel/domain';
 import sql from 'sql-template-tag';
+import { matchSearch } from '../core/db/commonQueries';
 import type { Queryable } from '../core/db/database';
 
 export function selectReceiverAccounts(
@@ -14,7 +15,7 @@ export function selectReceiverAccounts(
       l.creation_order AS "creationOrder"
     FROM locations l JOIN users u ON u.id = l.owner_id
     WHERE l.country_code = 'US' AND l.dispatch_address <> '' AND l.creation_order < ${beforeOrder}
-      AND strpos(lower(concat_ws(' ', l.name, u.email, l.dispatch_address, l.receiver_account)), lower(${search})) > 0
+      AND ${matchSearch(sql`concat_ws(' ', l.name, u.email, l.dispatch_address, l.receiver_account)`, search)}
     ORDER BY l.creation_order DESC LIMIT ${limit}`);
 }
 
