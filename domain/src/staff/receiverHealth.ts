@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/primitives';
-import { handOffSchema } from '../cases/emergencyCase';
+import { caseSummarySchema, handOffSchema } from '../cases/emergencyCase';
 
 const ACCOUNT_NUMBER_MESSAGE =
   'Enter 3 to 16 characters, using only 0 to 9 and A to F.';
@@ -41,6 +41,9 @@ export const receiverHealthSchema = z.object({
       createdAt: timestampSchema,
       accountNumber: z.string(),
       eventCode: z.string(),
+      kind: z.enum(['alarm', 'cancel']),
+      /** Null once the case's location is deleted. */
+      caseType: caseSummarySchema.shape.type.nullable(),
       state: handOffSchema.shape.state,
       retrying: z.boolean(),
       lastError: z.string().nullable(),

@@ -309,6 +309,8 @@ describe('delivery', () => {
     expect(await home.listSignals()).toEqual(['PA001 DUH']);
     const { signals } = await operator.call('getReceiverHealth');
     expect(signals[0]).toMatchObject({
+      kind: 'alarm',
+      caseType: 'police',
       state: 'failed',
       retrying: false,
       lastError: expect.stringContaining('DUH'),

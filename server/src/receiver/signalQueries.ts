@@ -119,6 +119,7 @@ export function selectLatestSignals(
 ): Promise<ReceiverHealth['signals']> {
   return db.query(sql`
     SELECT id, created_at AS "createdAt", account AS "accountNumber", event_code AS "eventCode", state,
-      next_attempt_at IS NOT NULL AS retrying, last_error AS "lastError"
+      next_attempt_at IS NOT NULL AS retrying, last_error AS "lastError", kind,
+      (SELECT type FROM cases WHERE cases.id = case_id) AS "caseType"
     FROM receiver_signals ORDER BY id DESC LIMIT ${limit}`);
 }
