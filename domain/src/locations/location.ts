@@ -39,6 +39,15 @@ export const locationInputSchema = z.object({
 });
 export type LocationInput = z.infer<typeof locationInputSchema>;
 
+export const newLocationInputSchema = locationInputSchema.extend({
+  /** A request that repeats it updates the location that the first one created. */
+  idempotencyKey: z
+    .string()
+    .regex(/^[\w-]{1,64}$/)
+    .optional(),
+});
+export type NewLocationInput = z.infer<typeof newLocationInputSchema>;
+
 export const locationSchema = z.object({
   id: idSchema,
   ownerId: idSchema,

@@ -5,7 +5,11 @@ import {
 } from '../api/primitives';
 import { defineRoute } from '../api/route';
 import { historyEntrySchema } from './history';
-import { locationInputSchema, locationSchema } from './location';
+import {
+  locationInputSchema,
+  locationSchema,
+  newLocationInputSchema,
+} from './location';
 
 export const locationRoutes = {
   listLocations: defineRoute({
@@ -20,7 +24,7 @@ export const locationRoutes = {
     path: '/locations',
     summary: 'Create a disarmed location with the three built-in modes.',
     access: 'user',
-    body: locationInputSchema,
+    body: newLocationInputSchema,
     response: locationSchema,
     status: 201,
   }),

@@ -20,7 +20,7 @@ const HISTORY_RETENTION_MS = 365 * DAY_MS;
 const EXPIRY_BATCH_SIZE = 1000;
 
 /** Who acted, and where. A LocationCaller fits. */
-export interface HistoryActor {
+interface HistoryActor {
   locationId: string;
   displayName: string;
 }

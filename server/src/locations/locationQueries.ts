@@ -1,4 +1,4 @@
-import type { Location, LocationInput } from '@lintel/domain';
+import type { Location, LocationInput, NewLocationInput } from '@lintel/domain';
 import sql, { empty, type Sql } from 'sql-template-tag';
 import { toJsonArray } from '../core/db/commonQueries';
 import type { Queryable, Transaction } from '../core/db/database';
@@ -77,14 +77,26 @@ export function lockHubLocations(
   );
 }
 
+export function findLocationByIdempotencyKey(
+  db: Queryable,
+  ownerId: string,
+  idempotencyKey: string | undefined,
+): Promise<{ id: string } | null> {
+  return db.queryOptional(
+    sql`SELECT id FROM locations WHERE owner_id = ${ownerId} AND idempotency_key = ${idempotencyKey}`,
+  );
+}
+
 export async function insertLocation(
   db: Queryable,
-  location: LocationInput & Pick<Location, 'id' | 'ownerId' | 'currentModeId'>,
+  location: NewLocationInput &
+    Pick<Location, 'id' | 'ownerId' | 'currentModeId'>,
 ): Promise<void> {
   await db.query(sql`
-    INSERT INTO locations (id, owner_id, current_mode_id, name, time_zone, country_code, dispatch_address)
+    INSERT INTO locations (id, owner_id, current_mode_id, name, time_zone, country_code, dispatch_address,
+      idempotency_key)
     VALUES (${location.id}, ${location.ownerId}, ${location.currentModeId}, ${location.name},
-      ${location.timeZone}, ${location.countryCode}, ${location.dispatchAddress})`);
+      ${location.timeZone}, ${location.countryCode}, ${location.dispatchAddress}, ${location.idempotencyKey})`);
 }
 
 export async function updateLocation(

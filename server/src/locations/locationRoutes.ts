@@ -1,11 +1,7 @@
 import { routes } from '@lintel/domain';
 import type { FeatureHost } from '../featureHost';
-import {
-  createLocation,
-  editLocation,
-  listLocations,
-  removeLocation,
-} from './locationService';
+import { createLocation } from './locationCreationService';
+import { editLocation, listLocations, removeLocation } from './locationService';
 
 export function registerLocations({ context, handleRoute }: FeatureHost): void {
   handleRoute(routes.listLocations, ({ caller }) =>

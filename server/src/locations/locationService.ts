@@ -1,33 +1,19 @@
-import { randomUUID } from 'node:crypto';
-import {
-  BUILT_IN_MODE_KINDS,
-  BUILT_IN_MODE_NAMES,
-  type Location,
-  type LocationInput,
-  MAX_LOCATIONS_PER_OWNER,
-  type Page,
-} from '@lintel/domain';
+import type { Location, LocationInput, Page } from '@lintel/domain';
 import { normalizeTimeZone } from '@lintel/domain/scheduleTiming';
-import type { LocationCaller, UserCaller } from '../access/callers';
+import type { UserCaller } from '../access/callers';
 import { requireNoOpenCase } from '../cases/deletionGuards';
 import {
-  accessGranted,
   accessRevoked,
   hubConfigChanged,
   locationChanged,
 } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
-import { ApiError } from '../core/errors';
+import { hasChanges } from '../core/hasChanges';
 import { recordHistory } from '../history/historyService';
-import { insertMembership } from '../members/memberQueries';
-import { updateCurrentModes } from '../modes/armingQueries';
-import { insertMode } from '../modes/modeQueries';
 import { runScheduleEdit } from '../schedules/scheduleFiringService';
 import {
   deleteLocations,
-  insertLocation,
-  lockOwnedLocations,
   selectLocation,
   selectLocations,
   updateLocation,
@@ -41,77 +27,19 @@ export async function listLocations(
   return { items: await selectLocations(db, userId, clock.now()) };
 }
 
-export function createLocation(
-  { db, clock }: Context,
-  caller: UserCaller,
-  input: LocationInput,
-): Promise<Location> {
-  const { userId, email, displayName } = caller;
-  const now = clock.now();
-  const locationId = randomUUID();
-  const disarmedModeId = randomUUID();
-  return db.runTransaction(async tx => {
-    if (
-      (await lockOwnedLocations(tx, userId)).length >= MAX_LOCATIONS_PER_OWNER
-    ) {
-      throw new ApiError(
-        'conflict',
-        `An account can own at most ${MAX_LOCATIONS_PER_OWNER} locations.`,
-      );
-    }
-    const timeZone = normalizeTimeZone(input.timeZone);
-    await insertLocation(tx, {
-      ...input,
-      timeZone,
-      id: locationId,
-      ownerId: userId,
-      currentModeId: disarmedModeId,
-    });
-    for (const kind of BUILT_IN_MODE_KINDS) {
-      const id = kind === 'disarmed' ? disarmedModeId : randomUUID();
-      await insertMode(tx, {
-        id,
-        locationId,
-        kind,
-        name: BUILT_IN_MODE_NAMES[kind],
-      });
-    }
-    await updateCurrentModes(
-      tx,
-      [{ locationId, modeId: disarmedModeId }],
-      'user',
-      now,
-    );
-    await insertMembership(tx, {
-      locationId,
-      userId,
-      email,
-      role: 'owner',
-    });
-    await recordHistory(
-      tx,
-      { locationId, displayName },
-      'location',
-      `Created ${input.name}`,
-      now,
-    );
-    tx.publish(accessGranted, { userId, locationId });
-    return selectLocation(tx, { userId, locationId }, now);
-  });
-}
-
 export async function editLocation(
   context: Context,
-  caller: LocationCaller,
+  caller: UserCaller & { locationId: string },
   input: LocationInput,
 ): Promise<Location> {
   const { locationId } = caller;
+  const details = { ...input, timeZone: normalizeTimeZone(input.timeZone) };
   // A new time zone moves the schedule's next occurrence.
   await runScheduleEdit(context, locationId, async (tx, now) => {
-    await updateLocation(tx, locationId, {
-      ...input,
-      timeZone: normalizeTimeZone(input.timeZone),
-    });
+    if (!hasChanges(await selectLocation(tx, caller, now), details)) {
+      return;
+    }
+    await updateLocation(tx, locationId, details);
     await recordHistory(
       tx,
       caller,

@@ -11,7 +11,7 @@ import type { LocationCaller, UserCaller } from '../access/callers';
 import { accessGranted } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
-import { ApiError, requireFound } from '../core/errors';
+import { ApiError, createNotFoundError, requireFound } from '../core/errors';
 import { enqueueJob } from '../core/jobs/jobQueries';
 import type { RateLimit } from '../core/rateLimiter';
 import { recordHistory } from '../history/historyService';
@@ -21,7 +21,7 @@ import { invitationMailJob } from './invitationMail';
 import {
   activateMembership,
   deleteMembership,
-  findPendingMembership,
+  findInvitedMembership,
   insertMembership,
   selectInvitations,
   selectMemberships,
@@ -97,13 +97,13 @@ async function answerInvitation<Result>(
   ) => Promise<Result>,
 ): Promise<Result> {
   const { locationId } = requireFound(
-    await findPendingMembership(context.db, invitationId, email),
+    await findInvitedMembership(context.db, invitationId, email),
     'invitation',
   );
   return runLocationTransaction(context, locationId, async (tx, now) => {
     // Read again under the lock: an owner may have withdrawn it or changed its role.
     const membership = requireFound(
-      await findPendingMembership(tx, invitationId, email),
+      await findInvitedMembership(tx, invitationId, email),
       'invitation',
     );
     await publishMembershipChange(tx, membership);
@@ -123,15 +123,18 @@ export function acceptInvitation(
     invitationId,
     async (tx, membership, now) => {
       const { locationId } = membership;
-      await activateMembership(tx, membership.id, userId);
-      await recordHistory(
-        tx,
-        { locationId, displayName },
-        'member',
-        `Joined as ${ROLE_PHRASES[membership.role]}`,
-        now,
-      );
-      tx.publish(accessGranted, { userId, locationId });
+      // A retry finds the membership active.
+      if (membership.status === 'pending') {
+        await activateMembership(tx, membership.id, userId);
+        await recordHistory(
+          tx,
+          { locationId, displayName },
+          'member',
+          `Joined as ${ROLE_PHRASES[membership.role]}`,
+          now,
+        );
+        tx.publish(accessGranted, { userId, locationId });
+      }
       return selectLocation(tx, { userId, locationId }, now);
     },
   );
@@ -146,7 +149,10 @@ export function declineInvitation(
     context,
     caller,
     invitationId,
-    async (tx, { id, locationId }, now) => {
+    async (tx, { id, locationId, status }, now) => {
+      if (status !== 'pending') {
+        throw createNotFoundError('invitation');
+      }
       await deleteMembership(tx, id);
       await recordHistory(
         tx,

@@ -62,14 +62,24 @@ export async function deleteMembership(
   await db.query(sql`DELETE FROM memberships WHERE id = ${membershipId}`);
 }
 
-export function findPendingMembership(
+export function deleteSentInvitations(
+  db: Queryable,
+  { userId, locationId }: Membership,
+): Promise<Membership[]> {
+  return db.query(sql`
+    DELETE FROM memberships WHERE location_id = ${locationId} AND inviter_id = ${userId}
+    RETURNING ${MEMBERSHIP_COLUMNS}`);
+}
+
+/** The membership is pending or active. */
+export function findInvitedMembership(
   db: Queryable,
   membershipId: string,
   email: string,
 ): Promise<Membership | null> {
   return db.queryOptional(sql`
     SELECT ${MEMBERSHIP_COLUMNS} FROM memberships
-    WHERE id = ${membershipId} AND invited_email = ${email} AND user_id IS NULL`);
+    WHERE id = ${membershipId} AND invited_email = ${email}`);
 }
 
 const INVITATION_COLUMNS = sql`m.id, l.name AS "locationName", u.display_name AS "inviterName", m.role`;

@@ -14,6 +14,7 @@ import {
 } from '../pairing/hubTransferService';
 import {
   deleteMembership,
+  deleteSentInvitations,
   selectMemberships,
   updateMemberRole,
 } from './memberQueries';
@@ -56,15 +57,21 @@ async function getEditableMembership(
   return membership;
 }
 
-async function revokeHubControl(
+/** A pending invitation to another address of theirs would give a former owner the role back. */
+async function revokeOwnerRights(
   tx: Transaction,
-  { userId, locationId, role }: Membership,
+  membership: Membership,
   now: Date,
 ): Promise<void> {
-  if (userId && role === 'owner') {
-    const hubs = await transferHubs(tx, userId, locationId);
-    await reportHubTransfers(tx, userId, hubs, now);
+  const { userId, locationId, role } = membership;
+  if (!userId || role !== 'owner') {
+    return;
   }
+  for (const invitation of await deleteSentInvitations(tx, membership)) {
+    await publishMembershipChange(tx, invitation);
+  }
+  const hubs = await transferHubs(tx, userId, locationId);
+  await reportHubTransfers(tx, userId, hubs, now);
 }
 
 async function revokeMembership(
@@ -73,7 +80,7 @@ async function revokeMembership(
   now: Date,
 ): Promise<void> {
   const { id, userId, locationId } = membership;
-  await revokeHubControl(tx, membership, now);
+  await revokeOwnerRights(tx, membership, now);
   await deleteMembership(tx, id);
   await publishMembershipChange(tx, membership);
   if (userId) {
@@ -101,10 +108,13 @@ export function setMemberRole(
       ({ id }) => id === membershipId,
       now,
     );
+    if (stored.role === role) {
+      return stored;
+    }
     const membership = { ...stored, role };
     await updateMemberRole(tx, membershipId, role);
     if (role === 'member') {
-      await revokeHubControl(tx, stored, now);
+      await revokeOwnerRights(tx, stored, now);
     }
     await recordHistory(
       tx,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { normalizeText } from '@lintel/domain';
 import sql, { raw } from 'sql-template-tag';
 import { describe, expect, it } from 'vitest';
 import {
@@ -40,6 +41,26 @@ describe('invitations', () => {
       .toContain('invited you to Maple Street');
   });
 
+  it.each(['Café "Ünter" <b>', '=?utf-8?Q?Reset_your_code?='])(
+    "keeps the location name %j as text in the mail's subject",
+    async name => {
+      const owner = await server.signIn();
+      const { id: locationId } = await createLocation(owner, { name });
+      const email = `${randomUUID()}@example.com`;
+      await owner.call('inviteMember', {
+        params: { locationId },
+        body: { email, role: 'member' },
+      });
+      await expect
+        .poll(() =>
+          normalizeText(
+            server.mail.mails.find(({ to }) => to === email)?.subject ?? '',
+          ),
+        )
+        .toContain(name);
+    },
+  );
+
   it('shows the invitation after the first sign-in', async () => {
     const invitee = await server.signIn((await inviteNewAddress()).email);
     expect(await invitee.call('getDashboard')).toMatchObject({
@@ -64,6 +85,16 @@ describe('invitations', () => {
     expect((await owner.call('listMembers', { params })).items).toMatchObject([
       { userId: owner.user.id },
     ]);
+  });
+
+  it('does not let a membership be declined once it is active', async () => {
+    const { owner, params } = await inviteNewAddress();
+    const [creator] = (await owner.call('listMembers', { params })).items;
+    await expect(
+      owner.call('declineInvitation', {
+        params: { invitationId: creator!.id },
+      }),
+    ).rejects.toThrow('404');
   });
 
   it('refuses a withdrawn invitation', async () => {
@@ -119,6 +150,17 @@ describe('roles', () => {
       body: { email: invitee.user.email, role: 'owner' },
     });
     await owner.call('removeMember', { params });
+    expect((await invitee.call('listInvitations')).items).toEqual([]);
+  });
+
+  it("withdraws a demoted owner's pending invitations", async () => {
+    const { owner, member, params } = await createSharedHome('owner');
+    const invitee = await server.signIn();
+    await member.call('inviteMember', {
+      params,
+      body: { email: invitee.user.email, role: 'owner' },
+    });
+    await owner.call('setMemberRole', { params, body: { role: 'member' } });
     expect((await invitee.call('listInvitations')).items).toEqual([]);
   });
 

@@ -5,14 +5,15 @@ import type { Queryable, Transaction } from '../core/db/database';
 import { IS_CONFIRMED } from '../devices/deviceQueries';
 import { NEXT_SCHEDULED_CHANGE } from '../locations/locationQueries';
 
-export interface ModeSelection {
+interface ModeSelection {
   locationId: string;
   modeId: string;
 }
 
-export interface AppliedMode extends ModeSelection {
+interface AppliedMode extends ModeSelection {
   name: string;
   kind: ModeKind;
+  wasCurrent: boolean;
 }
 
 /** Locks each location. A selection whose mode belongs to another location is left out of the result. */
@@ -35,7 +36,9 @@ export function updateCurrentModes(
     )
     INSERT INTO mode_changes (location_id, changed_at, mode_id, mode_name, mode_kind, source)
     SELECT location_id, ${now}, id, name, kind, ${source} FROM updated
-    RETURNING location_id AS "locationId", mode_id AS "modeId", mode_name AS name, mode_kind AS kind`);
+    RETURNING location_id AS "locationId", mode_id AS "modeId", mode_name AS name, mode_kind AS kind,
+      -- The subquery reads the row as it was before this statement.
+      mode_id = (SELECT current_mode_id FROM locations l WHERE l.id = location_id) AS "wasCurrent"`);
 }
 
 export interface ArmingState extends Pick<

@@ -93,11 +93,13 @@ export async function setLocationMode(
       now,
     );
     const mode = requireFound(applied, 'mode');
-    await propagateModeChanges(
-      tx,
-      [{ locationId, actorName: displayName, text: `Set ${mode.name}` }],
-      now,
-    );
+    if (!mode.wasCurrent) {
+      await propagateModeChanges(
+        tx,
+        [{ locationId, actorName: displayName, text: `Set ${mode.name}` }],
+        now,
+      );
+    }
     if (mode.kind === 'disarmed') {
       await cancelAlarmOnDisarm(tx, caller, now);
     }

@@ -11,6 +11,7 @@ import { locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
 import { ApiError, requireFound } from '../core/errors';
+import { hasChanges } from '../core/hasChanges';
 import { selectLocationDevices } from '../devices/deviceQueries';
 import { refreshDeviceConfigs } from '../devices/deviceStateService';
 import { recordHistory } from '../history/historyService';
@@ -126,6 +127,9 @@ export function editMode(
       name: input.name,
       deviceRules: overrideRules(stored.deviceRules, input.deviceRules),
     };
+    if (!hasChanges(stored, mode)) {
+      return stored;
+    }
     await updateModeName(tx, modeId, mode.name);
     await saveDeviceRules(tx, mode, now);
     await recordHistory(

@@ -7,6 +7,7 @@ import { createEntitlementError } from '../access/accessService';
 import type { LocationCaller } from '../access/callers';
 import { locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
+import { hasChanges } from '../core/hasChanges';
 import { recordHistory } from '../history/historyService';
 import { runLocationTransaction } from '../locations/locationTransaction';
 import {
@@ -37,6 +38,9 @@ export function setMonitoring(
   const { locationId } = caller;
   return runLocationTransaction(context, locationId, async (tx, now) => {
     const stored = await selectMonitoring(tx, locationId, now);
+    if (!hasChanges(stored, settings)) {
+      return stored;
+    }
     const isSwitched = settings.enabled !== stored.enabled;
     if (isSwitched && settings.enabled && !caller.entitled) {
       throw createEntitlementError();

@@ -10,6 +10,7 @@ import type { LocationCaller } from '../access/callers';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
 import { ApiError, requireFound } from '../core/errors';
+import { hasChanges } from '../core/hasChanges';
 import { recordHistory } from '../history/historyService';
 import { selectLocation } from '../locations/locationQueries';
 import { selectModes } from '../modes/modeQueries';
@@ -47,6 +48,9 @@ export async function setScheduleEnabled(
   enabled: boolean,
 ): Promise<Location> {
   await runScheduleEdit(context, caller.locationId, async (tx, now) => {
+    if ((await selectLocation(tx, caller, now)).scheduleEnabled === enabled) {
+      return;
+    }
     await updateScheduleEnabled(tx, caller.locationId, enabled);
     await recordHistory(
       tx,
@@ -67,10 +71,13 @@ export function createRule(
   const { locationId } = caller;
   return runScheduleEdit(context, locationId, async (tx, now) => {
     const mode = await getMode(tx, locationId, input.modeId);
-    if (
-      (await selectRules(tx, locationId)).length >=
-      MAX_SCHEDULE_RULES_PER_LOCATION
-    ) {
+    const rules = await selectRules(tx, locationId);
+    // Only the newest can come from a retry. A copy of an older rule matters, because it wins a shared time.
+    const newestRule = rules.at(-1);
+    if (newestRule && !hasChanges(newestRule, input)) {
+      return newestRule;
+    }
+    if (rules.length >= MAX_SCHEDULE_RULES_PER_LOCATION) {
       throw new ApiError(
         'conflict',
         `A schedule can have at most ${MAX_SCHEDULE_RULES_PER_LOCATION} rules.`,
@@ -96,6 +103,14 @@ export function editRule(
   const { locationId } = caller;
   return runScheduleEdit(context, locationId, async (tx, now) => {
     const mode = await getMode(tx, locationId, input.modeId);
+    const rules = await selectRules(tx, locationId);
+    const stored = requireFound(
+      rules.find(({ id }) => id === ruleId),
+      'rule',
+    );
+    if (!hasChanges(stored, input)) {
+      return stored;
+    }
     await recordHistory(
       tx,
       caller,

@@ -4,6 +4,7 @@ import type { LocationCaller } from '../access/callers';
 import { locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
 import { ApiError, requireFound } from '../core/errors';
+import { hasChanges } from '../core/hasChanges';
 import { findDevice } from '../devices/deviceQueries';
 import { refreshDeviceConfigs } from '../devices/deviceStateService';
 import { recordHistory } from '../history/historyService';
@@ -15,6 +16,17 @@ export async function listZones(
   deviceId: string,
 ): Promise<Page<ActivityZone>> {
   return { items: await selectZones(db, deviceId) };
+}
+
+/** A retried request lacks the ids that its first attempt gave to new zones. */
+function areZonesStored(
+  storedZones: ActivityZone[],
+  inputs: ZoneInput[],
+): boolean {
+  return (
+    storedZones.length === inputs.length &&
+    storedZones.every((zone, index) => !hasChanges(zone, inputs[index] ?? {}))
+  );
 }
 
 export async function replaceZones(
@@ -34,13 +46,17 @@ export async function replaceZones(
       field: 'zones',
     });
   }
-  await runLocationTransaction(context, locationId, async (tx, now) => {
+  return runLocationTransaction(context, locationId, async (tx, now) => {
     const device = requireFound(await findDevice(tx, deviceId, now), 'device');
     if (!device.supportsZones) {
       throw new ApiError(
         'unprocessable',
         `${device.name} does not support activity zones.`,
       );
+    }
+    const storedZones = await selectZones(tx, deviceId);
+    if (areZonesStored(storedZones, inputs)) {
+      return { items: storedZones };
     }
     await overwriteZones(tx, deviceId, zones);
     await refreshDeviceConfigs(tx, [locationId], now);
@@ -52,6 +68,6 @@ export async function replaceZones(
       now,
     );
     tx.publish(locationChanged, { locationId, topics: ['zones', 'devices'] });
+    return { items: zones };
   });
-  return { items: zones };
 }

@@ -3,6 +3,8 @@ import {
   type LocationInput,
   locationInputSchema,
 } from '@lintel/domain';
+import { nanoid } from '@reduxjs/toolkit';
+import { useState } from 'react';
 import type { z } from 'zod';
 import { locationService } from '../../api/services/locationService';
 import { useApiCall } from '../useApiCall';
@@ -22,10 +24,13 @@ export function useNewLocationForm(
   const { countryCode, timeZone } = useServices().phone;
   const [, setLocationSelection] = usePreference('locationSelection');
   const createLocation = useApiCall(locationService.endpoints.createLocation);
+  // Saving again after a timeout must not create a second location.
+  const [idempotencyKey] = useState(() => nanoid());
   return useSchemaForm({
     schema: locationInputSchema,
     defaultValues: { name: '', dispatchAddress: '', countryCode, timeZone },
-    async onSubmit(body) {
+    async onSubmit(values) {
+      const body = { ...values, idempotencyKey };
       const location = await createLocation({ body });
       setLocationSelection(location.id);
       onSaved?.(location);
