@@ -2,6 +2,7 @@ import { CLOSE_CODE, SECOND_MS } from '@lintel/domain';
 import { screen } from '@testing-library/react-native';
 import {
   advanceTime,
+  delayResponse,
   enterText,
   flushUpdates,
   FRONT_DOOR,
@@ -14,6 +15,7 @@ import {
   SIGN_IN_CODE,
   USER,
 } from './standIns';
+import { locationHandlers } from './standIns/backend/locationHandlers';
 
 async function requestCode(email = USER.email) {
   await enterText('Email', email);
@@ -81,8 +83,8 @@ describe('Sign in', () => {
 });
 
 describe('the end of a session', () => {
-  async function renderRevokedApp() {
-    const app = await renderApp();
+  async function renderRevokedApp(setUp?) {
+    const app = await renderApp({ setUp });
     await app.backend.findSocket()!.emitClose(CLOSE_CODE.unauthenticated);
     await flushUpdates();
     return app;
@@ -101,9 +103,81 @@ describe('the end of a session', () => {
     expect(await services.mediaFiles.findCachedImage(FRONT_DOOR.id)).toBeNull();
   });
 
+  test('discards a late Dashboard response', async () => {
+    const { services } = await renderRevokedApp(({ backend }) =>
+      backend.overrideRoute(
+        'getDashboard',
+        delayResponse(locationHandlers.getDashboard, SECOND_MS),
+      ),
+    );
+    await advanceTime(2 * SECOND_MS);
+    expect([...services.storage.items.values()].join()).not.toContain(
+      'Maple Street',
+    );
+  });
+
+  test('deletes a picture whose download completes later', async () => {
+    const { services } = await renderRevokedApp(
+      ({ services: { mediaFiles } }) => {
+        const { cacheImage } = mediaFiles;
+        mediaFiles.cacheImage = async (cacheKey, url) => {
+          await new Promise(resolve => setTimeout(resolve, SECOND_MS));
+          return cacheImage(cacheKey, url);
+        };
+      },
+    );
+    await advanceTime(2 * SECOND_MS);
+    expect(await services.mediaFiles.findCachedImage(FRONT_DOOR.id)).toBeNull();
+  });
+
+  test('during a request is not reported as a defect', async () => {
+    const { backend, services } = await renderApp();
+    backend.failRoute('reviewMissedEvents', 'unauthenticated');
+    await pressControl('tab', /^Feed/);
+    await pressButton('Mark all missed events as reviewed');
+    expect(screen.getByText('Sign in or sign up')).toBeOnTheScreen();
+    expect(services.crashReporter.reportError).not.toHaveBeenCalled();
+  });
+
   test('stops push delivery', async () => {
     const { services } = await renderRevokedApp();
     expect(services.push.unregister).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('when the server closes the socket before it responds', () => {
+  async function openSettings(routeName) {
+    const { backend } = await renderApp();
+    backend.overrideRoute(
+      routeName,
+      delayResponse(() => null, SECOND_MS),
+    );
+    await pressControl('tab', 'Settings');
+    return backend;
+  }
+
+  async function closeSocketAndRespond(backend) {
+    await backend.findSocket()!.emitClose(CLOSE_CODE.unauthenticated);
+    await advanceTime(SECOND_MS);
+    await flushUpdates();
+  }
+
+  test('deleting the account shows success', async () => {
+    const backend = await openSettings('deleteAccount');
+    await pressButton('Delete account');
+    await pressButton('Delete my account');
+    await pressButton('Delete forever');
+    await closeSocketAndRespond(backend);
+    expect(screen.getByText('Your account is deleted')).toBeOnTheScreen();
+  });
+
+  test('signing out shows no warning', async () => {
+    const backend = await openSettings('signOut');
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+    await closeSocketAndRespond(backend);
+    expect(screen.getByText('Sign in or sign up')).toBeOnTheScreen();
+    expect(screen.queryByText(/signed out on this phone/i)).toBeNull();
   });
 });
 

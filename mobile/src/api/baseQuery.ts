@@ -7,8 +7,9 @@ import {
 import type { BaseQueryFn } from '@reduxjs/toolkit/query';
 import { AxiosError, type AxiosResponse } from 'axios';
 import type { StoredSession } from '../services';
+import { selectServerUrl } from '../store/selectors';
 import type { RootState, ThunkExtra } from '../store/store';
-import { sessionEnded } from '../store/slices/sessionSlice';
+import { sessionRejected } from '../store/slices/sessionSlice';
 import { upsellOpened } from '../store/slices/upsellSlice';
 import type { ApiError } from '../utils/errors';
 import { convertToApiError } from './client';
@@ -52,8 +53,7 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     const response = await httpClient.request({
       baseURL:
         credentials?.serverUrl ??
-        getState().preferences.serverUrl ??
-        services.defaultServerUrl ??
+        selectServerUrl(getState(), services) ??
         undefined,
       method: route.method,
       url: buildRoutePath(route, { params, query }),
@@ -71,13 +71,10 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
     const { status, reason } = error;
     services.crashReporter.recordFailedCall({ routeName, status, reason });
 
-    // Concurrent 401s end the session once, and a late one cannot end its successor.
-    const isCurrentSession =
-      credentials !== null && credentials === getState().session.credentials;
-    if (isCurrentSession && status === 401) {
-      api.dispatch(sessionEnded('expired'));
+    if (credentials && status === 401) {
+      api.dispatch(sessionRejected(credentials));
     }
-    if (isCurrentSession && reason === 'entitlement') {
+    if (reason === 'entitlement') {
       api.dispatch(
         upsellOpened({
           locationId: params?.locationId ?? body?.locationId,

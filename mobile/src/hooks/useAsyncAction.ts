@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { isExpectedError } from '../utils/errors';
+import { reportUnexpectedError } from '../utils/errors';
 import { showErrorToast } from '../utils/toast';
 import { useServices } from './useServices';
 
@@ -22,9 +22,7 @@ export function useAsyncAction<Args extends unknown[]>(
     try {
       await action(...args);
     } catch (error) {
-      if (!isExpectedError(error)) {
-        crashReporter.reportError(error);
-      }
+      reportUnexpectedError(crashReporter, error);
       showErrorToast(failureTitle, error);
     } finally {
       setPendingCount(count => count - 1);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { imageCached, imagesEvicted } from '../store/slices/imagesSlice';
 import { useFetchMediaUrl } from './useFetchMediaUrl';
 import { useIsOffline } from './useIsOffline';
@@ -34,11 +34,8 @@ export function useCachedImage(
   const [uri, setUri] = useState<string | null>(null);
   const { mediaKey, url, version } = image ?? {};
 
-  // Every Dashboard read signs the URL anew, which must not restart a download.
-  const urlRef = useRef(url);
-  useEffect(() => {
-    urlRef.current = url;
-  }, [url]);
+  // A URL that was only signed anew must not restart a download.
+  const getLatestUrl = useEffectEvent(() => url);
 
   useEffect(() => {
     if (cachedVersion === undefined) {
@@ -63,7 +60,7 @@ export function useCachedImage(
 
     const downloadImage = async (failureCount: number): Promise<void> => {
       try {
-        const knownUrl = failureCount === 0 ? urlRef.current : undefined;
+        const knownUrl = failureCount === 0 ? getLatestUrl() : undefined;
         await mediaFiles.cacheImage(
           cacheKey,
           knownUrl ?? (await fetchMediaUrl(mediaKey)),

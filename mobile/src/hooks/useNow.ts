@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@lintel/domain';
 import { useEffect, useState } from 'react';
 import { useIsForeground } from './useIsForeground';
 import { useAppSelector } from './useStore';
@@ -19,7 +20,10 @@ export function useNow(intervalMs: number): number {
     if (!isForeground) {
       return;
     }
-    setPhoneTimeMs(Date.now());
+    // Catches up after the background, without a second render after mounting.
+    setPhoneTimeMs(timeMs =>
+      Date.now() - timeMs < SECOND_MS ? timeMs : Date.now(),
+    );
     const timer = setInterval(() => setPhoneTimeMs(Date.now()), intervalMs);
     return () => clearInterval(timer);
   }, [intervalMs, isForeground]);

@@ -8,7 +8,11 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
-import { getErrorMessage, isApiError, isExpectedError } from '../utils/errors';
+import {
+  getErrorMessage,
+  isApiError,
+  reportUnexpectedError,
+} from '../utils/errors';
 import { showErrorToast } from '../utils/toast';
 import { useIsMountedRef } from './useIsMountedRef';
 import { useServices } from './useServices';
@@ -48,9 +52,7 @@ export function useSchemaForm<Input extends FieldValues, Output>({
 
   function showSubmitError(error: unknown): void {
     const message = getErrorMessage(error);
-    if (!isExpectedError(error)) {
-      crashReporter.reportError(error);
-    }
+    reportUnexpectedError(crashReporter, error);
     if (!isMountedRef.current) {
       // The user left during the submission, and would otherwise assume success.
       showErrorToast('Your last change is not confirmed', error);

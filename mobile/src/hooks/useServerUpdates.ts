@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { type AppSocket, openAppSocket } from '../api/appSocket';
 import { topicsChanged } from '../store/invalidation';
-import { socketClosed } from '../store/slices/connectionSlice';
+import { serverStatusReset } from '../store/slices/connectionSlice';
 import { snapshotReceived } from '../store/slices/imagesSlice';
-import { sessionEnded } from '../store/slices/sessionSlice';
+import { sessionRejected } from '../store/slices/sessionSlice';
 import { useIsForeground } from './useIsForeground';
 import { useRefreshAll } from './useRefreshAll';
 import { useCredentials } from './useSession';
@@ -33,6 +33,8 @@ export function useServerUpdates(): void {
     if (!credentials || !isForeground || !hasNetwork) {
       return;
     }
+    // A response that arrived in the background says nothing about the present.
+    dispatch(serverStatusReset());
     const socket = openAppSocket(credentials, {
       onConnect() {
         sendPresence();
@@ -48,12 +50,12 @@ export function useServerUpdates(): void {
       },
       // The resulting Dashboard read determines whether the app is offline.
       onDisconnect: () => dispatch(topicsChanged(['locations'])),
-      onUnauthenticated: () => dispatch(sessionEnded('expired')),
+      onUnauthenticated: () => dispatch(sessionRejected(credentials)),
     });
     socketRef.current = socket;
     return () => {
       socket.close();
-      dispatch(socketClosed());
+      dispatch(serverStatusReset());
     };
   }, [credentials, dispatch, hasNetwork, isForeground, refreshAll]);
 

@@ -1,4 +1,5 @@
 import type { Device, Location, Snapshot } from '@lintel/domain';
+import type { AppServices } from '../services';
 import { ALL_LOCATIONS } from './slices/preferencesSlice';
 import type { RootState } from './store';
 
@@ -68,4 +69,12 @@ export function selectIsDashboardCurrent({ connection }: RootState): boolean {
 
 export function selectIsOffline({ connection }: RootState): boolean {
   return !connection.hasNetwork || connection.serverStatus === 'unreachable';
+}
+
+/** The server to sign in to. It is null until the user enters one in a build without a default. */
+export function selectServerUrl(
+  state: RootState,
+  services: AppServices,
+): string | null {
+  return state.preferences.serverUrl ?? services.defaultServerUrl;
 }

@@ -1,4 +1,5 @@
 import type { ErrorReason } from '@lintel/domain';
+import type { CrashReporter } from '../services';
 
 /** The rejection value of every API call. It is a plain object because Redux stores it. */
 export interface ApiError {
@@ -29,11 +30,18 @@ export function hasErrorReason(
   return isApiError(error) && reasons.includes(error.reason);
 }
 
-/** Other errors are defects, which go to the CrashReporter. */
-export function isExpectedError(
-  error: unknown,
-): error is ApiError | UserFacingError {
+function isExpectedError(error: unknown): error is ApiError | UserFacingError {
   return isApiError(error) || error instanceof UserFacingError;
+}
+
+/** API errors and user-facing errors are not defects, so they are not reported. */
+export function reportUnexpectedError(
+  crashReporter: CrashReporter,
+  error: unknown,
+): void {
+  if (!isExpectedError(error)) {
+    crashReporter.reportError(error);
+  }
 }
 
 /** Returns user-facing text. Messages of other errors are technical, so they are never shown. */

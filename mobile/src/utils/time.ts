@@ -49,3 +49,8 @@ export function formatPlaybackTime(positionSec: number): string {
   const seconds = String(Math.floor(positionSec % 60)).padStart(2, '0');
   return `${Math.floor(positionSec / 60)}:${seconds}`;
 }
+
+/** Returns "2027-01-11 16.12.05", which is valid in a file name. */
+export function formatFileTimestamp(instant: Instant): string {
+  return format(instant, 'yyyy-MM-dd HH.mm.ss');
+}

@@ -1,14 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
-import { advanceTime, DRIVEWAY, flushUpdates, pressButton } from '../standIns';
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  advanceTime,
+  DRIVEWAY,
+  flushUpdates,
+  pressButton,
+  setAppState,
+} from '../standIns';
 import { getPlayer, openLiveView, startPlayback } from './liveViewSteps';
-
-async function setAppState(state: AppStateStatus) {
-  AppState.currentState = state;
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => [...calls].forEach(([, listener]) => listener(state)));
-  await flushUpdates();
-}
 
 async function waitForRetry() {
   await advanceTime(1000);

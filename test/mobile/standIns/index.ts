@@ -1,4 +1,4 @@
-export { BackendError } from './backend/routeHandler';
+export { BackendError, delayResponse } from './backend/routeHandler';
 export * from './fixedBilling';
 export * from './fixtureBuilders';
 export * from './fixtures';

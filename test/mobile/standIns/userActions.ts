@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { Role } from 'react-native';
+import { AppState, type AppStateStatus, type Role } from 'react-native';
 
 /** React commits only when an `act` scope ends, so a chain of effect, request and render needs several. */
 const FLUSH_ROUND_COUNT = 4;
@@ -33,5 +33,12 @@ export function pressButton(name: string | RegExp): Promise<void> {
 export async function enterText(label: string, text: string): Promise<void> {
   const inputs = await screen.findAllByLabelText(label);
   fireEvent.changeText(inputs.at(-1)!, text);
+  await flushUpdates();
+}
+
+export async function setAppState(state: AppStateStatus) {
+  AppState.currentState = state;
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => [...calls].forEach(([, listener]) => listener(state)));
   await flushUpdates();
 }

@@ -13,6 +13,9 @@ import { renderFeedRow } from './renderFeedRow';
 /** At the top of the list a new event scrolls into view; further down the position is kept. */
 const CONTENT_POSITION = { autoscrollToTopThreshold: spacing.xl };
 
+const getRowKey = (row: FeedRow): string => row.key;
+const getRowType = (row: FeedRow): string => row.type;
+
 interface FeedListProps {
   feed: Feed;
   rows: FeedRow[];
@@ -56,8 +59,8 @@ export function FeedList({ feed, rows }: FeedListProps): ReactElement {
       ref={listRef}
       data={rows}
       renderItem={renderFeedRow}
-      keyExtractor={row => row.key}
-      getItemType={row => row.type}
+      keyExtractor={getRowKey}
+      getItemType={getRowType}
       maintainVisibleContentPosition={
         feed.hasNewerEvents ? undefined : CONTENT_POSITION
       }

@@ -1,9 +1,8 @@
-import { usePreference } from '../usePreference';
+import { selectServerUrl } from '../../store/selectors';
 import { useServices } from '../useServices';
+import { useAppSelector } from '../useStore';
 
-/** Returns null until the user enters an address in a build without a default. */
 export function useServerUrl(): string | null {
-  const [serverUrl] = usePreference('serverUrl');
-  const { defaultServerUrl } = useServices();
-  return serverUrl ?? defaultServerUrl;
+  const services = useServices();
+  return useAppSelector(state => selectServerUrl(state, services));
 }

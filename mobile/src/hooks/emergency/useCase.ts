@@ -4,6 +4,7 @@ import { type QueryResult, useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
 import { useConfirm } from '../useConfirm';
 import { useIsScreenVisible } from '../useIsScreenVisible';
+import { useCacheCase } from './useCacheCase';
 
 const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
@@ -24,6 +25,7 @@ export function useCancelCase({
 }: EmergencyCase): AsyncAction {
   const confirm = useConfirm();
   const cancelCase = useApiCall(caseService.endpoints.cancelCase);
+  const cacheCase = useCacheCase();
   return useAsyncAction('Could not cancel', async () => {
     const isConfirmed =
       practice ||
@@ -35,7 +37,7 @@ export function useCancelCase({
         destructive: true,
       }));
     if (isConfirmed) {
-      await cancelCase({ params: { caseId } });
+      cacheCase(await cancelCase({ params: { caseId } }));
     }
   });
 }

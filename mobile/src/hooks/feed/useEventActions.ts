@@ -1,7 +1,7 @@
 import type { CameraEvent } from '@lintel/domain';
-import { format } from 'date-fns/format';
 import { eventService } from '../../api/services/eventService';
 import type { RemoteFile } from '../../services';
+import { formatFileTimestamp } from '../../utils/time';
 import { showToast } from '../../utils/toast';
 import { useApiCall } from '../useApiCall';
 import { type AsyncAction, useAsyncAction } from '../useAsyncAction';
@@ -25,7 +25,7 @@ export function useEventActions(event: CameraEvent): EventActions {
 
   /** An event without a clip offers its thumbnail. */
   async function resolveFile(): Promise<RemoteFile> {
-    const baseName = `Lintel ${format(event.startedAt, 'yyyy-MM-dd HH.mm.ss')}`;
+    const baseName = `Lintel ${formatFileTimestamp(event.startedAt)}`;
     const url = await fetchMediaUrl(event.clipKey ?? event.thumbKey);
     return event.clipKey
       ? { url, fileName: `${baseName}.mp4`, mimeType: 'video/mp4' }

@@ -48,9 +48,10 @@ export function useDeviceControls(
 
   function storeState(value: ControlState): void {
     dispatch(
-      liveService.util.upsertQueryEntries([
-        { endpointName: 'getControls', arg: { params }, value },
-      ]),
+      liveService.util.upsertQueryEntries(
+        [{ endpointName: 'getControls', arg: { params }, value }],
+        { ignoreEarlierFetches: true },
+      ),
     );
   }
 

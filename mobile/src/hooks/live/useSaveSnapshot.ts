@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatFileTimestamp } from '../../utils/time';
 import { showToast } from '../../utils/toast';
 import { useAsyncAction, type AsyncAction } from '../useAsyncAction';
 import { useServices } from '../useServices';
@@ -10,7 +10,7 @@ export function useSaveSnapshot(
   return useAsyncAction('Could not save the snapshot', async snapshotUrl => {
     const result = await mediaFiles.saveFile({
       url: snapshotUrl,
-      fileName: `${deviceName} ${format(Date.now(), 'yyyy-MM-dd HH.mm.ss')}.jpg`,
+      fileName: `${deviceName} ${formatFileTimestamp(Date.now())}.jpg`,
       mimeType: 'image/jpeg',
     });
     if (result === 'completed') {

@@ -59,10 +59,9 @@ export function useMonitoringEditor(
     });
     // The next change must start from this result, even before the refetch completes.
     dispatch(
-      monitoringService.util.updateQueryData(
-        'getMonitoring',
-        { params },
-        () => saved,
+      monitoringService.util.upsertQueryEntries(
+        [{ endpointName: 'getMonitoring', arg: { params }, value: saved }],
+        { ignoreEarlierFetches: true },
       ),
     );
   }

@@ -1,12 +1,10 @@
-import { SECOND_MS } from '@lintel/domain';
 import { useEffect, useState } from 'react';
 import { authService } from '../../api/services/authService';
-import { isExpectedError } from '../../utils/errors';
+import { reportUnexpectedError } from '../../utils/errors';
+import { getRetryDelayMs } from '../../utils/retryDelay';
 import { useApiCall } from '../useApiCall';
 import { useServices } from '../useServices';
 import { useCredentials } from '../useSession';
-
-const RETRY_DELAY_MS = 5 * SECOND_MS;
 
 /** Starts push delivery and stores the current token on the server, retrying until both succeed. */
 export function usePushRegistration(): void {
@@ -21,7 +19,7 @@ export function usePushRegistration(): void {
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
     let isCancelled = false;
 
-    async function registerPhone(): Promise<void> {
+    async function registerPhone(retryCount: number): Promise<void> {
       try {
         const token =
           rotatedToken ?? (credentials && (await push.register(credentials)));
@@ -29,16 +27,17 @@ export function usePushRegistration(): void {
           await registerPushToken({ body: { token } });
         }
       } catch (error) {
-        if (!isExpectedError(error)) {
-          crashReporter.reportError(error);
-        }
+        reportUnexpectedError(crashReporter, error);
         if (!isCancelled) {
-          retryTimer = setTimeout(() => void registerPhone(), RETRY_DELAY_MS);
+          retryTimer = setTimeout(
+            () => void registerPhone(retryCount + 1),
+            getRetryDelayMs(retryCount),
+          );
         }
       }
     }
 
-    void registerPhone();
+    void registerPhone(0);
     // Delivery continues after unmounting. Only the end of the session unregisters.
     return () => {
       isCancelled = true;

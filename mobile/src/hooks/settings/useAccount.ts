@@ -1,11 +1,10 @@
 import type { Page, Passkey, Session, User } from '@lintel/domain';
 import { accountService } from '../../api/services/accountService';
-import { sessionEnded } from '../../store/slices/sessionSlice';
 import { showToast } from '../../utils/toast';
 import { type QueryResult, useApiCall } from '../useApiCall';
 import type { AsyncAction } from '../useAsyncAction';
 import { useConfirmedAction } from '../useConfirmedAction';
-import { useAppDispatch } from '../useStore';
+import { useEndSession } from '../useSession';
 
 const { endpoints } = accountService;
 
@@ -51,7 +50,7 @@ export function useRevokeSession({ id, phoneName }: Session): AsyncAction {
 }
 
 export function useDeleteAccount(): AsyncAction {
-  const dispatch = useAppDispatch();
+  const endSession = useEndSession();
   const deleteAccount = useApiCall(endpoints.deleteAccount);
   return useConfirmedAction(
     {
@@ -61,8 +60,7 @@ export function useDeleteAccount(): AsyncAction {
       failureTitle: 'Could not delete your account',
     },
     async () => {
-      await deleteAccount();
-      dispatch(sessionEnded('signedOut'));
+      await endSession(() => deleteAccount());
       showToast('success', 'Your account is deleted');
     },
   );

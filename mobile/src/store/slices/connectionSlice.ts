@@ -29,7 +29,7 @@ export const connectionSlice = createSlice({
     watchedLocationsChanged(state, action: PayloadAction<string[]>) {
       state.watchedLocationIds = action.payload;
     },
-    socketClosed(state) {
+    serverStatusReset(state) {
       state.serverStatus = 'unknown';
     },
   },
@@ -51,5 +51,5 @@ export const connectionSlice = createSlice({
       }),
 });
 
-export const { networkChanged, watchedLocationsChanged, socketClosed } =
+export const { networkChanged, watchedLocationsChanged, serverStatusReset } =
   connectionSlice.actions;

@@ -1,4 +1,9 @@
-import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  isAnyOf,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type { StoredSession } from '../../services';
 
 type SessionEndReason = 'signedOut' | 'expired';
@@ -7,12 +12,15 @@ type SessionEndReason = 'signedOut' | 'expired';
 interface SessionState {
   isRestored: boolean;
   credentials: StoredSession | null;
+  /** The user's request to sign out or to delete the account is pending. */
+  isEnding: boolean;
   endReason: SessionEndReason | null;
 }
 
 const initialState: SessionState = {
   isRestored: false,
   credentials: null,
+  isEnding: false,
   endReason: null,
 };
 
@@ -28,15 +36,32 @@ export const sessionSlice = createSlice({
       state.credentials = action.payload;
       state.endReason = null;
     },
+    sessionEndRequested(state) {
+      state.isEnding = true;
+    },
+    sessionEndFailed(state) {
+      state.isEnding = false;
+    },
     sessionEnded(state, action: PayloadAction<SessionEndReason>) {
+      state.isEnding = false;
       state.credentials = null;
       state.endReason = action.payload;
     },
   },
 });
 
-export const { sessionRestored, sessionStarted, sessionEnded } =
-  sessionSlice.actions;
+export const {
+  sessionRestored,
+  sessionStarted,
+  sessionEndRequested,
+  sessionEndFailed,
+  sessionEnded,
+} = sessionSlice.actions;
+
+/** The server no longer accepts the session's token. */
+export const sessionRejected = createAction<StoredSession>(
+  'session/sessionRejected',
+);
 
 /**
  * Matches the actions on which slices discard the account's data. The start of a

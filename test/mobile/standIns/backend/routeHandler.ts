@@ -73,3 +73,11 @@ export function getPage<Item extends { id: string }>(
     nextCursor: hasMore ? pageItems.at(-1)!.id : undefined,
   };
 }
+
+/** The server handles the request at once, and its response arrives after `delayMs`. */
+export function delayResponse(handler, delayMs: number) {
+  return (request, state) => {
+    const response = JSON.parse(JSON.stringify(handler(request, state)));
+    return new Promise(resolve => setTimeout(resolve, delayMs, response));
+  };
+}
