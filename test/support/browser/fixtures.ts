@@ -19,6 +19,7 @@ interface OpenAppOptions extends BrowserConfig {
 }
 
 interface TestFixtures {
+  serverSettings: Record<string, string>;
   server: TestServer;
   owner: UserClient;
   homes: HomeFactory;
@@ -43,9 +44,11 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { scope: 'worker' },
   ],
 
-  async server({ appOrigin }, use) {
+  serverSettings: {},
+
+  async server({ appOrigin, serverSettings }, use) {
     const server = await startTestServer({
-      settings: { PASSKEY_ORIGINS: appOrigin },
+      settings: { PASSKEY_ORIGINS: appOrigin, ...serverSettings },
     });
     await use(server);
     await server.close();
