@@ -13,6 +13,7 @@ import {
   MAPLE_STREET,
   openScreen,
   pressButton,
+  pressControl,
   renderApp,
 } from './standIns';
 
@@ -113,7 +114,7 @@ test('a tap dismisses a toast', async () => {
   await renderApp();
   await openScreen('EditLocation', { locationId: MAPLE_STREET.id });
   await pressButton('Save');
-  await pressButton('Location saved');
+  await pressControl('status', 'Location saved');
   expect(screen.queryByText('Location saved')).toBeNull();
 });
 

@@ -5,7 +5,13 @@ import { openSettings } from '../support/browser/settings';
 import { captureScreen, LANDSCAPE_VIEWPORTS } from './captureScreen';
 import { test } from './fixtures';
 import { LONG_EMAIL, LONGEST_NAMES } from './longNamedHousehold';
-import { captureTab, goBack, pressButton, visitScreen } from './screenSteps';
+import {
+  captureTab,
+  dismissToast,
+  goBack,
+  pressButton,
+  visitScreen,
+} from './screenSteps';
 
 test.beforeEach(async ({ page, household, openApp }) => {
   await openApp({ user: household.owner });
@@ -77,7 +83,7 @@ test('account settings', async ({ page, server }) => {
   await captureScreen(page, 'passkeys-empty');
   await addVirtualAuthenticator(page);
   await pressButton(page, 'Add a passkey');
-  await pressButton(page, 'Passkey added');
+  await dismissToast(page, 'Passkey added');
   await captureScreen(page, 'passkeys');
 });
 

@@ -10,6 +10,7 @@ import { test } from './fixtures';
 import { goBack, pressButton } from './screenSteps';
 import { seedActiveSchedule, seedSnapshot } from './seedSteps';
 
+const MAX_MISSED_AGE_HOURS = 2;
 const PANEL_GAP_PX = 16;
 /** Long enough for the pictures to load, and for the clip's person to walk into view. */
 const RENDER_DELAY_MS = 2500;
@@ -23,17 +24,23 @@ async function createSampleHousehold(server: TestServer) {
       placement,
     })),
   });
-  const { devices, hub } = household;
+  const { owner, devices, hub } = household;
   for (const { name, scene, events } of cameras) {
     const device = devices.find(candidate => candidate.name === name)!;
     for (const event of events) {
       server.clock.setTime(new Date(Date.now() - event.hoursAgo * HOUR_MS));
-      await seedEvent(server.context, {
+      const eventId = await seedEvent(server.context, {
         ...event,
         scene,
         device,
         hubClient: hub.api,
       });
+      if (event.hoursAgo > MAX_MISSED_AGE_HOURS) {
+        await owner.call('setEventReviewed', {
+          params: { eventId },
+          body: { reviewed: true },
+        });
+      }
     }
     server.clock.setTime(new Date());
     await seedSnapshot(

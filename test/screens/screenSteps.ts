@@ -9,6 +9,10 @@ export function goBack(page: Page) {
   return pressButton(page, /^Back$/);
 }
 
+export function dismissToast(page: Page, name: string) {
+  return page.getByRole('status', { name }).click();
+}
+
 export async function captureTab(
   page: Page,
   tabName: string,

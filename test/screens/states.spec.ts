@@ -5,7 +5,13 @@ import { createLocation } from '../support/household';
 import { captureScreen } from './captureScreen';
 import { test } from './fixtures';
 import { LONGEST_NAMES } from './longNamedHousehold';
-import { captureTab, goBack, pressButton, visitScreen } from './screenSteps';
+import {
+  captureTab,
+  dismissToast,
+  goBack,
+  pressButton,
+  visitScreen,
+} from './screenSteps';
 
 test('empty', async ({ page, owner, openApp }) => {
   await createLocation(owner, { dispatchAddress: '' });
@@ -75,7 +81,7 @@ test('notices', async ({ page, household, openApp }) => {
     notificationPermission: 'requestable',
   });
   await page.getByText('Object detection unavailable').waitFor();
-  await pressButton(page, 'Someone rang');
+  await dismissToast(page, 'Someone rang');
   await captureScreen(page, 'dashboard-notices');
 });
 

@@ -14,6 +14,7 @@ function createToastRenderer(appearance: IconAppearance): ToastConfig[string] {
       <Card variant="rows" aria-hidden={!isVisible} style={styles.toast}>
         <Row
           {...appearance}
+          role="status"
           title={text1}
           subtitle={text2}
           trailing={null}

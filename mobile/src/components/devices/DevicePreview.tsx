@@ -31,6 +31,7 @@ export function DevicePreview({ device }: { device: Device }): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   picture: { borderRadius: radii.card },
   playBadge: {
+    position: 'absolute',
     padding: spacing.sm,
     borderRadius: radii.round,
     backgroundColor: colors.imageOverlay,

@@ -33,7 +33,11 @@ export function NewDeviceFields({
         autoCapitalize="words"
         returnKeyType="done"
       />
-      <View role="radiogroup" aria-label="Suggestions" style={styles.chips}>
+      <View
+        role="radiogroup"
+        aria-label="Suggestions"
+        style={[styles.chips, styles.suggestions]}
+      >
         {DEVICE_TYPE_TEXTS[type].suggestedNames.map(name => (
           <Chip
             key={name}
@@ -72,4 +76,5 @@ export function NewDeviceFields({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  suggestions: { marginTop: -spacing.md },
 });

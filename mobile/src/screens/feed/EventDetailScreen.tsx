@@ -2,8 +2,8 @@ import { EVENT_RETENTION_DAYS } from '@lintel/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import {
-  EmptyState,
   IconButton,
+  NotFoundState,
   QueryContent,
   Screen,
 } from '../../components/common';
@@ -21,11 +21,10 @@ function EventView({ eventId }: { eventId: string }): ReactElement {
   if (hasErrorReason(details.error, 'notFound', 'gone')) {
     return (
       <Screen title="Event">
-        <EmptyState
+        <NotFoundState
           icon="videocam-off"
           title="This event is gone"
           message={`It was deleted, or it is more than ${EVENT_RETENTION_DAYS} days old.`}
-          action={{ label: 'Go back', onPress: navigation.goBack }}
         />
       </Screen>
     );
@@ -49,6 +48,7 @@ function EventView({ eventId }: { eventId: string }): ReactElement {
       {event && <EventContent event={event} />}
       <QueryContent
         query={details}
+        compactError={event !== undefined}
         skeletonHeights={event ? [200] : [200, 72, 200]}
       >
         {eventDetail => <EventFacts event={eventDetail} />}
