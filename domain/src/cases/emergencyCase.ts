@@ -111,7 +111,7 @@ export type EmergencyCase = z.infer<typeof emergencyCaseSchema>;
 
 export const responderAvailabilitySchema = z.object({
   agentOnDuty: z.boolean(),
-  /** An alarm receiver is configured, and is not known to be unreachable. */
+  /** An alarm receiver is configured, and has not failed to acknowledge its latest message. */
   receiverAvailable: z.boolean(),
 });
 export type ResponderAvailability = z.infer<typeof responderAvailabilitySchema>;

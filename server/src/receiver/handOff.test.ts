@@ -332,6 +332,15 @@ describe('delivery', () => {
     expect(await home.listSignals()).toEqual(['PA001 ACK', 'FA002 ACK']);
   });
 
+  test('households are not promised a receiver that refuses every message', async () => {
+    const user = await server.signIn();
+    setResponses('DUH');
+    await server.advanceTime(MINUTE_MS);
+    expect(
+      (await user.call('getResponderAvailability')).receiverAvailable,
+    ).toBe(false);
+  });
+
   test('households learn from heartbeats that no receiver is reachable', async () => {
     const user = await server.signIn();
     expect(

@@ -131,13 +131,12 @@ export async function isReceiverAvailable({
   db,
   config,
 }: Context): Promise<boolean> {
-  return (await selectLinks(db, config)).some(link => link.reachable !== false);
+  return (await selectLinks(db, config)).some(link => link.lastError === null);
 }
 
-export async function isReceiverFailing({
-  db,
-  config,
-}: Context): Promise<boolean> {
-  const links = await selectLinks(db, config);
-  return links.length > 0 && links.every(link => link.lastError !== null);
+export async function isReceiverFailing(context: Context): Promise<boolean> {
+  return (
+    context.config.RECEIVER_URL !== undefined &&
+    !(await isReceiverAvailable(context))
+  );
 }
