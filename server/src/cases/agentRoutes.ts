@@ -9,14 +9,18 @@ import {
   releaseCase,
 } from './agentService';
 import { openCaseClip, startAgentLiveSession } from './agentVideoService';
-import { endQueuePolls, getAgentCase, watchQueue } from './queueService';
+import { wakeQueuePolls, getAgentCase, watchQueue } from './queueService';
 import { checkSafeWord } from './safeWordCheckService';
 
 export function registerAgentCases(host: FeatureHost): void {
   const { context, handleRoute } = host;
   let isClosing = false;
   handleRoute(routes.watchQueue, ({ caller, query }) =>
-    watchQueue(context, caller, isClosing ? undefined : query.revision),
+    watchQueue(
+      context,
+      caller,
+      ({ revision }) => isClosing || revision !== query.revision,
+    ),
   );
   handleRoute(routes.getAgentCase, ({ caller, params }) =>
     getAgentCase(context, caller, params.caseId),
@@ -48,8 +52,9 @@ export function registerAgentCases(host: FeatureHost): void {
   handleRoute(routes.startAgentLiveSession, ({ caller, params, body }) =>
     startAgentLiveSession(host, caller, params, body),
   );
+  // Waiting polls would delay the shutdown.
   host.onClose(() => {
     isClosing = true;
-    endQueuePolls(context);
+    wakeQueuePolls(context);
   });
 }

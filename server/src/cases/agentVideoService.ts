@@ -10,7 +10,8 @@ import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
 import { ApiError, createNotFoundError } from '../core/errors';
 import { recordHistory } from '../history/historyService';
-import { issueLiveSession, type LiveHost } from '../live/liveService';
+import type { HubHost } from '../hubs/hubCommandService';
+import { issueLiveSession } from '../live/liveService';
 import { buildClipKey, buildThumbnailKey } from '../media/mediaKeys';
 import type { MediaViewer } from '../media/mediaUrls';
 import { issueMediaUrl } from '../media/mediaUrlService';
@@ -48,7 +49,7 @@ function recordVideoAccess(
 
 /** A player that reconnects within the grant's 20 minutes continues the same grant. */
 export async function startAgentLiveSession(
-  host: LiveHost,
+  host: HubHost,
   caller: StaffCaller,
   { caseId, deviceId }: { caseId: string; deviceId: string },
   { reconnect, ...options }: LiveOptions & { reconnect: boolean },

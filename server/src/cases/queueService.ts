@@ -8,6 +8,7 @@ import {
 import { requireAuthenticated } from '../access/accessService';
 import type { StaffCaller } from '../access/callers';
 import type { Context } from '../core/context';
+import { readUntil } from '../core/db/readUntil';
 import { requireFound } from '../core/errors';
 import { selectMonitoring } from '../monitoring/monitoringQueries';
 import { isReceiverFailing } from '../receiver/linkService';
@@ -46,34 +47,24 @@ async function readQueue(
 }
 
 /**
- * A long poll: it answers at once unless the queue is still at `knownRevision`. Browsers throttle
+ * A long poll: it waits until `shouldAnswer` accepts the queue, or for the timeout. Browsers throttle
  * a hidden tab's timers but not its requests, so these also serve as the agent's heartbeat.
  */
-export async function watchQueue(
+export function watchQueue(
   context: Context,
   { sessionId }: StaffCaller,
-  knownRevision?: string,
+  shouldAnswer: (queue: CaseQueue) => boolean,
 ): Promise<CaseQueue> {
-  let wakeUp = (): void => {};
-  // Created before the read, so that a change during the read is not missed.
-  const nextChange = new Promise<void>(resolve => (wakeUp = resolve));
-  const unsubscribe = context.bus.subscribe(queueChanged, () => wakeUp());
-  const timer = setTimeout(wakeUp, QUEUE_POLL_TIMEOUT_MS);
-  try {
-    const queue = await readQueue(context, sessionId);
-    if (queue.revision !== knownRevision) {
-      return queue;
-    }
-    await nextChange;
-    return await readQueue(context, sessionId);
-  } finally {
-    clearTimeout(timer);
-    unsubscribe();
-  }
+  return readUntil({
+    subscribe: onChange => context.bus.subscribe(queueChanged, onChange),
+    read: () => readQueue(context, sessionId),
+    isDone: shouldAnswer,
+    timeoutMs: QUEUE_POLL_TIMEOUT_MS,
+  });
 }
 
-/** Answers this server's waiting polls, so that they do not delay its shutdown. */
-export function endQueuePolls({ bus }: Context): void {
+/** Makes this server's waiting polls read the queue again. */
+export function wakeQueuePolls({ bus }: Context): void {
   bus.dispatchLocally({ channelName: queueChanged.name, payload: null });
 }
 

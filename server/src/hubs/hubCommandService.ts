@@ -16,6 +16,12 @@ export const FORWARDED_COMMAND_PATH = '/internal/hub-commands';
 const SIGNATURE_PURPOSE = 'forwardedHubCommand';
 const SIGNATURE_TTL_MS = 10 * SECOND_MS;
 
+/** The part of a FeatureHost that reaches hubs. */
+export interface HubHost {
+  context: Context;
+  hubs: HubGateway;
+}
+
 interface ForwardedCommand extends CommandRequest {
   hubId: string;
 }
@@ -63,7 +69,7 @@ async function forwardCommand(
 
 /** Reaches the hub through whichever server holds its socket. Throws `hubOffline` or `device`. */
 export async function sendHubCommand<Params, Result>(
-  { context, hubs }: { context: Context; hubs: HubGateway },
+  { context, hubs }: HubHost,
   hubId: string,
   command: HubCommand<Params, Result>,
   params: Params,

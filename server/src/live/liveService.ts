@@ -11,8 +11,7 @@ import {
 import type { Context } from '../core/context';
 import { ApiError, requireFound } from '../core/errors';
 import { findDevice } from '../devices/deviceQueries';
-import type { FeatureHost } from '../featureHost';
-import { sendHubCommand } from '../hubs/hubCommandService';
+import { type HubHost, sendHubCommand } from '../hubs/hubCommandService';
 import type { LiveGrant } from './liveGrant';
 import type { LiveRelay } from './liveRelay';
 import type { RelayRegistry, StreamReference } from './relayRegistry';
@@ -23,7 +22,6 @@ const SESSION_DURATION_MS = HOUR_MS;
 const JOIN_ATTEMPT_COUNT = 5;
 const JOIN_ATTEMPT_TIMEOUT_MS = 3000;
 
-export type LiveHost = Pick<FeatureHost, 'context' | 'hubs'>;
 export type LiveClaims = LiveGrant & LiveOptions & StreamReference;
 
 export async function getDeviceHubId(
@@ -38,7 +36,7 @@ export async function sendDeviceCommand<
   Params extends { deviceId: string },
   Result,
 >(
-  host: LiveHost,
+  host: HubHost,
   command: HubCommand<Params, Result>,
   params: NoInfer<Params>,
 ): Promise<Result> {
@@ -51,7 +49,7 @@ export async function sendDeviceCommand<
  * uploading now, so the first keyframe travels while the player initializes.
  */
 export async function issueLiveSession(
-  host: LiveHost,
+  host: HubHost,
   grant: LiveGrant,
   options: LiveOptions,
   expiresAt = addMilliseconds(host.context.clock.now(), SESSION_DURATION_MS),
@@ -94,7 +92,7 @@ export function verifyLiveToken(
 
 /** Returns the stream that the session started or, if that one has ended, a new one. */
 export async function joinRelay(
-  host: LiveHost,
+  host: HubHost,
   relays: RelayRegistry,
   claims: LiveClaims,
 ): Promise<LiveRelay> {

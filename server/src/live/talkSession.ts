@@ -18,9 +18,9 @@ import { requireAuthenticated } from '../access/accessService';
 import { ApiError, createNotFoundError } from '../core/errors';
 import { hashToken } from '../core/tokens';
 import { sendJson } from '../http/socketQueue';
-import { sendHubCommand } from '../hubs/hubCommandService';
+import { type HubHost, sendHubCommand } from '../hubs/hubCommandService';
 import { watchGrant, type LiveGrant } from './liveGrant';
-import { getDeviceHubId, type LiveHost } from './liveService';
+import { getDeviceHubId } from './liveService';
 import { WaitList } from './waitList';
 
 const IDLE_TIMEOUT_MS = 5000;
@@ -38,7 +38,7 @@ export class TalkSession {
   private queuedAudio = Buffer.alloc(0);
 
   constructor(
-    private readonly host: LiveHost,
+    private readonly host: HubHost,
     private readonly socket: WebSocket,
   ) {}
 

@@ -4,6 +4,7 @@ import { cancelAlarmOnDisarm } from '../cases/alarmService';
 import { locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
+import { readUntil } from '../core/db/readUntil';
 import { ApiError, requireFound } from '../core/errors';
 import { refreshDeviceConfigs } from '../devices/deviceStateService';
 import {
@@ -41,42 +42,23 @@ export async function propagateModeChanges(
 }
 
 /** Resolves when no online device is unconfirmed, or at the timeout. */
-async function waitForConfirmations(
+function waitForConfirmations(
   { db, bus }: Context,
   locationId: string,
 ): Promise<ArmingState> {
-  let isTimedOut = false;
-  let wakeUp = (): void => {};
-  const unsubscribe = bus.subscribe(locationChanged, change => {
-    if (change.locationId === locationId) {
-      wakeUp();
-    }
+  return readUntil({
+    subscribe: onChange =>
+      bus.subscribe(locationChanged, change => {
+        if (change.locationId === locationId) {
+          onChange();
+        }
+      }),
+    read: async () =>
+      requireFound(await findArmingState(db, locationId), 'location'),
+    isDone: ({ devices }) =>
+      devices.every(device => device.confirmed || !device.online),
+    timeoutMs: CONFIRMATION_TIMEOUT_MS,
   });
-  const timer = setTimeout(() => {
-    isTimedOut = true;
-    wakeUp();
-  }, CONFIRMATION_TIMEOUT_MS);
-
-  try {
-    for (;;) {
-      // Created before the read, so that a change during the read is not missed.
-      const nextChange = new Promise<void>(resolve => (wakeUp = resolve));
-      const state = requireFound(
-        await findArmingState(db, locationId),
-        'location',
-      );
-      if (
-        isTimedOut ||
-        state.devices.every(device => device.confirmed || !device.online)
-      ) {
-        return state;
-      }
-      await nextChange;
-    }
-  } finally {
-    clearTimeout(timer);
-    unsubscribe();
-  }
 }
 
 export async function setLocationMode(

@@ -11,14 +11,12 @@ import { ApiError, requireFound } from '../core/errors';
 import { findDevice } from '../devices/deviceQueries';
 import { createDevice, editDevice } from '../devices/deviceService';
 import { refreshDeviceConfigs } from '../devices/deviceStateService';
-import type { FeatureHost } from '../featureHost';
 import { recordHistory } from '../history/historyService';
-import { sendHubCommand } from '../hubs/hubCommandService';
+import { type HubHost, sendHubCommand } from '../hubs/hubCommandService';
 import { runLocationTransaction } from '../locations/locationTransaction';
 import { requireOwnedHub } from './hubOwnershipService';
 import { updateCameraDescription } from './pairingQueries';
 
-type HubHost = Pick<FeatureHost, 'context' | 'hubs'>;
 type NewDeviceInput = ParsedRouteRequest<Routes['createDevice']>['body'];
 
 export async function sendOwnerCommand<Params, Result>(
