@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { buildConsoleIfChanged } from '../../dev/console/consoleBuild';
@@ -123,7 +124,10 @@ test('the console reports a lost connection, and shows new cases once the server
   await signInToConsole(consolePage, server, TEST_STAFF.agent.email);
   const banner = consolePage.getByText('Connection lost');
 
-  await server.restart(() => expect(banner).toBeVisible());
+  await server.restart(async () => {
+    await expect(banner).toBeVisible();
+    await expect(consolePage.getByText('No open cases')).toBeHidden();
+  });
   await requestHelp({ owner, locationId }, { type: 'fire' });
 
   await expect(
@@ -145,4 +149,57 @@ test('an operator grants an upgrade request', async ({
 
   await expect(consolePage.getByRole('cell', { name: 'Paid' })).toBeVisible();
   expect((await owner.call('getSubscription')).tier).toBe('paid');
+});
+
+test('the second click of a double click does not act on the next account', async ({
+  consolePage,
+  server,
+  owner,
+}) => {
+  const neighbor = await server.signIn();
+  await owner.call('requestUpgrade');
+  await neighbor.call('requestUpgrade');
+  await signInToConsole(consolePage, server, TEST_STAFF.operator.email);
+  await consolePage.getByRole('link', { name: 'Plans' }).click();
+  const grantButtons = consolePage.getByRole('button', { name: 'Grant plan' });
+
+  await grantButtons.first().click();
+  await expect(grantButtons).toHaveCount(1);
+  await grantButtons.dispatchEvent('click', { detail: 2 });
+  await consolePage.getByRole('button', { name: 'Decline' }).click();
+
+  await expect(consolePage.getByText('Request declined')).toBeVisible();
+  expect((await neighbor.call('getSubscription')).tier).toBe('trial');
+});
+
+test('a link to no case leads back to the queue', async ({
+  consolePage,
+  server,
+}) => {
+  await signInToConsole(consolePage, server, TEST_STAFF.agent.email);
+
+  for (const queryString of ['', `?id=${randomUUID()}`]) {
+    await consolePage.goto(`${server.url}/console/case/${queryString}`);
+    await expect(
+      consolePage.getByRole('link', { name: 'Back to the queue' }),
+    ).toBeVisible();
+  }
+});
+
+test('the dispatch form says when the household has cancelled', async ({
+  consolePage,
+  server,
+  owner,
+}) => {
+  const { id: locationId } = await createLocation(owner);
+  await signInToConsole(consolePage, server, TEST_STAFF.agent.email);
+  const { params } = await requestHelp({ owner, locationId });
+  await consolePage.getByRole('button', { name: 'Claim Police' }).click();
+  await consolePage.getByRole('button', { name: 'Dispatch' }).click();
+
+  await owner.call('cancelCase', { params });
+
+  await expect(consolePage.getByRole('dialog')).toContainText(
+    'The household cancelled this case',
+  );
 });

@@ -21,6 +21,13 @@ export class ApiError extends Error {
   }
 }
 
+export function hasErrorReason(
+  error: unknown,
+  reason: ApiError['details']['reason'],
+): boolean {
+  return error instanceof ApiError && error.details.reason === reason;
+}
+
 function throwConnectionError(): never {
   throw new Error(
     'The server did not answer. Check the connection and try again.',

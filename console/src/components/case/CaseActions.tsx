@@ -6,8 +6,8 @@ import {
 import { BadgeCheck, Check, Hand, Truck, Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { callApi } from '../../lib/apiClient';
-import { useAction } from '../../lib/hooks/useAction';
 import { useQueue } from '../../lib/hooks/useQueue';
+import { ActionButton } from '../ui/ActionButton';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/FormDialog';
 import { CloseCaseDialog, DispatchDialog } from './CaseDialogs';
@@ -20,11 +20,6 @@ export function CaseActions({
   const { id, agent, type, status, confirmed, waitingSince } = agentCase;
   const { staffMember } = useQueue();
   const params = { caseId: id };
-  const claim = useAction(() => callApi('claimCase', { params }));
-  const release = useAction(
-    () => callApi('releaseCase', { params }),
-    'The case is back in the queue',
-  );
 
   const isOwnCase = agent?.id === staffMember.id;
   const isAllowed = (action: CaseAction): boolean =>
@@ -41,14 +36,13 @@ export function CaseActions({
   return (
     <div className="flex flex-wrap gap-2 empty:hidden max-sm:w-full max-sm:*:grow">
       {canClaim && (
-        <Button
+        <ActionButton
           variant="primary"
           icon={Hand}
-          loading={claim.isPending}
-          onClick={() => claim.mutate()}
+          action={() => callApi('claimCase', { params })}
         >
           {isOwnCase ? 'Acknowledge new activity' : 'Claim'}
-        </Button>
+        </ActionButton>
       )}
       <DispatchDialog
         agentCase={agentCase}
@@ -80,13 +74,13 @@ export function CaseActions({
         }
       />
       {canRelease && (
-        <Button
+        <ActionButton
           icon={Undo2}
-          loading={release.isPending}
-          onClick={() => release.mutate()}
+          action={() => callApi('releaseCase', { params })}
+          successMessage="The case is back in the queue"
         >
           Return to queue
-        </Button>
+        </ActionButton>
       )}
     </div>
   );

@@ -26,6 +26,14 @@ function HandOffBanner({ handOff }: { handOff: HandOff }): ReactNode {
   );
 }
 
+export function CancelledBanner(): ReactNode {
+  return (
+    <Banner tint="red" icon={CircleX} title="The household cancelled this case">
+      If you have already called an agency, call them back.
+    </Banner>
+  );
+}
+
 export function CaseBanners({
   agentCase,
 }: {
@@ -42,15 +50,7 @@ export function CaseBanners({
   }
   return (
     <>
-      {status === 'cancelled' && (
-        <Banner
-          tint="red"
-          icon={CircleX}
-          title="The household cancelled this case"
-        >
-          If you have already called an agency, call them back.
-        </Banner>
-      )}
+      {status === 'cancelled' && <CancelledBanner />}
       {!dispatchable && isCaseOpen(agentCase) && (
         <Banner
           tint="orange"

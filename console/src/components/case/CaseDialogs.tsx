@@ -5,10 +5,13 @@ import {
   dispatchInputSchema,
   isAllClearOutcome,
 } from '@lintel/domain';
+import { Undo2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { callApi } from '../../lib/apiClient';
+import { Banner } from '../ui/Banner';
 import { RadioField, TextField } from '../ui/Fields';
 import { FormDialog } from '../ui/FormDialog';
+import { CancelledBanner } from './CaseBanners';
 
 interface CaseDialogProps {
   agentCase: AgentCase;
@@ -16,7 +19,7 @@ interface CaseDialogProps {
 }
 
 export function DispatchDialog({
-  agentCase: { id, premises },
+  agentCase: { id, status, premises },
   trigger,
 }: CaseDialogProps): ReactNode {
   return (
@@ -32,18 +35,17 @@ export function DispatchDialog({
         callApi('dispatchCase', { params: { caseId: id }, body })
       }
     >
-      {premises ? (
+      {premises && (
         <p className="rounded-xl bg-background p-3 font-semibold">
           {premises.dispatchAddress}
         </p>
-      ) : (
-        <p
-          role="alert"
-          className="rounded-xl bg-red-tint p-3 font-semibold text-red"
-        >
-          This case has just been cancelled or returned to the queue. Go back to
-          see which.
-        </p>
+      )}
+      {status === 'cancelled' && <CancelledBanner />}
+      {!premises && status !== 'cancelled' && (
+        <Banner tint="red" icon={Undo2} title="This case is no longer yours">
+          It went back to the queue. Go back to see who has it, or to claim it
+          again.
+        </Banner>
       )}
       <TextField name="agency" label="Agency" />
       <TextField

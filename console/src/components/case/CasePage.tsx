@@ -1,9 +1,10 @@
 'use client';
 
 import { type AgentCase, getCaseTitle, isCaseOpen } from '@lintel/domain';
-import { Lock } from 'lucide-react';
+import { Lock, SearchX } from 'lucide-react';
 import { useSearchParams } from 'next/navigation';
 import type { ReactNode } from 'react';
+import { hasErrorReason } from '../../lib/apiClient';
 import { useAgentCase } from '../../lib/hooks/useAgentCase';
 import { formatTime } from '../../lib/time';
 import { PageHeader } from '../layout/PageHeader';
@@ -84,11 +85,25 @@ function CaseSummary({
   );
 }
 
-export function CasePage(): ReactNode {
-  const caseId = useSearchParams().get('id') ?? '';
-  const query = useAgentCase(caseId);
+function CaseNotFound(): ReactNode {
   return (
-    <QueryContent key={caseId} query={query}>
+    <EmptyState
+      icon={SearchX}
+      title="Case not found"
+      message="The link is incomplete, or the case has been deleted."
+    >
+      <QueueLink />
+    </EmptyState>
+  );
+}
+
+function CaseContent({ caseId }: { caseId: string }): ReactNode {
+  const query = useAgentCase(caseId);
+  if (hasErrorReason(query.error, 'notFound')) {
+    return <CaseNotFound />;
+  }
+  return (
+    <QueryContent query={query}>
       {agentCase => (
         <>
           <PageHeader
@@ -102,5 +117,14 @@ export function CasePage(): ReactNode {
         </>
       )}
     </QueryContent>
+  );
+}
+
+export function CasePage(): ReactNode {
+  const caseId = useSearchParams().get('id');
+  return caseId ? (
+    <CaseContent key={caseId} caseId={caseId} />
+  ) : (
+    <CaseNotFound />
   );
 }

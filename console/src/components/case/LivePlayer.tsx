@@ -2,7 +2,7 @@ import type { LiveSession } from '@lintel/domain';
 import { useQuery } from '@tanstack/react-query';
 import { TimerOff } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
-import { ApiError, callApi } from '../../lib/apiClient';
+import { callApi, hasErrorReason } from '../../lib/apiClient';
 import { useLiveStream } from '../../lib/hooks/useLiveStream';
 import { useServerTime } from '../../lib/hooks/useQueue';
 import { formatElapsedTime } from '../../lib/time';
@@ -69,10 +69,7 @@ export function LivePlayer({
       }),
   });
 
-  if (
-    query.error instanceof ApiError &&
-    query.error.details.reason === 'gone'
-  ) {
+  if (hasErrorReason(query.error, 'gone')) {
     return (
       <EmptyState
         icon={TimerOff}

@@ -7,6 +7,7 @@ import { mergeClasses } from '../../lib/classNames';
 import { useAction } from '../../lib/hooks/useAction';
 import { useCaseChime } from '../../lib/hooks/useCaseChime';
 import { useQueue } from '../../lib/hooks/useQueue';
+import { countWaitingCases } from '../../lib/waitingCases';
 import { Button, getButtonClasses } from '../ui/Button';
 import { AccountMenu } from './AccountMenu';
 import { NavigationDrawer } from './Sidebar';
@@ -17,9 +18,7 @@ export function Header(): ReactNode {
   const setDuty = useAction((onDuty: boolean) =>
     callApi('setOnDuty', { body: { onDuty } }),
   );
-  const waitingCount = cases.filter(
-    item => item.waitingSince && !item.practice,
-  ).length;
+  const waitingCount = countWaitingCases(cases);
 
   return (
     <header className="sticky top-0 z-10 flex flex-wrap items-center gap-2 border-b bg-card px-4 py-2.5 sm:gap-4 lg:px-8">

@@ -4,9 +4,9 @@ import type { AccountPlan, Tier } from '@lintel/domain';
 import { Users } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { callApi } from '../../lib/apiClient';
-import { useAction } from '../../lib/hooks/useAction';
 import { formatDate } from '../../lib/time';
 import { PageHeader } from '../layout/PageHeader';
+import { ActionButton } from '../ui/ActionButton';
 import { Button } from '../ui/Button';
 import { type DataTableProps, TitleCell } from '../ui/DataTable';
 import { EmptyState } from '../ui/EmptyState';
@@ -55,29 +55,24 @@ function PlanActions({
   upgradeRequestedAt,
 }: AccountPlan): ReactNode {
   const params = { userId };
-  const grant = useAction(
-    () => callApi('grantPlan', { params }),
-    `${email} now has the paid plan`,
-  );
-  const decline = useAction(
-    () => callApi('declineUpgradeRequest', { params }),
-    'Request declined',
-  );
   return (
     <>
       {(tier !== 'paid' || cancelled) && (
-        <Button
+        <ActionButton
           variant={upgradeRequestedAt ? 'primary' : 'secondary'}
-          loading={grant.isPending}
-          onClick={() => grant.mutate()}
+          action={() => callApi('grantPlan', { params })}
+          successMessage={`${email} now has the paid plan`}
         >
           Grant plan
-        </Button>
+        </ActionButton>
       )}
       {upgradeRequestedAt && (
-        <Button loading={decline.isPending} onClick={() => decline.mutate()}>
+        <ActionButton
+          action={() => callApi('declineUpgradeRequest', { params })}
+          successMessage="Request declined"
+        >
           Decline
-        </Button>
+        </ActionButton>
       )}
       <ConfirmDialog
         trigger={

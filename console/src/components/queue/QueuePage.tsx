@@ -1,17 +1,17 @@
 'use client';
 
 import { getCaseTitle, type QueuedCase } from '@lintel/domain';
-import { Coffee, RadioTower, ShieldCheck } from 'lucide-react';
+import { Coffee, RadioTower, ShieldCheck, WifiOff } from 'lucide-react';
 import Link from 'next/link';
 import { useRouter } from 'next/navigation';
 import type { ReactNode } from 'react';
 import { callApi } from '../../lib/apiClient';
-import { useAction } from '../../lib/hooks/useAction';
 import { useQueue } from '../../lib/hooks/useQueue';
 import { formatTime } from '../../lib/time';
 import { PageHeader } from '../layout/PageHeader';
+import { ActionButton } from '../ui/ActionButton';
 import { Banner } from '../ui/Banner';
-import { Button, getButtonClasses } from '../ui/Button';
+import { getButtonClasses } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DataTable, type DataTableProps, TitleCell } from '../ui/DataTable';
 import { EmptyState } from '../ui/EmptyState';
@@ -53,14 +53,31 @@ const COLUMNS: DataTableProps<QueuedCase>['columns'] = {
     ),
 };
 
+const EMPTY_QUEUE = (
+  <EmptyState
+    icon={ShieldCheck}
+    title="No open cases"
+    message="Keep the console open. A new case appears here with a chime."
+  />
+);
+const UNKNOWN_QUEUE = (
+  <EmptyState
+    icon={WifiOff}
+    title="The queue is not updating"
+    message="Cases may be waiting. They appear here once the connection is back."
+  />
+);
+
 function QueueAction({ item }: { item: QueuedCase }): ReactNode {
   const router = useRouter();
   const href = `/case/?id=${item.id}`;
   const caseName = `${getCaseTitle(item)} at ${item.locationName}`;
-  const claim = useAction(async () => {
+
+  async function claimCase(): Promise<void> {
     await callApi('claimCase', { params: { caseId: item.id } });
     router.push(href);
-  });
+  }
+
   return item.agent || item.undeliveredCancel ? (
     <Link
       href={href}
@@ -70,19 +87,19 @@ function QueueAction({ item }: { item: QueuedCase }): ReactNode {
       Open
     </Link>
   ) : (
-    <Button
+    <ActionButton
       variant="primary"
       aria-label={`Claim ${caseName}`}
-      loading={claim.isPending}
-      onClick={() => claim.mutate()}
+      action={claimCase}
     >
       Claim
-    </Button>
+    </ActionButton>
   );
 }
 
 export function QueuePage(): ReactNode {
-  const { cases, staffMember, onDutyCount, receiverFailing } = useQueue();
+  const { cases, staffMember, onDutyCount, receiverFailing, isConnectionLost } =
+    useQueue();
   return (
     <>
       <PageHeader
@@ -105,22 +122,18 @@ export function QueuePage(): ReactNode {
           Phone cases and cancellations through to them, and tell an operator.
         </Banner>
       )}
-      <QueueStats />
-      <Card title="Open cases" description="Most urgent first.">
-        <DataTable
-          rows={cases}
-          getKey={item => item.id}
-          columns={COLUMNS}
-          renderActions={item => <QueueAction item={item} />}
-          emptyState={
-            <EmptyState
-              icon={ShieldCheck}
-              title="No open cases"
-              message="Keep the console open. A new case appears here with a chime."
-            />
-          }
-        />
-      </Card>
+      <div className="flex flex-col gap-4 max-md:flex-col-reverse lg:gap-6">
+        <QueueStats />
+        <Card title="Open cases" description="Most urgent first.">
+          <DataTable
+            rows={cases}
+            getKey={item => item.id}
+            columns={COLUMNS}
+            renderActions={item => <QueueAction item={item} />}
+            emptyState={isConnectionLost ? UNKNOWN_QUEUE : EMPTY_QUEUE}
+          />
+        </Card>
+      </div>
     </>
   );
 }

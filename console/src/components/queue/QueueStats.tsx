@@ -2,11 +2,12 @@ import { BellRing, Eye, Headset, Truck } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { mergeClasses } from '../../lib/classNames';
 import { useQueue } from '../../lib/hooks/useQueue';
+import { countWaitingCases } from '../../lib/waitingCases';
 
 export function QueueStats(): ReactNode {
   const { cases, onDutyCount } = useQueue();
   const realCases = cases.filter(item => !item.practice);
-  const waitingCount = realCases.filter(item => item.waitingSince).length;
+  const waitingCount = countWaitingCases(cases);
   const stats = [
     {
       label: 'Waiting',

@@ -1,6 +1,6 @@
 'use client';
 
-import { type ReceiverHealth, SECOND_MS } from '@lintel/domain';
+import { getCaseTitle, type ReceiverHealth, SECOND_MS } from '@lintel/domain';
 import { useQuery } from '@tanstack/react-query';
 import { RadioTower, Unplug } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -17,11 +17,21 @@ import { LinkCard } from './LinkCard';
 
 const REFRESH_INTERVAL_MS = 5 * SECOND_MS;
 
-const SIGNAL_COLUMNS: DataTableProps<
-  ReceiverHealth['signals'][number]
->['columns'] = {
-  Signal: ({ eventCode, createdAt }) => (
-    <TitleCell title={eventCode} subtitle={formatTime(createdAt)} />
+type Signal = ReceiverHealth['signals'][number];
+
+function describeSignal({ kind, caseType }: Signal): string {
+  const caseTitle = caseType
+    ? getCaseTitle({ type: caseType, practice: false })
+    : 'Deleted case';
+  return kind === 'cancel' ? `Cancellation: ${caseTitle}` : caseTitle;
+}
+
+const SIGNAL_COLUMNS: DataTableProps<Signal>['columns'] = {
+  Signal: signal => (
+    <TitleCell
+      title={describeSignal(signal)}
+      subtitle={`${signal.eventCode} · ${formatTime(signal.createdAt)}`}
+    />
   ),
   Account: ({ accountNumber }) => accountNumber,
   Status: ({ state }) => <DeliveryPill state={state} />,

@@ -5,9 +5,9 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { UserPlus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { callApi } from '../../lib/apiClient';
-import { useAction } from '../../lib/hooks/useAction';
 import { useQueue } from '../../lib/hooks/useQueue';
 import { PageHeader } from '../layout/PageHeader';
+import { ActionButton } from '../ui/ActionButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { DataTable, type DataTableProps, TitleCell } from '../ui/DataTable';
@@ -41,18 +41,16 @@ const COLUMNS: DataTableProps<StaffMember>['columns'] = {
 function StaffActions({ id, displayName, role }: StaffMember): ReactNode {
   const params = { staffId: id };
   const otherRole = role === 'agent' ? 'operator' : 'agent';
-  const changeRole = useAction(
-    () => callApi('setStaffRole', { params, body: { role: otherRole } }),
-    `${displayName} is now an ${otherRole}`,
-  );
   return (
     <>
-      <Button
-        loading={changeRole.isPending}
-        onClick={() => changeRole.mutate()}
+      <ActionButton
+        action={() =>
+          callApi('setStaffRole', { params, body: { role: otherRole } })
+        }
+        successMessage={`${displayName} is now an ${otherRole}`}
       >
         Make {otherRole}
-      </Button>
+      </ActionButton>
       <ConfirmDialog
         trigger={<Button variant="danger">Remove</Button>}
         title={`Remove ${displayName}?`}
@@ -85,7 +83,7 @@ export function StaffPage(): ReactNode {
             </Button>
           }
           title="Add a staff member"
-          description="They sign in to this console with a code sent to their email."
+          description="Lintel sends no invitation, so give them this console’s address. They sign in with a code sent to their email."
           schema={staffInputSchema}
           defaultValues={{ role: 'agent' }}
           submitLabel="Add"

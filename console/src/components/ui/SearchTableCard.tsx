@@ -2,6 +2,7 @@ import type { Page } from '@lintel/domain';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import { Search, SearchX } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { mergeClasses } from '../../lib/classNames';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -9,6 +10,9 @@ import { DataTable, type DataTableProps } from './DataTable';
 import { EmptyState } from './EmptyState';
 import { INPUT_CLASSES } from './Fields';
 import { QueryContent } from './QueryContent';
+
+/** A search scans every row on the server, so it waits for a pause in typing. */
+const SEARCH_DEBOUNCE_MS = 250;
 
 interface SearchTableCardProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
   title: string;
@@ -27,7 +31,8 @@ export function SearchTableCard<Row>({
   emptyState,
   ...tableProps
 }: SearchTableCardProps<Row>): ReactNode {
-  const [search, setSearch] = useState('');
+  const [inputText, setInputText] = useState('');
+  const [search] = useDebounce(inputText, SEARCH_DEBOUNCE_MS);
   const query = useInfiniteQuery({
     queryKey: [queryKey, search],
     queryFn: ({ pageParam }) => loadPage({ search, cursor: pageParam }),
@@ -43,8 +48,8 @@ export function SearchTableCard<Row>({
         type="search"
         aria-label={searchLabel}
         placeholder={searchLabel}
-        value={search}
-        onChange={event => setSearch(event.target.value)}
+        value={inputText}
+        onChange={event => setInputText(event.target.value)}
         className={mergeClasses(INPUT_CLASSES, 'pl-9')}
       />
     </div>

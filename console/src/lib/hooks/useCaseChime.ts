@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@lintel/domain';
 import { useEffect, useRef, useState } from 'react';
+import { countWaitingCases } from '../waitingCases';
 import { useQueue } from './useQueue';
 
 const CHIME_FREQUENCIES_HZ = [880, 660, 880, 660];
@@ -74,9 +75,7 @@ export function useCaseChime(): { isSoundBlocked: boolean } {
       !item.practice,
   );
   const shouldRemind =
-    staffMember.onDuty &&
-    !isBusy &&
-    cases.some(item => item.waitingSince && !item.practice);
+    staffMember.onDuty && !isBusy && countWaitingCases(cases) > 0;
   useEffect(() => {
     if (audio && shouldRemind) {
       const timer = setInterval(() => playChime(audio), REMINDER_INTERVAL_MS);
