@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import type { StartTime } from '../recording/eventClock';
 import { DiskMonitor } from './diskMonitor';
-import { EventDirectory, type EventRecord } from './eventDirectory';
+import { EventDirectory } from './eventDirectory';
 import { SpooledEvent, type StoredReport } from './spooledEvent';
 
 /** Counted for each event's directory and record, which also bounds the number of events. */

@@ -47,19 +47,24 @@ function createBlocks(grid: LumaGrid): Block[] {
 export class ChangeDetector {
   private readonly blocks: Block[];
   /** Each block as it was when it last changed, so that slow movement adds up. */
-  private reference: LumaGrid;
+  private readonly reference: LumaGrid;
+  /** Collects the changed blocks while their neighbours are still compared with `reference`. */
+  private readonly nextCells: Uint8Array;
+  private readonly mask: Uint8Array;
   private previous: LumaGrid;
 
   constructor(firstGrid: LumaGrid) {
     this.blocks = createBlocks(firstGrid);
-    this.reference = firstGrid;
+    this.reference = { ...firstGrid, cells: firstGrid.cells.slice() };
+    this.nextCells = firstGrid.cells.slice();
+    this.mask = new Uint8Array(firstGrid.cells.length);
     this.previous = firstGrid;
   }
 
-  /** Returns a mask with 1 for each moving cell. */
+  /** Returns a mask with 1 for each moving cell. The next call overwrites it. */
   detectChanges(grid: LumaGrid): Uint8Array {
-    const mask = new Uint8Array(grid.cells.length);
-    const nextCells = this.reference.cells.slice();
+    const { mask, nextCells } = this;
+    mask.fill(0);
     const noiseThreshold = NOISE_FACTOR * this.estimateNoise(grid);
     for (const block of this.blocks) {
       const { left, top, right, bottom } = block.box;
@@ -94,7 +99,7 @@ export class ChangeDetector {
         VARIATION_RISE,
       );
     }
-    this.reference = { ...grid, cells: nextCells };
+    this.reference.cells.set(nextCells);
     this.previous = grid;
     return mask;
   }

@@ -29,7 +29,7 @@ export interface MotionField {
   previousGrid: LumaGrid;
   /** The scene HISTORY_MS earlier. */
   pastGrid: LumaGrid;
-  /** 1 for each moving cell of `grid`. */
+  /** 1 for each moving cell of `grid`. Valid until the next frame. */
   mask: Uint8Array;
 }
 
