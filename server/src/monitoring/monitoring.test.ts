@@ -22,8 +22,10 @@ import {
   setMode,
 } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
+import type { FeatureHost } from '../featureHost';
 import { revokePlan } from '../plans/planService';
 import { findSafeWordHash } from './monitoringQueries';
+import { registerMonitoring } from './monitoringRoutes';
 
 const server = await useTestServer();
 
@@ -289,6 +291,29 @@ describe('settings and status', () => {
       ]);
     },
   );
+
+  test('a loss of protection is reported before the next audit of all locations', async () => {
+    const sweeps = new Map();
+    registerMonitoring({
+      context: server.context,
+      handleRoute: () => {},
+      addSweep: sweep => sweeps.set(sweep.name, sweep),
+    } as FeatureHost);
+    const home = await createMonitoredHousehold(server);
+    const phone = await connectPhone(home.owner);
+    await sweeps.get('monitoringProtection').run();
+
+    home.hub.setDeviceStatus(home.deviceId, { online: false });
+    await expect
+      .poll(() => readStatus(home))
+      .toMatchObject({ state: 'notProtecting' });
+    await sweeps.get('monitoringProtection').run();
+    server.clock.advance(2 * MINUTE_MS);
+    await sweeps.get('monitoringProtection').run();
+
+    const titles = (await phone.listPushes()).map(push => push.title);
+    expect(titles).toContain('Monitoring is not protecting Maple Street');
+  });
 });
 
 describe('safe word', () => {

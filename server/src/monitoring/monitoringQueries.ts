@@ -95,20 +95,34 @@ export interface ProtectionRow extends Pick<Monitoring, 'state'> {
   notified: boolean;
 }
 
-/** Locations that have lost or regained protection, or have been without it since `notifyBefore` and are not yet told. */
+export async function selectMonitoredLocationIds(
+  db: Queryable,
+): Promise<string[]> {
+  const rows = await db.query<{ id: string }>(
+    sql`SELECT location_id AS id FROM monitoring_settings`,
+  );
+  return rows.map(row => row.id);
+}
+
+/**
+ * Those of `locationIds` that have lost or regained protection, and any location
+ * that has been without it since `notifyBefore` and is not yet told.
+ */
 export function lockProtectionChanges(
   tx: Transaction,
-  notifyBefore: Date,
-  limit: number,
+  { locationIds, notifyBefore }: { locationIds: string[]; notifyBefore: Date },
+  maxOverdueCount: number,
   now: Date,
 ): Promise<ProtectionRow[]> {
+  const isOverdue = sql`(NOT unprotected_notified AND unprotected_since <= ${notifyBefore})`;
   return tx.query(sql`
     SELECT l.id AS "locationId", l.name AS "locationName", status.state, status.problem,
       s.unprotected_since AS "unprotectedSince", s.unprotected_notified AS notified
     FROM monitoring_settings s JOIN locations l ON l.id = s.location_id ${buildStatusJoin(now)}
-    WHERE (status.problem IS NULL) <> (s.unprotected_since IS NULL)
-      OR (NOT s.unprotected_notified AND s.unprotected_since <= ${notifyBefore})
-    LIMIT ${limit} FOR UPDATE OF s SKIP LOCKED`);
+    WHERE s.location_id = ANY(${locationIds}::uuid[] || ARRAY(
+        SELECT location_id FROM monitoring_settings WHERE ${isOverdue} LIMIT ${maxOverdueCount}))
+      AND ((status.problem IS NULL) <> (s.unprotected_since IS NULL) OR ${isOverdue})
+    FOR UPDATE OF s SKIP LOCKED`);
 }
 
 export async function updateProtectionRows(

@@ -9,12 +9,13 @@ import type { Context } from '../core/context';
 import {
   lockProtectionChanges,
   type ProtectionRow,
+  selectMonitoredLocationIds,
   updateProtectionRows,
 } from './monitoringQueries';
 
 /** Long enough for a hub or a router to restart without alarming the household. */
 const GRACE_PERIOD_MS = 2 * MINUTE_MS;
-const BATCH_SIZE = 500;
+const BATCH_SIZE = 200;
 
 /** Returns no alert for a problem that has just begun, or that ended before the household was told. */
 function buildProtectionAlerts(row: ProtectionRow): NewAlert[] {
@@ -48,16 +49,27 @@ function buildProtectionAlerts(row: ProtectionRow): NewAlert[] {
   return [];
 }
 
-/** Handles one batch. Resolves to true when it was full. */
-export function reportProtectionChanges({
-  db,
-  clock,
-}: Context): Promise<boolean> {
+export async function queueAllLocations(
+  { db }: Context,
+  queuedLocationIds: Set<string>,
+): Promise<void> {
+  for (const locationId of await selectMonitoredLocationIds(db)) {
+    queuedLocationIds.add(locationId);
+  }
+}
+
+/** Takes one batch out of `queuedLocationIds` and checks it. Resolves to true when more may remain. */
+export function reportProtectionChanges(
+  { db, clock }: Context,
+  queuedLocationIds: Set<string>,
+): Promise<boolean> {
   const now = clock.now();
+  const locationIds = [...queuedLocationIds].slice(0, BATCH_SIZE);
+  locationIds.forEach(locationId => queuedLocationIds.delete(locationId));
   return db.runTransaction(async tx => {
     const rows = await lockProtectionChanges(
       tx,
-      addMilliseconds(now, -GRACE_PERIOD_MS),
+      { locationIds, notifyBefore: addMilliseconds(now, -GRACE_PERIOD_MS) },
       BATCH_SIZE,
       now,
     );
@@ -71,6 +83,6 @@ export function reportProtectionChanges({
         notified: row.problem !== null && row.unprotectedSince !== null,
       })),
     );
-    return rows.length === BATCH_SIZE;
+    return Math.max(locationIds.length, rows.length) >= BATCH_SIZE;
   });
 }

@@ -5,7 +5,7 @@ import type { Logger } from '../logger';
 export const NOTIFY_CHANNEL = 'lintel';
 
 /** A typed topic. Payloads hold ids only: PostgreSQL limits a notification to 8,000 bytes. */
-export interface Channel<Payload> {
+interface Channel<Payload> {
   name: string;
   /** Never set; it only carries the type. */
   payloadType?: Payload;
