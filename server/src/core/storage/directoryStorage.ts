@@ -26,10 +26,13 @@ async function syncDirectory(directory: string): Promise<void> {
   await handle.sync().finally(() => handle.close());
 }
 
+/** Names start with random hex digits, which spreads the files over 256 directories. */
+export function getFilePath(rootDirectory: string, name: string): string {
+  return path.join(rootDirectory, name.slice(0, 2), name);
+}
+
 export function createDirectoryStorage(rootDirectory: string): MediaStorage {
-  // Names start with random hex digits, which spreads the files over 256 directories.
-  const getPath = (name: string): string =>
-    path.join(rootDirectory, name.slice(0, 2), name);
+  const getPath = (name: string): string => getFilePath(rootDirectory, name);
 
   return {
     async writeFile(name, content) {
