@@ -43,12 +43,17 @@ async function runDuringPersonEvent(action) {
   );
   const findRunningEvent = async () =>
     (await spool.listReports()).find(({ ended }) => !ended);
-  const result = await action(
-    (await waitUntil('an event is running', findRunningEvent, MINUTE_MS)).id,
-  );
-  isFinished = true;
-  await walking;
-  return result;
+  try {
+    const event = await waitUntil(
+      'an event is running',
+      findRunningEvent,
+      MINUTE_MS,
+    );
+    return await action(event.id);
+  } finally {
+    isFinished = true;
+    await walking;
+  }
 }
 
 async function decodeSpooledClip(eventId) {

@@ -15,7 +15,10 @@ import {
 } from '../../dev/homes/simulatedHub';
 import type { DetectionEngine } from '../../hub/src/detection';
 import { createLocation, listDevices } from './household';
-import { waitUntil } from './waitUntil';
+import { DEFAULT_TIMEOUT_MS, waitUntil } from './waitUntil';
+
+/** A camera takes seconds to start, and each poll costs the server a request. */
+const CAMERA_POLL_INTERVAL_MS = 100;
 
 type CameraSpec = SimulatedCameraOptions &
   Partial<Pick<Device, 'name' | 'type' | 'placement'>>;
@@ -92,10 +95,14 @@ export function createHomeFactory(
         placement,
       });
     }
-    await waitUntil('the cameras are online with a snapshot', async () =>
-      (await listDevices(owner, location)).every(
-        device => device.confirmed && device.snapshot,
-      ),
+    await waitUntil(
+      'the cameras are online with a snapshot',
+      async () =>
+        (await listDevices(owner, location)).every(
+          device => device.confirmed && device.snapshot,
+        ),
+      DEFAULT_TIMEOUT_MS,
+      CAMERA_POLL_INTERVAL_MS,
     );
     const devices = await listDevices(owner, location);
     return {

@@ -18,7 +18,7 @@ interface HubProcessOptions {
   logins: CameraLogin[];
 }
 
-export interface HubProcess {
+interface HubProcess {
   pid: number;
   location: Location;
   deviceIds: string[];

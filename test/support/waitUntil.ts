@@ -2,13 +2,14 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 20;
+export const DEFAULT_TIMEOUT_MS = 30_000;
 
 /** Polls until `read` returns a truthy value. For set-up code that Vitest and Playwright share. */
 export async function waitUntil<Value>(
   description: string,
   read: () => Value | Promise<Value>,
-  timeoutMs = 30_000,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+  pollIntervalMs = 20,
 ) {
   const deadline = performance.now() + timeoutMs;
   while (performance.now() < deadline) {
@@ -16,7 +17,7 @@ export async function waitUntil<Value>(
     if (value) {
       return value;
     }
-    await delay(POLL_INTERVAL_MS);
+    await delay(pollIntervalMs);
   }
   throw new Error(
     `Timed out after ${timeoutMs} ms waiting until ${description}`,

@@ -24,7 +24,7 @@ export type SpoolHubMessage =
   | { type: 'spooled'; id: string; chunkCount: number };
 
 /** Controls a process that runs spoolHubMain.ts. */
-export class SpoolHub {
+class SpoolHub {
   /** The number of chunks that the hub has confirmed to be on its disk, by event id. */
   readonly spooledChunkCounts = new Map<string, number>();
   configs: DeviceConfig[] = [];
