@@ -5,6 +5,7 @@ import { FeedList } from '../../mobile/src/components/feed/FeedList';
 import {
   advanceTime,
   buildEvent,
+  delayResponse,
   expireTrial,
   flushUpdates,
   FRONT_DOOR,
@@ -15,6 +16,7 @@ import {
   pressControl,
   renderApp,
 } from './standIns';
+import { eventHandlers } from './standIns/backend/eventHandlers';
 
 const getPlayer = () => screen.getByTestId('video-player');
 const listEventTitles = () =>
@@ -216,6 +218,26 @@ describe('a long Feed', () => {
   test('keeps only the 200 events nearest the viewport', async () => {
     const events = await scrollToOldestEvent();
     expect(listLoadedEventIds()).toEqual(events.slice(100).map(({ id }) => id));
+  });
+
+  test('drops pages while the end is reached during each request', async () => {
+    const events = Array.from({ length: 500 }, () =>
+      buildEvent(MAPLE_STREET, FRONT_DOOR),
+    );
+    const { backend } = await openFeed({
+      setUp: app => (app.backend.state.events = events),
+    });
+    backend.overrideRoute(
+      'listEvents',
+      delayResponse(eventHandlers.listEvents, SECOND_MS),
+    );
+    await reachEdge('endReached', 1);
+    for (let pageIndex = 1; pageIndex < 8; pageIndex++) {
+      await reachEdge('endReached', 1);
+      await advanceTime(SECOND_MS);
+      await flushUpdates();
+    }
+    expect(listLoadedEventIds()).toHaveLength(200);
   });
 
   test('has no gap after scrolling back up to a new event', async () => {

@@ -64,7 +64,8 @@ export function useFeed(filters: FeedFilters): Feed {
   return {
     data: rows,
     error,
-    isFetching,
+    // A page request that starts before the drop would restore the dropped page.
+    isFetching: isFetching || hasExcessPage,
     refetch,
     hasOlderEvents: hasNextPage,
     hasNewerEvents: hasPreviousPage,
