@@ -29,7 +29,7 @@ export function LocationFields({ form }: { form: LocationForm }): ReactElement {
         control={form.control}
         name="dispatchAddress"
         label="Street address"
-        hint="Where help is sent in an emergency. You can add it later."
+        hint="Optional, but help can’t be sent without it."
         placeholder="Street, city and postal code"
         autoComplete="street-address"
         autoCapitalize="words"

@@ -61,7 +61,7 @@ export function PasskeysScreen(): ReactElement {
   );
 
   return (
-    <Screen title="Passkeys" footer={footer}>
+    <Screen title="Passkeys" footer={query.data && footer}>
       <QueryContent query={query}>
         {({ items: passkeys }) =>
           passkeys.length > 0 ? (

@@ -44,17 +44,19 @@ export function SessionsScreen(): ReactElement {
   const query = useSessions();
   return (
     <Screen title="Signed-in phones">
-      <Text variant="secondary" color="textMuted">
-        Each of these can see your cameras and disarm. If you lose one, sign it
-        out here and delete its passkey.
-      </Text>
       <QueryContent query={query}>
         {({ items: sessions }) => (
-          <Card variant="rows">
-            {sessions.map(session => (
-              <SessionRow key={session.id} session={session} />
-            ))}
-          </Card>
+          <>
+            <Text variant="secondary" color="textMuted">
+              Each of these can see your cameras and disarm. If you lose one,
+              sign it out here and delete its passkey.
+            </Text>
+            <Card variant="rows">
+              {sessions.map(session => (
+                <SessionRow key={session.id} session={session} />
+              ))}
+            </Card>
+          </>
         )}
       </QueryContent>
     </Screen>
