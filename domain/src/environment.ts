@@ -6,6 +6,20 @@ export const logLevelSchema = z
   .pipe(z.enum(['debug', 'info', 'warn', 'error', 'silent']))
   .default('info');
 
+export function createIntegerSettingSchema(
+  min: number,
+  max = Infinity,
+): z.ZodType<number> {
+  const range =
+    max === Infinity ? `of at least ${min}` : `from ${min} to ${max}`;
+  const message = `Expected a whole number ${range}.`;
+  return z.coerce
+    .number(message)
+    .int(message)
+    .min(min, message)
+    .max(max, message);
+}
+
 /**
  * Trims each variable, and treats an empty one as unset. Throws an error with one line for
  * each missing or invalid variable. Values are never echoed, because some are secrets.

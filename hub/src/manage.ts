@@ -2,7 +2,7 @@ import { Command } from 'commander';
 import { openIdentityFile } from './pairing/hubIdentity';
 import { resetHub } from './pairing/resetHub';
 import { renderPairingCode } from './pairing/systemEnvironment';
-import { parseSettings } from './settings';
+import { parseDataDirectory } from './settings';
 
 const program: Command = new Command('npm run hub --');
 
@@ -10,7 +10,7 @@ program
   .command('code')
   .description('Show the pairing code.')
   .action(async () => {
-    const { dataDirectory } = parseSettings(process.env);
+    const dataDirectory = parseDataDirectory(process.env);
     const identity = await openIdentityFile(dataDirectory).read();
     if (!identity) {
       program.error(`${dataDirectory} holds no code. Start the hub first.`);
@@ -25,7 +25,7 @@ program
   )
   .requiredOption('--yes', 'confirm the reset')
   .action(async () => {
-    await resetHub(parseSettings(process.env).dataDirectory);
+    await resetHub(parseDataDirectory(process.env));
     console.log('The hub was reset. Start it to get a new pairing code.');
   });
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { parseSettings } from './settings';
+import { parseDataDirectory, parseSettings } from './settings';
 
 const ENVIRONMENT = {
   SERVER_URL: 'https://lintel.example.com',
@@ -39,4 +39,8 @@ test.each([
   expect(() => parseSettings({ ...ENVIRONMENT, [name]: value })).toThrow(
     `${name} is invalid.`,
   );
+});
+
+test('reads the data directory without the other settings', () => {
+  expect(parseDataDirectory({ DATA_DIR: '/srv/hub' })).toBe('/srv/hub');
 });

@@ -1,5 +1,6 @@
 import { join, resolve } from 'node:path';
 import {
+  createIntegerSettingSchema,
   logLevelSchema,
   parseEnvironment,
   serverUrlSchema,
@@ -7,11 +8,8 @@ import {
 import { z } from 'zod';
 
 const MEBIBYTE = 1024 * 1024;
-const SPOOL_SIZE_MESSAGE = 'Expected a whole number of at least 64.';
 
-const pathSchema = z
-  .string('Expected the path of a directory.')
-  .transform(path => resolve(path));
+const pathSchema = z.string().transform(path => resolve(path));
 
 const environmentSchema = z.object({
   SERVER_URL: serverUrlSchema,
@@ -20,11 +18,7 @@ const environmentSchema = z.object({
   MODEL_BASE_URL: z
     .url({ protocol: /^https?$/, error: 'Expected an http or https URL.' })
     .optional(),
-  SPOOL_MAX_MB: z.coerce
-    .number(SPOOL_SIZE_MESSAGE)
-    .int(SPOOL_SIZE_MESSAGE)
-    .min(64, SPOOL_SIZE_MESSAGE)
-    .default(4096),
+  SPOOL_MAX_MB: createIntegerSettingSchema(64).default(4096),
   LOG_LEVEL: logLevelSchema,
 });
 
@@ -47,4 +41,9 @@ export function parseSettings(environment: NodeJS.ProcessEnv): HubSettings {
     spoolMaxBytes: data.SPOOL_MAX_MB * MEBIBYTE,
     logLevel: data.LOG_LEVEL,
   };
+}
+
+export function parseDataDirectory(environment: NodeJS.ProcessEnv): string {
+  const schema = environmentSchema.pick({ DATA_DIR: true });
+  return parseEnvironment(schema, environment).DATA_DIR;
 }

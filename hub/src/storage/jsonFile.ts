@@ -17,6 +17,17 @@ interface JsonFileOptions<Data> {
   schema: z.ZodType<Data>;
 }
 
+async function readOptionalFile(path: string): Promise<string | null> {
+  try {
+    return await readFile(path, 'utf8');
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** A file of the form `{version, data}` that only the hub's user can read. */
 export function createJsonFile<Data>({
   path,
@@ -26,15 +37,15 @@ export function createJsonFile<Data>({
   const operations = new PQueue({ concurrency: 1 });
 
   async function read(): Promise<Data | null> {
+    const text = await readOptionalFile(path);
+    if (text === null) {
+      return null;
+    }
     try {
-      const content: unknown = JSON.parse(await readFile(path, 'utf8'));
       return z
         .object({ version: z.literal(version), data: schema })
-        .parse(content).data;
+        .parse(JSON.parse(text)).data;
     } catch (error) {
-      if ((error as NodeJS.ErrnoException).code === 'ENOENT') {
-        return null;
-      }
       // A SyntaxError quotes the file's text, which can hold credentials.
       const cause = error instanceof SyntaxError ? undefined : error;
       throw new Error(`Cannot read ${path} as format version ${version}.`, {

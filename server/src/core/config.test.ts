@@ -37,3 +37,14 @@ it.each([
     `${name} is invalid.`,
   );
 });
+
+it.each(['-1', '1.5', 'thirty'])(
+  'states the range when TRIAL_DAYS is %s',
+  value => {
+    expect(() => parseConfig({ ...SETTINGS, TRIAL_DAYS: value })).toThrow(
+      new Error(
+        'TRIAL_DAYS is invalid. Expected a whole number from 0 to 3650.',
+      ),
+    );
+  },
+);

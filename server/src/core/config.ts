@@ -1,4 +1,5 @@
 import {
+  createIntegerSettingSchema,
   logLevelSchema,
   parseEnvironment,
   serverUrlSchema,
@@ -6,8 +7,7 @@ import {
 import { z } from 'zod';
 import { RECEIVER_SETTINGS } from './receiverSettings';
 
-const PORT_MESSAGE = 'Expected a port from 0 to 65535.';
-const portSchema = z.coerce.number(PORT_MESSAGE).int().min(0).max(65535);
+const portSchema = createIntegerSettingSchema(0, 65535);
 
 function createCommaListSchema(
   item: z.ZodType<string, string>,
@@ -26,7 +26,7 @@ const configSchema = z.object({
       /^postgres(ql)?:\/\//,
       'Expected postgres://user:password@host/database.',
     ),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: createIntegerSettingSchema(2).default(10),
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
     error: 'Expected smtps://user:password@host or smtp://host:port.',
@@ -51,14 +51,14 @@ const configSchema = z.object({
     .string()
     .min(32, 'Expected at least 32 random characters: openssl rand -hex 32.'),
   MEDIA_DIR: z.string().default('.data/media'),
-  DAILY_UPLOAD_GB: z.coerce.number().int().min(1).max(1000).default(50),
+  DAILY_UPLOAD_GB: createIntegerSettingSchema(1, 1000).default(50),
   S3_BUCKET_URL: z
     .url({ protocol: /^https?$/, error: 'Expected https://host/bucket.' })
     .optional(),
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  TRIAL_DAYS: z.coerce.number().int().min(0).max(3650).default(30),
+  TRIAL_DAYS: createIntegerSettingSchema(0, 3650).default(30),
   LOG_LEVEL: logLevelSchema,
   ...RECEIVER_SETTINGS,
   PASSKEY_ORIGINS: createCommaListSchema(serverUrlSchema),

@@ -1,4 +1,7 @@
-import { accountNumberSchema } from '@lintel/domain';
+import {
+  accountNumberSchema,
+  createIntegerSettingSchema,
+} from '@lintel/domain';
 import { z } from 'zod';
 
 const receiverUrlSchema = z
@@ -25,11 +28,6 @@ export const RECEIVER_SETTINGS = {
     .optional(),
   RECEIVER_NUMBER: routingNumberSchema,
   RECEIVER_LINE: routingNumberSchema,
-  RECEIVER_HEARTBEAT_SEC: z.coerce
-    .number()
-    .int()
-    .min(0)
-    .max(86_400)
-    .default(60),
+  RECEIVER_HEARTBEAT_SEC: createIntegerSettingSchema(0, 86_400).default(60),
   RECEIVER_HEARTBEAT_ACCOUNT: accountNumberSchema.default('100000'),
 };
