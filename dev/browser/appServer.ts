@@ -1,39 +1,23 @@
-import type { AddressInfo } from 'node:net';
+import type { Server } from 'node:http';
 import {
   build,
   createServer,
   mergeConfig,
   preview,
-  type PreviewServer,
-  type ServerOptions,
   type ViteDevServer,
 } from 'vite';
 import { findFreePort } from '../network/freePort';
 import { createViteConfig } from './viteConfig';
 
-interface AppServer {
-  /** Pass it to `createAppUrl`. It names `localhost`, because passkeys reject IP addresses. */
-  origin: string;
-  close(): Promise<void>;
-}
+export const APP_DEV_PATH = '/app';
 
-async function createListenOptions(port?: number): Promise<ServerOptions> {
-  const host = '127.0.0.1';
-  return { host, port: port ?? (await findFreePort()) };
-}
-
-function describeServer(server: ViteDevServer | PreviewServer): AppServer {
-  const { port } = server.httpServer!.address() as AddressInfo;
-  return { origin: `http://localhost:${port}`, close: () => server.close() };
-}
-
-/** Serves the app from source, with hot reloading. A busy `port` gives way to the next free one. */
-export async function startAppDevServer(port?: number): Promise<AppServer> {
-  const server = await createServer({
+/** Its `middlewares` serve the app from source at APP_DEV_PATH, with hot reloading through `httpServer`. */
+export function createAppDevServer(httpServer: Server): Promise<ViteDevServer> {
+  return createServer({
     ...createViteConfig('development'),
-    server: await createListenOptions(port),
+    base: `${APP_DEV_PATH}/`,
+    server: { middlewareMode: true, ws: { server: httpServer } },
   });
-  return describeServer(await server.listen());
 }
 
 export async function buildApp(outputDirectory: string): Promise<void> {
@@ -44,14 +28,15 @@ export async function buildApp(outputDirectory: string): Promise<void> {
   );
 }
 
-/** Serves the output of `buildApp`. */
+/** Serves the output of `buildApp`. The origin names `localhost`, because passkeys reject IP addresses. */
 export async function serveBuiltApp(
   outputDirectory: string,
-): Promise<AppServer> {
+): Promise<{ origin: string; close(): Promise<void> }> {
+  const port = await findFreePort();
   const server = await preview({
     ...createViteConfig('production'),
     build: { outDir: outputDirectory },
-    preview: await createListenOptions(),
+    preview: { host: '127.0.0.1', port, strictPort: true },
   });
-  return describeServer(server);
+  return { origin: `http://localhost:${port}`, close: () => server.close() };
 }

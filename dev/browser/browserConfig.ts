@@ -18,9 +18,9 @@ const browserConfigSchema = z.object({
 export type BrowserConfig = z.infer<typeof browserConfigSchema>;
 
 /** The configuration is in the query string, so one build works with any server. */
-export function createAppUrl(appOrigin: string, config: BrowserConfig): string {
+export function createAppUrl(baseUrl: string, config: BrowserConfig): string {
   const definedEntries = Object.entries(config).filter(([, value]) => value);
-  return `${appOrigin}/?${new URLSearchParams(definedEntries)}`;
+  return `${baseUrl}/?${new URLSearchParams(definedEntries)}`;
 }
 
 export function parseBrowserConfig(queryString: string): BrowserConfig {

@@ -85,6 +85,7 @@ body,
     system-ui,
     sans-serif;
   text-align: left;
+  white-space: pre-line;
   cursor: pointer;
   animation: slide-in 200ms ease-out;
 

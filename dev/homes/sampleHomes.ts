@@ -1,5 +1,10 @@
 import path from 'node:path';
 import type { LocationInput } from '@lintel/domain';
+import type { DetectionEngine } from '../../hub/src/detection';
+import { loadHubIdentity } from '../../hub/src/pairing/hubIdentity';
+import { findHubCaller } from '../../server/src/access/accessQueries';
+import type { Context } from '../../server/src/core/context';
+import { hashToken } from '../../server/src/core/tokens';
 import {
   type SimulatedCamera,
   startSimulatedCamera,
@@ -9,6 +14,7 @@ import {
   type SampleCamera,
   SPARE_CAMERAS,
 } from '../seed/sampleHousehold';
+import { type SimulatedHub, startSimulatedHub } from './simulatedHub';
 
 /** Each camera listens for RTSP and for HTTP. */
 export const CAMERA_PORT_COUNT =
@@ -60,4 +66,24 @@ export async function startSampleCameras(
     homes: await Promise.all(homes),
     spareHome: await startHome('New hub', SPARE_CAMERAS),
   };
+}
+
+export async function startSampleHub(
+  { config, db, logger }: Context,
+  { hubName, dataDirectory, cameras }: SimulatedHome,
+  detection: DetectionEngine,
+): Promise<SimulatedHub> {
+  // A hub that has never reached the server still needs its Wi-Fi details.
+  const { token } = await loadHubIdentity(dataDirectory);
+  const needsWifi = !(await findHubCaller(db, hashToken(token)));
+  const hub = await startSimulatedHub({
+    serverUrl: config.PUBLIC_URL,
+    hubName,
+    dataDirectory,
+    needsWifi,
+    detection,
+    logger,
+  });
+  hub.network.cameras.push(...cameras.map(({ camera }) => camera));
+  return hub;
 }

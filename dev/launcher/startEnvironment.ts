@@ -1,27 +1,27 @@
+import { createServer } from 'node:http';
 import path from 'node:path';
 import { checkFfmpeg } from '../../hub/src/capture/ffmpegCheck';
-import { loadHubIdentity } from '../../hub/src/pairing/hubIdentity';
-import { findHubCaller } from '../../server/src/access/accessQueries';
-import { findUserByEmail } from '../../server/src/accounts/accountQueries';
 import { parseConfig } from '../../server/src/core/config';
-import type { ServerDependencies } from '../../server/src/core/context';
-import { openContext } from '../../server/src/core/openContext';
-import { hashToken } from '../../server/src/core/tokens';
 import { createDependencies } from '../../server/src/dependencies';
+import { listen } from '../../server/src/http/listen';
 import { startServer } from '../../server/src/server';
-import { startAppDevServer } from '../browser/appServer';
+import { APP_DEV_PATH, createAppDevServer } from '../browser/appServer';
 import { createAppUrl } from '../browser/browserConfig';
 import { buildConsoleIfChanged } from '../console/consoleBuild';
-import { createTestStaff, TEST_STAFF } from '../console/testStaff';
+import { createTestStaff } from '../console/testStaff';
 import { ensureDatabase } from '../database/postgres';
-import { type SimulatedHome, startSampleCameras } from '../homes/sampleHomes';
-import { type SimulatedHub, startSimulatedHub } from '../homes/simulatedHub';
+import {
+  type SimulatedHome,
+  startSampleCameras,
+  startSampleHub,
+} from '../homes/sampleHomes';
+import type { SimulatedHub } from '../homes/simulatedHub';
 import { startMailCatcher } from '../mail/mailCatcher';
 import { findFreePort } from '../network/freePort';
 import { startLoopbackReceiver } from '../receiver/loopbackReceiver';
-import { SAMPLE_MEMBER, SAMPLE_OWNER } from '../seed/sampleHousehold';
-import { seedHousehold } from '../seed/seedHousehold';
-import { startSimulatorServer } from '../simulator/simulatorServer';
+import { SAMPLE_OWNER } from '../seed/sampleHousehold';
+import { findSampleOwnerId, seedHousehold } from '../seed/seedHousehold';
+import { createSimulatorApp } from '../simulator/simulatorApp';
 import { describeSimulation } from '../simulator/simulatorState';
 import { startDevDetection } from './devDetection';
 import {
@@ -31,27 +31,12 @@ import {
   saveDevState,
 } from './devState';
 
-const PREFERRED_PORTS = { simulator: 3000, app: 5173, server: 8080 };
-const MAX_LISTED_COUNT = 30;
+const PREFERRED_PORTS = { simulator: 3000, server: 8080 };
 
 /** Registers a resource to be closed at exit, and returns it. */
-export type TrackResource = <Resource extends { close(): unknown }>(
+type TrackResource = <Resource extends { close(): unknown }>(
   resource: Resource,
 ) => Resource;
-
-function listLatest<Item>(items: Item[]): Item[] {
-  return items.slice(-MAX_LISTED_COUNT).reverse();
-}
-
-async function findSampleOwnerId(
-  dependencies: ServerDependencies,
-): Promise<string | undefined> {
-  const { context, close } = await openContext(dependencies);
-  const owner = await findUserByEmail(context.db, SAMPLE_OWNER.email).finally(
-    close,
-  );
-  return owner?.id;
-}
 
 async function startServices(
   state: DevState,
@@ -64,7 +49,11 @@ async function startServices(
   );
   const mail = track(await startMailCatcher());
   const receiver = track(await startLoopbackReceiver());
-  const appServer = track(await startAppDevServer(PREFERRED_PORTS.app));
+
+  const simulatorServer = createServer();
+  const appServer = track(await createAppDevServer(simulatorServer));
+  const simulatorPort = await findFreePort(PREFERRED_PORTS.simulator);
+  const simulatorUrl = `http://localhost:${simulatorPort}`;
 
   const serverPort =
     process.env.PORT || String(await findFreePort(PREFERRED_PORTS.server));
@@ -78,7 +67,7 @@ async function startServices(
       PORT: serverPort,
       SECRET_KEY: state.secretKey,
       MEDIA_DIR: path.join(DEV_DATA_DIRECTORY, 'media'),
-      PASSKEY_ORIGINS: appServer.origin,
+      PASSKEY_ORIGINS: simulatorUrl,
       RECEIVER_URL: receiver.url,
       LOG_LEVEL: process.env.LOG_LEVEL || 'error',
     }),
@@ -94,7 +83,7 @@ async function startServices(
   );
 
   if ((await findSampleOwnerId(dependencies)) !== state.seededOwnerId) {
-    console.log('Creating the sample homes. This happens once…');
+    console.log('Creating the sample homes…');
     await saveDevState({
       ...state,
       seededOwnerId: await seedHousehold(
@@ -107,55 +96,37 @@ async function startServices(
   const { context } = track(await startServer(dependencies));
   await createTestStaff(context);
 
-  async function startHomeHub(home: SimulatedHome): Promise<SimulatedHub> {
-    const { hubName, dataDirectory } = home;
-    // A hub that has never reached the server still needs its Wi-Fi details.
-    const { token } = await loadHubIdentity(dataDirectory);
-    const needsWifi = !(await findHubCaller(context.db, hashToken(token)));
-    const hub = track(
-      await startSimulatedHub({
-        serverUrl,
-        hubName,
-        dataDirectory,
-        needsWifi,
-        detection,
-        logger,
-      }),
-    );
-    hub.network.cameras.push(...home.cameras.map(({ camera }) => camera));
-    return hub;
-  }
-  const pairedHubs = await Promise.all(simulation.homes.map(startHomeHub));
-  const spareHub = await startHomeHub(simulation.spareHome);
+  const startHub = (home: SimulatedHome): Promise<SimulatedHub> =>
+    startSampleHub(context, home, detection).then(track);
+  const pairedHubs = await Promise.all(simulation.homes.map(startHub));
+  const spareHub = await startHub(simulation.spareHome);
 
-  const simulator = await startSimulatorServer({
-    port: await findFreePort(PREFERRED_PORTS.simulator),
+  const simulatorApp = await createSimulatorApp({
+    serveApp: appServer.middlewares,
     uploadDirectory: DEV_DATA_DIRECTORY,
     cameras: [...pairedHubs, spareHub].flatMap(hub => hub.network.cameras),
     getState: async () => ({
-      ...(await describeSimulation(simulation, spareHub.pairingCode)),
-      appUrl: createAppUrl(appServer.origin, {
+      ...(await describeSimulation(
+        simulation,
+        spareHub.pairingCode,
+        mail,
+        receiver,
+      )),
+      appUrl: createAppUrl(simulatorUrl + APP_DEV_PATH, {
         serverUrl,
         hotspotUrl: spareHub.network.hotspotUrl,
       }),
       consoleUrl: `${serverUrl}/console/`,
       notices,
-      accounts: [
-        { role: 'Owner', email: SAMPLE_OWNER.email },
-        { role: 'Member', email: SAMPLE_MEMBER.email },
-        { role: 'Agent (console)', email: TEST_STAFF.agent.email },
-        { role: 'Operator (console)', email: TEST_STAFF.operator.email },
-      ],
-      mails: listLatest(mail.mails),
-      receiverMessages: listLatest(
-        receiver.messages.filter(({ token }) => token !== 'NULL'),
-      ).map(({ data, response }) => `${data} (${response})`),
     }),
   });
+  simulatorServer.on('request', simulatorApp);
+  await listen(simulatorServer, '127.0.0.1', simulatorPort);
+  track(simulatorServer);
   console.log(
     `Server: ${serverUrl}\nSign in as ${SAMPLE_OWNER.email}. The code arrives in the page's inbox.`,
   );
-  return track(simulator).url;
+  return simulatorUrl;
 }
 
 /** Starts every part on loopback and returns the simulator page's URL. */
@@ -163,6 +134,11 @@ export async function startEnvironment(track: TrackResource): Promise<string> {
   await checkFfmpeg();
   const state = await loadDevState();
   const databaseUrl = await ensureDatabase(state.databaseName);
+  if (state.seededOwnerId === null) {
+    console.log(
+      "Rendering the cameras' scenes and building the console. The first start takes a few minutes…",
+    );
+  }
   const [url] = await Promise.all([
     startServices(state, databaseUrl, track),
     buildConsoleIfChanged(),

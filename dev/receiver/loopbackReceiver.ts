@@ -13,7 +13,7 @@ import {
 const MAX_AHEAD_MS = 20 * SECOND_MS;
 const MAX_BEHIND_MS = 40 * SECOND_MS;
 
-interface LoopbackReceiver {
+export interface LoopbackReceiver {
   /** The value for RECEIVER_URL. */
   url: string;
   /** How it answers a valid message. `disconnect` drops the connection instead. */

@@ -6,6 +6,7 @@ import {
 } from '../../server/src/accounts/accountQueries';
 import { signInUser } from '../../server/src/accounts/sessionService';
 import type { ServerDependencies } from '../../server/src/core/context';
+import { openContext } from '../../server/src/core/openContext';
 import { type RunningServer, startServer } from '../../server/src/server';
 import { UserClient } from '../api/apiClient';
 import { addMember, setMode } from '../api/householdCalls';
@@ -18,6 +19,16 @@ import { pairHome, seedSchedule } from './seedHome';
 
 const HISTORY_MS = 4 * DAY_MS;
 const MISSED_EVENT_COUNT = 2;
+
+export async function findSampleOwnerId(
+  dependencies: ServerDependencies,
+): Promise<string | undefined> {
+  const { context, close } = await openContext(dependencies);
+  const owner = await findUserByEmail(context.db, SAMPLE_OWNER.email).finally(
+    close,
+  );
+  return owner?.id;
+}
 
 async function recreateUser(
   { context, port }: RunningServer,

@@ -21,7 +21,8 @@ export interface CameraView {
   isDoorbell: boolean;
   hasStreet: boolean;
   pluggedIn: boolean;
-  batteryPct: number;
+  /** Null for a wired camera. */
+  batteryPct: number | null;
   sirenOn: boolean;
   lightOn: boolean;
   isTalking: boolean;

@@ -20,20 +20,17 @@ function listCommands(camera: CameraView): CameraCommand[] {
   if (!camera.pluggedIn) {
     return ['replug'];
   }
-  const doorbellCommands: CameraCommand[] = [
-    'ring',
-    'package',
-    'packageTaken',
-    camera.batteryPct > 50 ? 'drainBattery' : 'chargeBattery',
-  ];
-  return [
-    'personLeft',
-    'personRight',
-    'animal',
-    ...(camera.hasStreet ? (['vehicle'] as const) : []),
-    ...(camera.isDoorbell ? doorbellCommands : []),
-    'unplug',
-  ];
+  const commands: CameraCommand[] = ['personLeft', 'personRight', 'animal'];
+  if (camera.hasStreet) {
+    commands.push('vehicle');
+  }
+  if (camera.isDoorbell) {
+    commands.push('ring', 'package', 'packageTaken');
+  }
+  if (camera.batteryPct !== null) {
+    commands.push(camera.batteryPct > 50 ? 'drainBattery' : 'chargeBattery');
+  }
+  return [...commands, 'unplug'];
 }
 
 export function CameraControls({ camera }: { camera: CameraView }): ReactNode {
@@ -89,6 +86,11 @@ export function CameraControls({ camera }: { camera: CameraView }): ReactNode {
           </label>
         )}
       </div>
+      {camera.batteryPct !== null && (
+        <p className="muted">
+          Battery at {camera.batteryPct}%. The hub reads it once a minute.
+        </p>
+      )}
       {request.error && (
         <p className="notice" role="alert">
           {request.error.message}

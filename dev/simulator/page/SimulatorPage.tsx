@@ -27,12 +27,7 @@ export function SimulatorPage(): ReactNode {
 
   return (
     <main>
-      <iframe
-        className="phone"
-        title="Lintel app"
-        src={state.appUrl}
-        allow="camera; microphone; autoplay; fullscreen; publickey-credentials-get; publickey-credentials-create"
-      />
+      <iframe className="phone" title="Lintel app" src={state.appUrl} />
       <div className="panels">
         <header>
           <h1>Lintel simulator</h1>

@@ -1,11 +1,9 @@
 import { createWriteStream } from 'node:fs';
-import { createServer } from 'node:http';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { build } from 'esbuild';
 import express, { type Express, type RequestHandler } from 'express';
 import { z } from 'zod';
-import { drainServer, listen } from '../../server/src/http/listen';
 import type { SimulatedCamera } from '../cameras/simulatedCamera';
 import {
   CAMERA_COMMANDS,
@@ -16,7 +14,8 @@ import {
 const PAGE_DIRECTORY = path.join(import.meta.dirname, 'page');
 
 interface SimulatorOptions {
-  port: number;
+  /** The page and the app share an origin, because the server refuses passkeys from a cross-origin frame. */
+  serveApp: RequestHandler;
   uploadDirectory: string;
   cameras: SimulatedCamera[];
   getState(): Promise<SimulatorState>;
@@ -51,10 +50,25 @@ const requireOwnOrigin: RequestHandler = (request, response, next) => {
   }
 };
 
-function createSimulatorApp(
-  { cameras, uploadDirectory, getState }: SimulatorOptions,
-  script: string,
-): Express {
+async function bundlePageScript(): Promise<string> {
+  const { outputFiles } = await build({
+    entryPoints: [path.join(PAGE_DIRECTORY, 'main.tsx')],
+    bundle: true,
+    minify: true,
+    jsx: 'automatic',
+    write: false,
+  });
+  return outputFiles[0]!.text;
+}
+
+/** Serves the page that shows the app beside the inbox and the cameras' controls. */
+export async function createSimulatorApp({
+  serveApp,
+  cameras,
+  uploadDirectory,
+  getState,
+}: SimulatorOptions): Promise<Express> {
+  const script = await bundlePageScript();
   const getCamera = (id: string): SimulatedCamera => {
     const camera = cameras.find(candidate => candidate.id === id);
     if (!camera) {
@@ -100,23 +114,6 @@ function createSimulatorApp(
             .type('text')
             .send('FFmpeg could not read that file as a video.'),
       );
-    });
-}
-
-/** Serves the page that shows the app beside the inbox and the cameras' controls. */
-export async function startSimulatorServer(
-  options: SimulatorOptions,
-): Promise<{ url: string; close(): Promise<void> }> {
-  const { outputFiles } = await build({
-    entryPoints: [path.join(PAGE_DIRECTORY, 'main.tsx')],
-    bundle: true,
-    minify: true,
-    jsx: 'automatic',
-    write: false,
-  });
-  const server = createServer(
-    createSimulatorApp(options, outputFiles[0]!.text),
-  );
-  const port = await listen(server, '127.0.0.1', options.port);
-  return { url: `http://localhost:${port}`, close: () => drainServer(server) };
+    })
+    .use(serveApp);
 }
