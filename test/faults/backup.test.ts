@@ -1,4 +1,4 @@
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MINUTE_MS } from '@lintel/domain';
@@ -59,6 +59,24 @@ async function readHubFile({ dataDirectory }, name) {
   return JSON.parse(await readFile(path.join(dataDirectory, name), 'utf8'))
     .data;
 }
+
+describe('the backup script without MEDIA_DIR', () => {
+  const settings = { ...deployment.environment, MEDIA_DIR: '' };
+
+  test('fails, and names the setting', async () => {
+    await expect(runDocumentedCommands('Back up', settings)).rejects.toThrow(
+      'MEDIA_DIR: not set',
+    );
+  });
+
+  test('dumps the database of a server that uses S3', async () => {
+    await runDocumentedCommands('Back up', {
+      ...settings,
+      S3_BUCKET_URL: 'http://127.0.0.1/lintel',
+    });
+    expect(await readdir(backupDirectory)).toContain('database.dump');
+  });
+});
 
 describe('a server that is restored from an older backup', () => {
   let archive, archivedClip, owner, home, laterHome, laterDevice, heldEventId;
