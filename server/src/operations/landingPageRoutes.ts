@@ -1,7 +1,7 @@
 import helmet from 'helmet';
 import type { FeatureHost } from '../featureHost';
 
-/** `publicUrl` is an origin, so it holds no markup. */
+/** `publicUrl` is an origin, so it holds no markup. The colours are those of LOOK.md. */
 function renderLandingPage(publicUrl: string): string {
   return /* HTML */ `<!doctype html>
     <html lang="en">
@@ -12,12 +12,26 @@ function renderLandingPage(publicUrl: string): string {
         <link rel="icon" href="/console/icon.svg" />
         <title>Lintel</title>
         <style>
+          body {
+            margin: 10vh 1rem;
+            background: light-dark(#f8fafc, #0f172a);
+            color: light-dark(#0f172a, #f8fafc);
+            font: 0.9375rem/1.5 system-ui;
+            overflow-wrap: anywhere;
+          }
           main {
             max-width: 26rem;
-            margin: 15vh auto;
-            padding: 0 1rem;
-            font: 1rem/1.5 system-ui;
-            overflow-wrap: anywhere;
+            margin: auto;
+            padding: 1.5rem;
+            border: 1px solid light-dark(#e2e8f0, #334155);
+            border-radius: 1rem;
+            background: light-dark(#ffffff, #1e293b);
+          }
+          h1 {
+            font-size: 1.5rem;
+          }
+          a {
+            color: light-dark(#2563eb, #60a5fa);
           }
         </style>
       </head>

@@ -1,6 +1,7 @@
 'use client';
 
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { CircleAlert, CircleCheck } from 'lucide-react';
 import { ThemeProvider } from 'next-themes';
 import {
   type CSSProperties,
@@ -20,6 +21,10 @@ const TOAST_STYLE = {
   '--normal-text': 'var(--color-foreground)',
   '--normal-border': 'var(--color-border)',
 } as CSSProperties;
+const TOAST_ICONS = {
+  success: <CircleCheck className="size-4 text-success" />,
+  error: <CircleAlert className="size-4 text-danger" />,
+};
 
 function createQueryClient(): QueryClient {
   // With the default network mode, a change made offline would be sent silently on reconnect.
@@ -50,6 +55,7 @@ export function ConsoleRoot({ children }: PropsWithChildren): ReactNode {
         offset={BELOW_HEADER}
         mobileOffset={BELOW_HEADER}
         style={TOAST_STYLE}
+        icons={TOAST_ICONS}
       />
     </ThemeProvider>
   );

@@ -37,7 +37,7 @@ const COLUMNS: DataTableProps<AccountPlan>['columns'] = {
     <TitleCell title={displayName} subtitle={email} />
   ),
   Plan: ({ tier }) => TIER_PILLS[tier],
-  Term: describeTerm,
+  Term: plan => <span className="whitespace-nowrap">{describeTerm(plan)}</span>,
   'Upgrade request': ({ upgradeRequestedAt }) =>
     upgradeRequestedAt ? (
       <Pill tint="orange">{formatDate(upgradeRequestedAt)}</Pill>

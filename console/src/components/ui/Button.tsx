@@ -10,7 +10,7 @@ export const getButtonClasses = cva(
       variant: {
         primary: 'bg-button text-white hover:bg-blue',
         emergency: 'bg-red text-white hover:brightness-90',
-        secondary: 'border bg-card hover:bg-background',
+        secondary: 'border bg-card text-foreground hover:bg-background',
         danger: 'border bg-card text-danger hover:bg-background',
         text: 'px-2 text-primary hover:underline',
       },

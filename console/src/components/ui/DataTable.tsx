@@ -23,7 +23,7 @@ export function DataTable<Row>({
   return (
     <div className="@container">
       <table className="w-full text-left text-sm @max-3xl:block">
-        <thead className="text-xs tracking-wide text-muted uppercase @max-3xl:hidden">
+        <thead className="text-xs tracking-wide whitespace-nowrap text-muted uppercase @max-3xl:hidden">
           <tr>
             {Object.keys(columns).map(heading => (
               <th key={heading} scope="col" className="pr-4 pb-3 font-semibold">
@@ -46,7 +46,7 @@ export function DataTable<Row>({
               {Object.entries(columns).map(([heading, renderCell], index) => (
                 <td
                   key={heading}
-                  className="items-center justify-between gap-4 @max-3xl:flex @3xl:py-3 @3xl:pr-4"
+                  className="items-center justify-between gap-4 @max-3xl:flex @max-3xl:text-right @3xl:py-3 @3xl:pr-4"
                 >
                   {index > 0 && (
                     <span className="shrink-0 text-muted @3xl:hidden">

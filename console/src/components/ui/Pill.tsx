@@ -18,7 +18,7 @@ export function Pill({
   return (
     <span
       className={mergeClasses(
-        'inline-block rounded-xl px-2.5 py-1 text-xs font-semibold',
+        'inline-block rounded-xl px-2.5 py-1 text-xs font-semibold whitespace-nowrap',
         TINT_CLASSES[tint],
       )}
     >
