@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { setTimeout as delay } from 'node:timers/promises';
 
-/** Connections share the bandwidth in turns of this size. */
-const SLICE_BYTES = 16 * 1024;
+/** Connections share the bandwidth in slices of this duration, or of one packet if that takes longer. */
+const SLICE_MS = 10;
+const PACKET_BYTES = 1460;
 /** Lets a sender run slightly ahead, so that late timers do not lower the rate. */
 const TIMER_SLACK_MS = 10;
 
@@ -47,8 +48,12 @@ export async function startShapedLink(
   ): Promise<void> {
     let delivery: Promise<unknown> = Promise.resolve();
     for await (const chunk of source) {
-      for (let offset = 0; offset < chunk.length; offset += SLICE_BYTES) {
-        const slice = chunk.subarray(offset, offset + SLICE_BYTES);
+      const sliceBytes = Math.max(
+        PACKET_BYTES,
+        Math.round((shape[direction] * SLICE_MS) / 8000),
+      );
+      for (let offset = 0; offset < chunk.length; offset += sliceBytes) {
+        const slice = chunk.subarray(offset, offset + sliceBytes);
         const nowMs = performance.now();
         const sentMs =
           Math.max(busyUntilMs[direction], nowMs) +

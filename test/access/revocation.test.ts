@@ -70,17 +70,16 @@ it.each(REVOCATIONS)(
       deviceId,
     });
     await talk.waitForMessage('ready');
-    const readAccess = async () => ({
-      servers: await Promise.all(readers.map(read => read())),
-      talk: talk.socket.readyState === talk.socket.OPEN,
-    });
+    const readAccess = () => Promise.all(readers.map(read => read()));
+    const isTalkOpen = () => talk.socket.readyState === talk.socket.OPEN;
     const open = {
       request: true,
       mediaUrl: true,
       liveStream: true,
       appSocket: true,
     };
-    expect(await readAccess()).toEqual({ servers: [open, open], talk: true });
+    expect(await readAccess()).toEqual([open, open]);
+    expect(isTalkOpen()).toBe(true);
 
     await revoke(member, membership.id);
 
@@ -90,9 +89,11 @@ it.each(REVOCATIONS)(
       liveStream: false,
       appSocket: keepsSession,
     };
-    await expect
-      .poll(readAccess, { timeout: REVOCATION_DEADLINE_MS })
-      .toEqual({ servers: [ended, ended], talk: false });
+    const deadline = { timeout: REVOCATION_DEADLINE_MS };
+    await Promise.all([
+      expect.poll(readAccess, deadline).toEqual([ended, ended]),
+      expect.poll(isTalkOpen, deadline).toBe(false),
+    ]);
   },
 );
 

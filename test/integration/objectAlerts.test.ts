@@ -2,8 +2,9 @@ import { afterAll, describe, test } from 'vitest';
 import { startTestDetectionEngine } from '../support/detectionEngine';
 import { connectPhone } from '../support/events';
 import { createHomeFactory } from '../support/homeFactory';
-import { setMode } from '../support/household';
+import { listDevices, setMode } from '../support/household';
 import { useTestServer } from '../support/useTestServer';
+import { waitUntil } from '../support/waitUntil';
 
 const ALERT_TIMEOUT_MS = 25_000;
 const CAMERAS = [
@@ -51,6 +52,9 @@ await Promise.all(
 );
 const phone = await connectPhone(owner);
 await setMode(owner, home.location, 'away');
+await waitUntil('the cameras confirm the mode', async () =>
+  (await listDevices(owner, home.location)).every(device => device.confirmed),
+);
 
 function listPushTitles(cameraName: string) {
   const titles = phone.app
