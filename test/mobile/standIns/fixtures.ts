@@ -58,7 +58,7 @@ export const LIVING_ROOM = buildDevice({
   supportsZones: false,
   capabilities: { talk: false, siren: false, light: false },
 });
-export const GARDEN = buildDevice({
+const GARDEN = buildDevice({
   locationId: LAKE_CABIN_ID,
   name: 'Garden',
 });

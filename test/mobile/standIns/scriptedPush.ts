@@ -4,7 +4,7 @@ import { createEmitter } from './emitter';
 import { createId, createTimestamp } from './fixtureBuilders';
 import { PERSON_EVENT } from './fixtures';
 
-export const PERSON_PUSH: PushMessage = {
+const PERSON_PUSH: PushMessage = {
   id: createId(),
   category: 'event',
   title: 'Person detected at Front Door',
