@@ -13,7 +13,7 @@ export interface ArmingAttempt extends ArmingRequest, ArmingOutcome {
 }
 
 /** Attempts that have the same outcome. */
-export interface AttemptGroup extends ArmingOutcome {
+interface AttemptGroup extends ArmingOutcome {
   locationNames: string[];
 }
 
