@@ -3,6 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { buildConsoleIfChanged } from '../../dev/console/consoleBuild';
 import { TEST_STAFF } from '../../dev/console/testStaff';
+import { startLoopbackReceiver } from '../../dev/receiver/loopbackReceiver';
 import { signInToConsole } from '../support/browser/console';
 import { expect, test as base } from '../support/browser/fixtures';
 import { getPlaybackPositionSec } from '../support/browser/playback';
@@ -202,4 +203,38 @@ test('the dispatch form says when the household has cancelled', async ({
   await expect(consolePage.getByRole('dialog')).toContainText(
     'The household cancelled this case',
   );
+});
+
+test.describe('with an alarm receiver that does not answer', () => {
+  test.use({
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async serverSettings({}, use) {
+      const receiver = await startLoopbackReceiver();
+      receiver.response = 'disconnect';
+      await use({ RECEIVER_URL: receiver.url });
+      await receiver.close();
+    },
+  });
+
+  test('an agent phones a cancellation through', async ({
+    consolePage,
+    server,
+    owner,
+  }) => {
+    const { id: locationId } = await createLocation(owner);
+    await signInToConsole(consolePage, server, TEST_STAFF.agent.email);
+    const { params } = await requestHelp({ owner, locationId });
+    await server.runSweeps();
+    await owner.call('cancelCase', { params });
+
+    await consolePage.getByRole('link', { name: 'Open Police' }).click();
+    await consolePage
+      .getByRole('button', { name: 'I have phoned them' })
+      .click();
+    await consolePage.getByRole('button', { name: 'Record call' }).click();
+
+    await expect(
+      consolePage.getByText('The alarm centre has received the cancellation'),
+    ).toBeVisible();
+  });
 });
