@@ -1,3 +1,4 @@
+import { signInUser } from '../../server/src/accounts/sessionService';
 import { grantPaidPlan } from '../../server/src/plans/planService';
 import { chooseLocation, chooseMode } from '../support/browser/dashboard';
 import { addVirtualAuthenticator } from '../support/browser/passkeys';
@@ -76,7 +77,7 @@ test('account settings', async ({ page, server }) => {
   await captureTab(page, 'Settings', 'settings');
   await visitScreen(page, LONGEST_NAMES.user, 'settings-name');
   await visitScreen(page, /^Theme/, 'settings-theme');
-  await server.signIn(LONG_EMAIL);
+  await signInUser(server.context, LONG_EMAIL, LONGEST_NAMES.phone);
   await visitScreen(page, 'Signed-in phones', 'signed-in-phones');
   await visitScreen(page, 'Delete account', 'delete-account');
   await pressButton(page, 'Passkeys');

@@ -16,6 +16,10 @@ export const LONGEST_NAMES = {
   mode: 'Weekend Away with House Sitter',
   zone: 'Walkway from Mailbox to Garage',
   user: 'Wilhelmina Montgomery-Featherstonehaughs',
+  address:
+    '14250 North Example Boulevard, Building C, Apartment 1204, second gate past the water tower on the north shore of Lake Wanahtoo, Township of Upper Springfield Heights, Westmoreland County, 62704-12345',
+  hub: 'raspberrypi-in-the-cupboard-under-the-stairs-at-our-old-farm',
+  phone: 'Wilhelmina’s Samsung Galaxy Z Fold Special Edition 5G (work)',
 };
 
 export const LONG_EMAIL =
@@ -78,8 +82,7 @@ export async function createLongNamedHousehold(server: TestServer) {
     {
       location: {
         name: LONGEST_NAMES.location,
-        dispatchAddress:
-          '14250 North Example Boulevard, Building C, Apartment 1204, Springfield',
+        dispatchAddress: LONGEST_NAMES.address,
       },
       devices: [...DEVICES],
     },

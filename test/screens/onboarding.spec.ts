@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { HOME_WIFI } from '../../dev/wifi/simulatedWifi';
 import { getDeviceTile } from '../support/browser/dashboard';
 import {
@@ -107,6 +108,9 @@ test('add device and live view', async ({ page, owner, homes, openApp }) => {
   await goBack(page);
   await goBack(page);
 
+  await server.context.db.query(
+    sql`UPDATE hubs SET name = ${LONGEST_NAMES.hub} WHERE owner_id = ${owner.user.id}`,
+  );
   await openSettings(page, LONGEST_NAMES.location);
   await visitScreen(page, 'Hubs', 'hubs');
   await pressButton(page, 'Add device');
