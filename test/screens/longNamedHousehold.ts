@@ -18,7 +18,7 @@ export const LONGEST_NAMES = {
   user: 'Wilhelmina Montgomery-Featherstonehaughs',
   address:
     '14250 North Example Boulevard, Building C, Apartment 1204, second gate past the water tower on the north shore of Lake Wanahtoo, Township of Upper Springfield Heights, Westmoreland County, 62704-12345',
-  hub: 'raspberrypi-in-the-cupboard-under-the-stairs-at-our-old-farm',
+  hub: 'raspberrypi-in-the-cupboard-by-the-porch',
   phone: 'Wilhelmina’s Samsung Galaxy Z Fold Special Edition 5G (work)',
 };
 
