@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type {
   CaseRequest,
+  LocationInput,
   MonitoringSettings,
   StaffInput,
 } from '@lintel/domain';
@@ -8,7 +9,8 @@ import { ApiClient, type UserClient } from '../../dev/api/apiClient';
 import { TEST_STAFF } from '../../dev/console/testStaff';
 import { addStaffMember } from '../../server/src/staff/staffService';
 import { openStaffSession } from '../../server/src/staff/staffSessionService';
-import { createArmedHousehold } from './events';
+import { createArmedHousehold, reportEvent } from './events';
+import { createLocation } from './household';
 import type { TestServer } from './testServer';
 import { waitUntil } from './waitUntil';
 
@@ -115,4 +117,32 @@ export async function listCases({ owner, locationId }: OwnedLocation) {
 export async function getLatestCase(home: OwnedLocation) {
   const [latestCase] = await listCases(home);
   return createCaseHandle(home.owner, latestCase!.id);
+}
+
+/** A new owner with one location and no devices. */
+export async function createOwnedLocation(
+  server: TestServer,
+  overrides?: Partial<LocationInput>,
+) {
+  const owner = await server.signIn();
+  const location = await createLocation(owner, overrides);
+  return { owner, location, locationId: location.id };
+}
+
+export async function createClaimedCase(
+  server: TestServer,
+  request?: Partial<CaseRequest>,
+) {
+  const home = await createOwnedLocation(server);
+  const handle = await requestHelp(home, request);
+  const agent = await signInStaff(server);
+  await agent.call('claimCase', { params: handle.params });
+  return { ...home, ...handle, agent };
+}
+
+/** A monitored household whose person event has opened a case. */
+export async function createAlarm(server: TestServer) {
+  const home = await createMonitoredHousehold(server);
+  const { eventId } = await reportEvent(home);
+  return { ...home, ...(await getLatestCase(home)), eventId };
 }

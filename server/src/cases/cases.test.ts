@@ -1,38 +1,21 @@
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '@lintel/domain';
+import { DAY_MS, MINUTE_MS } from '@lintel/domain';
 import sql, { raw } from 'sql-template-tag';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { ApiClient } from '../../../dev/api/apiClient';
 import {
+  createClaimedCase,
+  createOwnedLocation,
   DISPATCH_INPUT,
   listCases,
   requestHelp,
   signInStaff,
 } from '../../../test/support/cases';
 import { connectPhone } from '../../../test/support/events';
-import {
-  addMember,
-  createLocation,
-  LOCATION_INPUT,
-} from '../../../test/support/household';
+import { addMember, LOCATION_INPUT } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
 import { revokePlan } from '../plans/planService';
-import { selectQueuedCases } from './queueQueries';
 
 const server = await useTestServer();
-
-async function createHome(overrides?: Parameters<typeof createLocation>[1]) {
-  const owner = await server.signIn();
-  const location = await createLocation(owner, overrides);
-  return { owner, location, locationId: location.id };
-}
-
-async function createClaimedCase(request?: Parameters<typeof requestHelp>[1]) {
-  const home = await createHome();
-  const handle = await requestHelp(home, request);
-  const agent = await signInStaff(server);
-  await agent.call('claimCase', { params: handle.params });
-  return { ...home, ...handle, agent };
-}
 
 describe('requesting help', () => {
   test.each([
@@ -42,19 +25,19 @@ describe('requesting help', () => {
       'This location needs a street address for responders',
     ],
   ])('is refused at a location with %o', async (overrides, message) => {
-    await expect(requestHelp(await createHome(overrides))).rejects.toThrow(
-      message,
-    );
+    await expect(
+      requestHelp(await createOwnedLocation(server, overrides)),
+    ).rejects.toThrow(message);
   });
 
   test('is refused without a plan', async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     await revokePlan(server.context, home.owner.user.id);
     await expect(requestHelp(home)).rejects.toThrow(/403.*entitlement/);
   });
 
   test('50 presses at once all succeed and open one case', async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     await Promise.all(Array.from({ length: 50 }, () => requestHelp(home)));
     expect(await listCases(home)).toMatchObject([
       {
@@ -66,7 +49,7 @@ describe('requesting help', () => {
   });
 
   test('a real request does not join a practice run', async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     await requestHelp(home, { practice: true });
     await requestHelp(home);
     expect(await listCases(home)).toMatchObject([
@@ -76,7 +59,7 @@ describe('requesting help', () => {
   });
 
   test('the case keeps the address that it was opened with', async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     const { readCase } = await requestHelp(home);
     await home.owner.call('updateLocation', {
       params: { locationId: home.locationId },
@@ -88,7 +71,7 @@ describe('requesting help', () => {
   });
 
   test("the case is on every member's Dashboard", async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     const member = await server.signIn();
     await addMember(home.owner, home.location, member);
     const { caseId } = await requestHelp(home);
@@ -98,7 +81,7 @@ describe('requesting help', () => {
   });
 
   test('the push sounds for the others, but not for someone who may be hiding', async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     const member = await server.signIn();
     await addMember(home.owner, home.location, member);
     const phones = await Promise.all([
@@ -119,7 +102,7 @@ describe('requesting help', () => {
   });
 
   test('after 60 s unclaimed the household is told to call 911', async () => {
-    const home = await createHome();
+    const home = await createOwnedLocation(server);
     const phone = await connectPhone(home.owner);
     await requestHelp(home);
     await server.advanceTime(MINUTE_MS);
@@ -131,8 +114,8 @@ describe('requesting help', () => {
 
   test('a case that cannot be updated does not delay the deadline of another', async () => {
     const { db } = server.context;
-    const { caseId } = await requestHelp(await createHome());
-    const { readCase } = await requestHelp(await createHome());
+    const { caseId } = await requestHelp(await createOwnedLocation(server));
+    const { readCase } = await requestHelp(await createOwnedLocation(server));
     await db.query(
       sql`ALTER TABLE cases ADD CONSTRAINT rejected CHECK (id <> '${raw(caseId)}') NOT VALID`,
     );
@@ -144,7 +127,7 @@ describe('requesting help', () => {
   });
 
   test('no case closes by itself', async () => {
-    const { readCase } = await requestHelp(await createHome());
+    const { readCase } = await requestHelp(await createOwnedLocation(server));
     await server.advanceTime(2 * DAY_MS);
     expect((await readCase()).status).toBe('requested');
   });
@@ -152,7 +135,7 @@ describe('requesting help', () => {
 
 describe('cancelling', () => {
   test('works after the plan has lapsed', async () => {
-    const { owner, params } = await createClaimedCase();
+    const { owner, params } = await createClaimedCase(server);
     await revokePlan(server.context, owner.user.id);
     expect((await owner.call('cancelCase', { params })).status).toBe(
       'cancelled',
@@ -160,7 +143,7 @@ describe('cancelling', () => {
   });
 
   test('after a dispatch says that it is too late', async () => {
-    const { agent, owner, params } = await createClaimedCase();
+    const { agent, owner, params } = await createClaimedCase(server);
     await agent.call('dispatchCase', { params, body: DISPATCH_INPUT });
     await expect(owner.call('cancelCase', { params })).rejects.toThrow(
       /409.*already been dispatched/,
@@ -168,7 +151,7 @@ describe('cancelling', () => {
   });
 
   test('can be repeated', async () => {
-    const { owner, params } = await createClaimedCase();
+    const { owner, params } = await createClaimedCase(server);
     expect(await owner.call('cancelCase', { params })).toEqual(
       await owner.call('cancelCase', { params }),
     );
@@ -183,7 +166,7 @@ describe('cancelling', () => {
       const outcomes: string[] = [];
 
       async function runRaces(raceCount: number) {
-        const home = await createHome();
+        const home = await createOwnedLocation(server);
         for (let index = 0; index < raceCount; index++) {
           const { params, readCase } = await requestHelp(home);
           await agent.call('claimCase', { params });
@@ -216,159 +199,9 @@ describe('cancelling', () => {
   );
 });
 
-describe('agents', () => {
-  test('only one of two agents who claim at once gets the case', async () => {
-    const { params } = await requestHelp(await createHome());
-    const agents = await Promise.all([
-      signInStaff(server),
-      signInStaff(server),
-    ]);
-    const responses = await Promise.all(
-      agents.map(agent => agent.send('claimCase', { params })),
-    );
-    expect(responses.map(response => response.status).sort()).toEqual([
-      204, 409,
-    ]);
-  });
-
-  test("an agent cannot act on another agent's case", async () => {
-    const { params } = await createClaimedCase();
-    const otherAgent = await signInStaff(server);
-    const body = {
-      ...DISPATCH_INPUT,
-      text: 'Hello',
-      safeWord: 'otter',
-      outcome: 'falseAlarm',
-    };
-    for (const routeName of [
-      'releaseCase',
-      'addCaseNote',
-      'checkSafeWord',
-      'confirmAlarm',
-      'dispatchCase',
-      'closeCase',
-    ] as const) {
-      expect(
-        (await otherAgent.send(routeName, { params, body })).status,
-        routeName,
-      ).toBe(403);
-    }
-  });
-
-  test("the address is for the case's own agent, while it is open", async () => {
-    const { agent, owner, params } = await createClaimedCase();
-    const readPremises = async (client: ApiClient) =>
-      (await client.call('getAgentCase', { params })).premises;
-    expect(await readPremises(agent)).toMatchObject({
-      dispatchAddress: LOCATION_INPUT.dispatchAddress,
-    });
-    expect(await readPremises(await signInStaff(server))).toBeNull();
-    await owner.call('cancelCase', { params });
-    expect(await readPremises(agent)).toBeNull();
-  });
-
-  test('a note reaches the household', async () => {
-    const { agent, owner, params, readCase } = await createClaimedCase();
-    const phone = await connectPhone(owner);
-    await agent.call('addCaseNote', {
-      params,
-      body: { text: 'Calling you now.' },
-    });
-    await phone.waitForPush(
-      ({ body }) => body === 'Note from the agent: Calling you now.',
-    );
-    expect((await readCase()).notes).toMatchObject([
-      { text: 'Calling you now.' },
-    ]);
-  });
-
-  test('a practice run cannot be dispatched', async () => {
-    const { agent, params } = await createClaimedCase({ practice: true });
-    expect(
-      (await agent.send('dispatchCase', { params, body: DISPATCH_INPUT }))
-        .status,
-    ).toBe(409);
-  });
-
-  test.each([
-    ['stops polling', () => server.clock.advance(30 * SECOND_MS)],
-    [
-      'goes off duty',
-      (agent: ApiClient) =>
-        agent.call('setOnDuty', { body: { onDuty: false } }),
-    ],
-    ['signs out', (agent: ApiClient) => agent.call('signOutStaff')],
-  ])(
-    'the case of an agent who %s returns to the queue',
-    async (_name, leave) => {
-      const { agent, readCase } = await createClaimedCase();
-      await leave(agent);
-      await server.runSweeps();
-      expect((await readCase()).status).toBe('requested');
-    },
-  );
-
-  test('an agent who keeps polling keeps the case', async () => {
-    const { agent, readCase } = await createClaimedCase();
-    for (let pollCount = 0; pollCount < 7; pollCount++) {
-      await server.advanceTime(10 * SECOND_MS);
-      await agent.call('watchQueue');
-    }
-    expect(await readCase()).toMatchObject({
-      status: 'agentReviewing',
-      unanswered: false,
-    });
-  });
-
-  test('a dispatched case stays dispatched when another agent takes it over', async () => {
-    const { agent, params, readCase } = await createClaimedCase();
-    await agent.call('dispatchCase', { params, body: DISPATCH_INPUT });
-    await server.advanceTime(MINUTE_MS);
-    await (await signInStaff(server)).call('claimCase', { params });
-    expect((await readCase()).status).toBe('dispatched');
-  });
-
-  test('the household is not told to call 911 when the agent of a dispatched case leaves', async () => {
-    const { agent, params, readCase } = await createClaimedCase();
-    await agent.call('dispatchCase', { params, body: DISPATCH_INPUT });
-    await agent.call('releaseCase', { params });
-    await server.advanceTime(MINUTE_MS);
-    expect((await readCase()).unanswered).toBe(false);
-  });
-
-  test('a full queue keeps a case of each account', async () => {
-    const { db } = server.context;
-    await db.query(sql`UPDATE cases SET status = 'closed' WHERE is_open`);
-    const busyHome = await createHome();
-    const fire = await requestHelp(busyHome, { type: 'fire' });
-    await requestHelp(busyHome, { type: 'medical' });
-    const police = await requestHelp(await createHome());
-    expect(await selectQueuedCases(db, 2, server.clock.now())).toMatchObject([
-      { id: fire.caseId },
-      { id: police.caseId },
-    ]);
-  });
-
-  test('the queue puts waiting before attended, life before property, and practice last', async () => {
-    const home = await createClaimedCase({ type: 'fire' });
-    await requestHelp(home, { type: 'fire', practice: true });
-    await requestHelp(home, { type: 'police' });
-    await requestHelp(home, { type: 'medical' });
-    const { cases } = await home.agent.call('watchQueue');
-    expect(
-      cases.filter(item => item.locationId === home.locationId),
-    ).toMatchObject([
-      { type: 'medical' },
-      { type: 'police' },
-      { type: 'fire', practice: false },
-      { practice: true },
-    ]);
-  });
-});
-
 describe('deletion', () => {
   test('an open case keeps its location and its account', async () => {
-    const { owner, locationId } = await createClaimedCase();
+    const { owner, locationId } = await createClaimedCase(server);
     expect(
       (await owner.send('deleteLocation', { params: { locationId } })).status,
     ).toBe(409);
@@ -376,7 +209,7 @@ describe('deletion', () => {
   });
 
   test('a cancelled case and a practice run do not', async () => {
-    const home = await createClaimedCase();
+    const home = await createClaimedCase(server);
     await home.owner.call('cancelCase', { params: home.params });
     await requestHelp(home, { practice: true });
     expect((await home.owner.send('deleteAccount')).status).toBe(204);

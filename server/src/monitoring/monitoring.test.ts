@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS } from '@lintel/domain';
 import { describe, expect, test } from 'vitest';
 import {
+  createAlarm,
   createMonitoredHousehold,
   createZone,
   DISPATCH_INPUT,
   enableMonitoring,
-  getLatestCase,
   listCases,
   signInStaff,
 } from '../../../test/support/cases';
@@ -15,33 +15,18 @@ import {
   reportEvent,
 } from '../../../test/support/events';
 import {
-  createHousehold,
   getModeId,
   type Household,
-  LOCATION_INPUT,
   setMode,
 } from '../../../test/support/household';
 import { useTestServer } from '../../../test/support/useTestServer';
-import type { FeatureHost } from '../featureHost';
 import { revokePlan } from '../plans/planService';
-import { findSafeWordHash } from './monitoringQueries';
-import { registerMonitoring } from './monitoringRoutes';
 
 const server = await useTestServer();
 
-async function createAlarm() {
-  const home = await createMonitoredHousehold(server);
-  const { eventId } = await reportEvent(home);
-  return { ...home, ...(await getLatestCase(home)), eventId };
-}
-
-function readStatus({ owner, locationId }: Household) {
-  return owner.call('getMonitoringStatus', { params: { locationId } });
-}
-
 describe('opening an alarm', () => {
   test('later person events attach to the open case', async () => {
-    const alarm = await createAlarm();
+    const alarm = await createAlarm(server);
     await reportEvent(alarm);
     expect(await listCases(alarm)).toMatchObject([
       {
@@ -54,7 +39,7 @@ describe('opening an alarm', () => {
   });
 
   test('a person after 5 quiet minutes alerts the household again', async () => {
-    const alarm = await createAlarm();
+    const alarm = await createAlarm(server);
     const phone = await connectPhone(alarm.owner);
     await server.advanceTime(5 * MINUTE_MS);
     await reportEvent(alarm);
@@ -64,7 +49,7 @@ describe('opening an alarm', () => {
   });
 
   test('a report that an outage delayed does not end the quiet period', async () => {
-    const alarm = await createAlarm();
+    const alarm = await createAlarm(server);
     server.clock.advance(10 * MINUTE_MS);
     await reportEvent(alarm, {
       id: alarm.eventId,
@@ -174,14 +159,14 @@ describe('opening an alarm', () => {
   });
 
   test('a later report of the same event does not reopen a cancelled alarm', async () => {
-    const alarm = await createAlarm();
+    const alarm = await createAlarm(server);
     await alarm.owner.call('cancelCase', { params: alarm.params });
     await reportEvent(alarm, { id: alarm.eventId, revision: 2 });
     expect(await listCases(alarm)).toMatchObject([{ status: 'cancelled' }]);
   });
 
   test('an open alarm keeps its event and its camera from being deleted', async () => {
-    const { owner, eventId, deviceId } = await createAlarm();
+    const { owner, eventId, deviceId } = await createAlarm(server);
     expect(
       (await owner.send('deleteEvent', { params: { eventId } })).status,
     ).toBe(409);
@@ -196,14 +181,14 @@ describe('disarming', () => {
     [10, 'cancelled'],
     [31, 'requested'],
   ])('after %d s leaves the alarm %s', async (delaySec, expected) => {
-    const { owner, location, readCase } = await createAlarm();
+    const { owner, location, readCase } = await createAlarm(server);
     server.clock.advance(delaySec * SECOND_MS);
     await setMode(owner, location, 'disarmed');
     expect((await readCase()).status).toBe(expected);
   });
 
   test('does not cancel a dispatched alarm', async () => {
-    const { owner, location, params, readCase } = await createAlarm();
+    const { owner, location, params, readCase } = await createAlarm(server);
     const agent = await signInStaff(server);
     await agent.call('claimCase', { params });
     await agent.call('dispatchCase', { params, body: DISPATCH_INPUT });
@@ -215,7 +200,7 @@ describe('disarming', () => {
     server.clock.setTime(
       `${server.clock.now().getUTCFullYear() + 1}-01-15T11:59:45Z`,
     );
-    const { owner, location, locationId } = await createAlarm();
+    const { owner, location, locationId } = await createAlarm(server);
     const modeId = getModeId(location, 'disarmed');
     await owner.call('createScheduleRule', {
       params: { locationId },
@@ -241,119 +226,4 @@ describe('disarming', () => {
       expect(await listCases(home)).toHaveLength(expectedCount);
     },
   );
-});
-
-describe('settings and status', () => {
-  test('switching on needs a contact', async () => {
-    await expect(
-      enableMonitoring(await createHousehold(server), { contacts: [] }),
-    ).rejects.toThrow(/400.*contacts/);
-  });
-
-  test('switching on needs a plan', async () => {
-    const home = await createHousehold(server);
-    await revokePlan(server.context, home.owner.user.id);
-    await expect(enableMonitoring(home)).rejects.toThrow(/403.*entitlement/);
-  });
-
-  test('a lapsed plan shows as paused', async () => {
-    const home = await createMonitoredHousehold(server);
-    await revokePlan(server.context, home.owner.user.id);
-    expect((await readStatus(home)).state).toBe('paused');
-  });
-
-  test.each([
-    [{ online: false }, 'camerasOffline'],
-    [{ objectDetectionAvailable: false }, 'noDetection'],
-    [{ motion: false }, 'noDetection'],
-  ])(
-    'a camera with %o is reported once as not protecting, and so is its recovery',
-    async (deviceStatus, problem) => {
-      const home = await createMonitoredHousehold(server);
-      const phone = await connectPhone(home.owner);
-      home.hub.setDeviceStatus(home.deviceId, deviceStatus);
-      await expect
-        .poll(() => readStatus(home))
-        .toEqual({ state: 'notProtecting', problem });
-      await server.runSweeps();
-      await server.advanceTime(2 * MINUTE_MS);
-      await phone.waitForPush(({ title }) => title.startsWith('Monitoring'));
-      await server.advanceTime(2 * MINUTE_MS);
-      home.hub.setDeviceStatus(home.deviceId, {});
-      await expect
-        .poll(() => readStatus(home))
-        .toEqual({ state: 'active', problem: null });
-      await server.runSweeps();
-      const titles = (await phone.listPushes()).map(push => push.title);
-      expect(titles.filter(title => title.startsWith('Monitoring'))).toEqual([
-        'Monitoring is not protecting Maple Street',
-        'Monitoring is protecting Maple Street again',
-      ]);
-    },
-  );
-
-  test('a loss of protection is reported before the next audit of all locations', async () => {
-    const sweeps = new Map();
-    registerMonitoring({
-      context: server.context,
-      handleRoute: () => {},
-      addSweep: sweep => sweeps.set(sweep.name, sweep),
-    } as FeatureHost);
-    const home = await createMonitoredHousehold(server);
-    const phone = await connectPhone(home.owner);
-    await sweeps.get('monitoringProtection').run();
-
-    home.hub.setDeviceStatus(home.deviceId, { online: false });
-    await expect
-      .poll(() => readStatus(home))
-      .toMatchObject({ state: 'notProtecting' });
-    await sweeps.get('monitoringProtection').run();
-    server.clock.advance(2 * MINUTE_MS);
-    await sweeps.get('monitoringProtection').run();
-
-    const titles = (await phone.listPushes()).map(push => push.title);
-    expect(titles).toContain('Monitoring is not protecting Maple Street');
-  });
-});
-
-describe('safe word', () => {
-  async function createSafeWordCheck() {
-    const { owner, locationId, params } = await createAlarm();
-    await owner.call('setSafeWord', {
-      params: { locationId },
-      body: { safeWord: 'Café Otter' },
-    });
-    const agent = await signInStaff(server);
-    await agent.call('claimCase', { params });
-    const checkWord = async (safeWord: string) =>
-      (await agent.call('checkSafeWord', { params, body: { safeWord } }))
-        .matches;
-    return { locationId, checkWord };
-  }
-
-  test.each([
-    [' CAFE-otter ', true],
-    ['cafe otters', false],
-  ])('"%s" matches "Café Otter": %s', async (safeWord, expected) => {
-    const { checkWord } = await createSafeWordCheck();
-    expect(await checkWord(safeWord)).toBe(expected);
-  });
-
-  test('the eleventh guess is refused', async () => {
-    const { checkWord } = await createSafeWordCheck();
-    await Promise.all(Array.from({ length: 10 }, () => checkWord('guess')));
-    await expect(checkWord('Café Otter')).rejects.toThrow('429');
-  });
-
-  test('is not stored or logged in clear, and neither is the address logged', async () => {
-    const { locationId, checkWord } = await createSafeWordCheck();
-    await checkWord('Café Otter');
-    const text = [
-      await findSafeWordHash(server.context.db, locationId),
-      ...server.logLines,
-    ].join();
-    expect(text).not.toMatch(
-      new RegExp(`otter|${LOCATION_INPUT.dispatchAddress}`, 'i'),
-    );
-  });
 });
