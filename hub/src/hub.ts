@@ -31,7 +31,7 @@ interface HubDependencies {
   logger: Logger;
 }
 
-export interface Hub {
+interface Hub {
   pairingCode: string;
   close(): Promise<void>;
 }

@@ -11,7 +11,7 @@ import {
 } from './scenario';
 
 /** Path parameters come from the scenario's ids by name. */
-export interface RouteEntry {
+interface RouteEntry {
   allowed: ActorName[];
   body?(ids: ResourceIds): object;
   query?(ids: ResourceIds): Record<string, unknown>;

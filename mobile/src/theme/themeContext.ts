@@ -9,7 +9,7 @@ import {
   type Tints,
 } from './colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Colors;
   tints: Tints;

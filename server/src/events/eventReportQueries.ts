@@ -45,7 +45,7 @@ export interface ReportState {
   recipients: RecipientRow[];
 }
 
-export interface EventRecord
+interface EventRecord
   extends
     EventReport,
     Pick<ReportState, 'locationId' | 'startedAt' | 'entitled' | 'modeName'> {

@@ -33,7 +33,7 @@ export const MULTICAST_DISCOVERY_TARGET: DiscoveryTarget = {
       .map(({ address }) => address),
 };
 
-export type ProbeMatch = Omit<DiscoveredCamera, 'added'>;
+type ProbeMatch = Omit<DiscoveredCamera, 'added'>;
 
 const responseSchema = z.object({
   Envelope: z.object({

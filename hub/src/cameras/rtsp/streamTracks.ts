@@ -19,7 +19,7 @@ export interface TrackFormat {
   encoding: string | undefined;
 }
 
-export interface StreamDescription {
+interface StreamDescription {
   /** The URL of PLAY and TEARDOWN. */
   sessionUrl: string;
   formats: TrackFormat[];
