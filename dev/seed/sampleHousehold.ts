@@ -24,7 +24,7 @@ export interface SampleCamera
   events: SampleEvent[];
 }
 
-export interface SampleHome {
+interface SampleHome {
   location: LocationInput;
   cameras: SampleCamera[];
 }

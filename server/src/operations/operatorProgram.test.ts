@@ -12,6 +12,7 @@ async function runOperator(commandLine: string) {
   return output;
 }
 
+// These run first, while the database is still empty.
 test.each([
   ['list-staff', 'There are no staff accounts.'],
   ['list-upgrade-requests', 'There are no upgrade requests.'],
