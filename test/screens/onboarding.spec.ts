@@ -109,7 +109,7 @@ test('add device and live view', async ({ page, owner, homes, openApp }) => {
   await goBack(page);
 
   await server.context.db.query(
-    sql`UPDATE hubs SET name = ${LONGEST_NAMES.hub} WHERE owner_id = ${owner.user.id}`,
+    sql`UPDATE hub_registrations SET name = ${LONGEST_NAMES.hub}`,
   );
   await openSettings(page, LONGEST_NAMES.location);
   await visitScreen(page, 'Hubs', 'hubs');

@@ -33,3 +33,14 @@ test('a low-power connection is closed one interval after an unanswered ping', (
   connection.sendHeartbeatIfDue();
   expect(socket.terminate).toHaveBeenCalled();
 });
+
+test('changes that closely follow the first one are merged into one message', async () => {
+  const { socket, connection } = openConnection(false);
+  connection.isForeground = true;
+  connection.sendChange(['locations']);
+  connection.sendChange(['devices']);
+  connection.sendChange(['devices', 'events']);
+  await expect
+    .poll(() => socket.send.mock.calls.map(([text]) => JSON.parse(text).topics))
+    .toEqual([['locations'], ['devices', 'events']]);
+});

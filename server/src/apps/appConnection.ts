@@ -8,6 +8,9 @@ import type { WebSocket } from 'ws';
 import type { UserCaller } from '../access/callers';
 import { sendJson, type SocketQueue } from '../http/socketQueue';
 
+/** Each `changed` message costs the phone a refetch, and arming many homes causes dozens of changes. */
+const MIN_CHANGE_INTERVAL_MS = 100;
+
 /** An authenticated socket of one phone. */
 export class AppConnection {
   /** The locations where the user is a member. */
@@ -16,6 +19,8 @@ export class AppConnection {
   watchedLocationIds: string[] = [];
   isAwaitingPong = false;
   private heartbeatDelayMs = 0;
+  private readonly unsentTopics = new Set<ChangeTopic>();
+  private isChangeThrottled = false;
 
   constructor(
     readonly caller: UserCaller,
@@ -44,9 +49,24 @@ export class AppConnection {
     }
   }
 
+  /** Sends the first change at once, and merges those that follow it closely. */
   sendChange(topics: ChangeTopic[]): void {
-    if (this.isForeground) {
+    if (!this.isForeground) {
+      return;
+    }
+    topics.forEach(topic => this.unsentTopics.add(topic));
+    if (!this.isChangeThrottled) {
+      this.flushChanges();
+    }
+  }
+
+  private flushChanges(): void {
+    const topics = [...this.unsentTopics];
+    this.unsentTopics.clear();
+    this.isChangeThrottled = topics.length > 0;
+    if (topics.length > 0) {
       this.sendMessage({ type: 'changed', topics });
+      setTimeout(() => this.flushChanges(), MIN_CHANGE_INTERVAL_MS);
     }
   }
 }
