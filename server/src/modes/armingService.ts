@@ -27,12 +27,14 @@ export async function propagateModeChanges(
   now: Date,
 ): Promise<void> {
   const locationIds = changes.map(({ locationId }) => locationId);
-  await insertHistoryEntries(
-    tx,
-    changes.map(change => ({ ...change, category: 'mode' })),
-    now,
-  );
-  await refreshDeviceConfigs(tx, locationIds, now);
+  await Promise.all([
+    insertHistoryEntries(
+      tx,
+      changes.map(change => ({ ...change, category: 'mode' })),
+      now,
+    ),
+    refreshDeviceConfigs(tx, locationIds, now),
+  ]);
   for (const locationId of locationIds) {
     tx.publish(locationChanged, {
       locationId,

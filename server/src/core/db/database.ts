@@ -71,12 +71,12 @@ async function attemptTransaction<Result>(
   const messages: BusMessage[] = [];
   let isConnectionBroken = false;
   try {
-    await client.query('BEGIN');
-    const result = await work({
+    const tx: Transaction = {
       ...createQueryable(client),
       publish: (channel, payload) =>
         messages.push({ channelName: channel.name, payload }),
-    });
+    };
+    const [, result] = await Promise.all([client.query('BEGIN'), work(tx)]);
     // One round trip for the notifications and the commit.
     const notifyStatements = messages.map(message =>
       bus.buildNotifyStatement(message),

@@ -50,6 +50,8 @@ export function createPool(
     max: size,
     // Idle connections keep their prepared statements.
     min: size,
+    // A transaction's independent statements can then share a round trip.
+    pipeline: true,
     options: SESSION_OPTIONS.join(' '),
     types: createTypeParsers(),
   });
