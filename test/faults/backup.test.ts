@@ -1,4 +1,4 @@
-import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { MINUTE_MS } from '@lintel/domain';
@@ -51,7 +51,7 @@ async function runDocumentedCommands(heading, settings) {
   );
   await runCommand('sh', ['-c', script], {
     cwd: PROJECT_DIRECTORY,
-    env: { ...process.env, ...settings, BACKUP_DIR: backupDirectory },
+    env: { ...process.env, BACKUP_DIR: backupDirectory, ...settings },
   });
 }
 
@@ -76,6 +76,25 @@ describe('the backup script without MEDIA_DIR', () => {
     });
     expect(await readdir(backupDirectory)).toContain('database.dump');
   });
+});
+
+test('the backup script refuses to replace media with an empty MEDIA_DIR', async () => {
+  const settings = {
+    ...deployment.environment,
+    MEDIA_DIR: path.join(backupDirectory, 'mount-point'),
+    BACKUP_DIR: path.join(backupDirectory, 'earlier-backup'),
+  };
+  await mkdir(settings.MEDIA_DIR);
+  await mkdir(path.join(settings.BACKUP_DIR, 'media', '0a'), {
+    recursive: true,
+  });
+
+  await expect(runDocumentedCommands('Back up', settings)).rejects.toThrow(
+    'is empty',
+  );
+  expect(await readdir(path.join(settings.BACKUP_DIR, 'media'))).toEqual([
+    '0a',
+  ]);
 });
 
 describe('a server that is restored from an older backup', () => {
