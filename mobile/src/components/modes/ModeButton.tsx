@@ -44,12 +44,14 @@ export function ModeButton({
   const locations = useLocations(locationId);
   const confirmationText = useConfirmationText(useDevices(locationId));
   const nextChange = useNextScheduledChange(locations);
+  // Alone, "Disarmed at 7:00 AM" would read as something that has happened.
+  const scheduleText = nextChange && `Next: ${nextChange}`;
   const choice = findCurrentChoice(locations);
   const name = choice?.name ?? 'Mixed';
 
   return (
     <Touchable
-      aria-label={[`Mode: ${name}`, confirmationText, nextChange]
+      aria-label={[`Mode: ${name}`, confirmationText, scheduleText]
         .filter(Boolean)
         .join('. ')}
       accessibilityHint="Opens the mode picker"
@@ -79,11 +81,11 @@ export function ModeButton({
         </View>
         {!isOffline && <Icon name="unfold-more" color="onFill" />}
       </View>
-      {nextChange && (
+      {scheduleText && (
         <View style={styles.schedule}>
           <Icon name="schedule" size={18} color="onFill" />
           <Text variant="secondary" color="onFill" style={styles.text}>
-            {nextChange}
+            {scheduleText}
           </Text>
         </View>
       )}

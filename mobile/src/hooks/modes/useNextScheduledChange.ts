@@ -21,5 +21,5 @@ export function useNextScheduledChange(locations: Location[]): string | null {
   }
   const { name, timeZone } = change.location;
   const text = `${mode.name} ${formatScheduledTime(change.at, { timeZone, phone, nowMs })}`;
-  return locations.length > 1 ? `${name}: ${text}` : text;
+  return locations.length > 1 ? `${text} (${name})` : text;
 }
