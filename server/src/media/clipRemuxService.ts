@@ -2,6 +2,7 @@ import { addMilliseconds, MINUTE_MS } from '@lintel/domain';
 import { locationChanged } from '../core/changes';
 import type { Context } from '../core/context';
 import type { Transaction } from '../core/db/database';
+import { FileMissingError } from '../core/storage/storage';
 import {
   claimTimedOutUpload,
   type EventMedia,
@@ -109,8 +110,17 @@ export async function finalizeTimedOutClip(context: Context): Promise<boolean> {
     addMilliseconds(now, RETRY_DELAY_MS),
     now,
   );
-  if (upload) {
-    await finalizeClip(context, upload.eventId, { isCompleted: false });
+  if (!upload) {
+    return false;
   }
-  return upload !== null;
+  try {
+    await finalizeClip(context, upload.eventId, { isCompleted: false });
+  } catch (err) {
+    if (!(err instanceof FileMissingError)) {
+      throw err;
+    }
+    // It is retried later. Ending the sweep here would delay every clip behind it.
+    context.logger.warn({ err, ...upload }, 'A stored chunk is missing');
+  }
+  return true;
 }

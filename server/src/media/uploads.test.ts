@@ -101,6 +101,16 @@ describe('clip uploads', () => {
     });
   });
 
+  test('that stop are finished although an earlier one has lost a chunk', async () => {
+    const damaged = await createEvent();
+    await uploadChunks(damaged.api, damaged.eventId, chunks);
+    await rm((await damaged.listNewFiles())[0]!);
+    const { api, owner, eventId } = await createEvent();
+    await uploadChunks(api, eventId, chunks);
+    await server.advanceTime(MINUTE_MS);
+    expect((await getEvent(owner, eventId)).clipState).toBe('ready');
+  });
+
   test('resume after an hour', async () => {
     const { api, owner, eventId } = await createEvent();
     await uploadChunks(api, eventId, chunks.slice(0, 2));
