@@ -1,5 +1,5 @@
 import sql, { type Sql } from 'sql-template-tag';
-import type { BatchedQuery } from '../core/db/batchedQuery';
+import type { BatchedQuery } from '../core/db/batchedQueries';
 import type { Database, Queryable } from '../core/db/database';
 import type { HubCaller, LocationCaller, UserCaller } from './callers';
 

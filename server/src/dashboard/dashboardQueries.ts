@@ -3,7 +3,7 @@ import sql from 'sql-template-tag';
 import type { UserCaller } from '../access/callers';
 import { buildOpenCasesSelect } from '../cases/caseQueries';
 import { buildSnoozesSelect } from '../alerts/alertSettingsQueries';
-import type { BatchedQuery } from '../core/db/batchedQuery';
+import type { BatchedQuery } from '../core/db/batchedQueries';
 import { toJsonArray } from '../core/db/commonQueries';
 import type { Database } from '../core/db/database';
 import {

@@ -1,6 +1,6 @@
 import type { DeviceConfig } from '@lintel/domain';
 import sql, { type Sql } from 'sql-template-tag';
-import type { BatchedQuery } from '../core/db/batchedQuery';
+import type { BatchedQuery } from '../core/db/batchedQueries';
 import type { Database, Queryable, Transaction } from '../core/db/database';
 
 /** One socket of one hub. */

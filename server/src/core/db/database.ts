@@ -1,6 +1,6 @@
 import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
-import { createQueryBatcher, type QueryBatched } from './batchedQuery';
+import { createQueryBatcher, type QueryBatched } from './batchedQueries';
 import type { Bus, BusMessage, Publisher } from './bus';
 
 export interface Queryable {
