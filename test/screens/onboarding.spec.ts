@@ -53,7 +53,13 @@ test('invitation', async ({ page, server, owner, openApp }) => {
   await captureScreen(page, 'invitation');
 });
 
-test('add device and live view', async ({ page, owner, homes, openApp }) => {
+test('add device and live view', async ({
+  page,
+  server,
+  owner,
+  homes,
+  openApp,
+}) => {
   await createLocation(owner, { name: LONGEST_NAMES.location });
   const { hub, camera } = await homes.startUnpairedHub({
     needsWifi: true,
