@@ -117,6 +117,7 @@ test('add device and live view', async ({
   await server.context.db.query(
     sql`UPDATE hub_registrations SET name = ${LONGEST_NAMES.hub}`,
   );
+  await page.reload();
   await openSettings(page, LONGEST_NAMES.location);
   await visitScreen(page, 'Hubs', 'hubs');
   await pressButton(page, 'Add device');
