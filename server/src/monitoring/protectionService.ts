@@ -58,14 +58,11 @@ export async function queueAllLocations(
   }
 }
 
-/** Takes one batch out of `queuedLocationIds` and checks it. Resolves to true when more may remain. */
-export function reportProtectionChanges(
+function checkLocations(
   { db, clock }: Context,
-  queuedLocationIds: Set<string>,
+  locationIds: string[],
 ): Promise<boolean> {
   const now = clock.now();
-  const locationIds = [...queuedLocationIds].slice(0, BATCH_SIZE);
-  locationIds.forEach(locationId => queuedLocationIds.delete(locationId));
   return db.runTransaction(async tx => {
     const rows = await lockProtectionChanges(
       tx,
@@ -85,4 +82,20 @@ export function reportProtectionChanges(
     );
     return Math.max(locationIds.length, rows.length) >= BATCH_SIZE;
   });
+}
+
+/** Takes one batch out of `queuedLocationIds` and checks it. Resolves to true when more may remain. */
+export async function reportProtectionChanges(
+  context: Context,
+  queuedLocationIds: Set<string>,
+): Promise<boolean> {
+  const locationIds = [...queuedLocationIds].slice(0, BATCH_SIZE);
+  // Removed first, so that a change during the check queues its location again.
+  locationIds.forEach(locationId => queuedLocationIds.delete(locationId));
+  try {
+    return await checkLocations(context, locationIds);
+  } catch (error) {
+    locationIds.forEach(locationId => queuedLocationIds.add(locationId));
+    throw error;
+  }
 }
