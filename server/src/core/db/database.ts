@@ -76,7 +76,9 @@ async function attemptTransaction<Result>(
       publish: (channel, payload) =>
         messages.push({ channelName: channel.name, payload }),
     };
-    const [, result] = await Promise.all([client.query('BEGIN'), work(tx)]);
+    // Not pipelined: if BEGIN failed, `work` would run outside a transaction.
+    await client.query('BEGIN');
+    const result = await work(tx);
     // One round trip for the notifications and the commit.
     const notifyStatements = messages.map(message =>
       bus.buildNotifyStatement(message),
